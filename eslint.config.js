@@ -1,0 +1,40 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', '.data']),
+  expo,
+  {
+    // The compiler already resolves imports, and these rules parse every dependency again.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-duplicates',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/test/**', 'e2e/**'],
+    rules: {
+      ...tseslint.configs.recommended.at(-1).rules,
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-duplicate-imports': 'error',
+    },
+  },
+  { files: ['core/src/**'], rules: forbid('node:*', 'react', 'react-native', 'expo*') },
+  {
+    files: ['app/**'],
+    ignores: ['app/test/**', 'app/plugins/**', 'app/*.config.*'],
+    rules: forbid('node:*', '**/server/**'),
+  },
+]);
