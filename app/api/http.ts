@@ -1,0 +1,81 @@
+import type { ErrorReply } from '@waterspot/core/errors';
+import axios, { type AxiosResponse } from 'axios';
+
+import { API_URL } from '@/constants/server';
+import { isWebPage, noteReachable } from '@/hooks/useOnline';
+
+/** `code` is the server's own, or `offline`, `timeout`, `server` or `cancelled`. `status` is null without a reply. */
+export class ApiFailure extends Error {
+  override readonly name = 'ApiFailure';
+
+  constructor(
+    readonly code: string,
+    readonly status: number | null = null,
+    readonly retryAfterS: number | null = null,
+    message: string = code,
+  ) {
+    super(message);
+  }
+}
+
+export const http = axios.create({
+  baseURL: API_URL,
+  timeout: 15_000,
+  // Keeps the session token from following an address that came from elsewhere.
+  allowAbsoluteUrls: false,
+  transitional: { clarifyTimeoutError: true },
+});
+
+let authorization: string | null = null;
+const unauthorizedListeners = new Set<() => void>();
+
+export function setBearer(token: string | null): void {
+  authorization = token === null ? null : `Bearer ${token}`;
+}
+
+/** Calls `listener` when the server refuses the current token with a 401. Returns a function that stops it. */
+export function onUnauthorized(listener: () => void): () => void {
+  unauthorizedListeners.add(listener);
+  return () => void unauthorizedListeners.delete(listener);
+}
+
+function isErrorReply(body: unknown): body is ErrorReply {
+  return typeof (body as Partial<ErrorReply> | null | undefined)?.code === 'string';
+}
+
+function unreachable(code: 'offline' | 'timeout'): ApiFailure {
+  noteReachable(false);
+  return new ApiFailure(code);
+}
+
+function refusal({ data, status, headers, config }: AxiosResponse<unknown>): ApiFailure {
+  const wait = Number.parseInt(String(headers['retry-after']), 10);
+  const retryAfterS = Number.isNaN(wait) ? null : wait;
+  // A proxy's or a portal's refusal says nothing about our server or the session.
+  if (!isErrorReply(data)) return new ApiFailure('server', status, retryAfterS);
+  noteReachable(true);
+  // A late 401 for an earlier token must not end the session that replaced it.
+  if (status === 401 && authorization !== null && config.headers.Authorization === authorization) {
+    unauthorizedListeners.forEach((listener) => listener());
+  }
+  return new ApiFailure(data.code, status, retryAfterS, data.message);
+}
+
+http.interceptors.request.use((config) => {
+  if (authorization !== null) config.headers.Authorization ??= authorization;
+  return config;
+});
+
+http.interceptors.response.use(
+  (response) => {
+    if (isWebPage(response.headers['content-type'])) throw unreachable('offline');
+    noteReachable(true);
+    return response;
+  },
+  (error: unknown) => {
+    if (axios.isCancel(error)) throw new ApiFailure('cancelled');
+    if (!axios.isAxiosError(error)) throw unreachable('offline');
+    if (error.response) throw refusal(error.response);
+    throw unreachable(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  },
+);

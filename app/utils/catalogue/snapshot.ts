@@ -1,0 +1,83 @@
+import { mergeChanges, toRow } from '@waterspot/core/spots/catalogue';
+import type { Crowd } from '@waterspot/core/spots/crowd';
+import type { Spot } from '@waterspot/core/spots/spot';
+import { z } from 'zod';
+
+import { isCrowdList, spotsOfRows } from './rows';
+
+export const cursorSchema = z.object({ epoch: z.string(), revision: z.number().int().nonnegative() });
+export type Cursor = z.infer<typeof cursorSchema>;
+
+/** The catalogue as the server last described it. */
+export interface Snapshot {
+  /** Null when `spots` is not a whole revision, so the next sync asks for everything. */
+  cursor: Cursor | null;
+  spots: readonly Spot[];
+  crowdTag: string | null;
+  crowds: ReadonlyMap<string, Crowd>;
+  syncedAt: number | null;
+}
+
+export const NOTHING_SYNCED: Snapshot = { cursor: null, spots: [], crowdTag: null, crowds: new Map(), syncedAt: null };
+
+const replySchema = cursorSchema.extend({
+  full: z.boolean(),
+  rows: z.unknown(),
+  removed: z.array(z.string()),
+  crowdTag: z.string(),
+  crowds: z.custom<Crowd[]>(isCrowdList).optional(),
+});
+
+export function sameCursor(a: Cursor | null, b: Cursor | null): boolean {
+  return a?.epoch === b?.epoch && a?.revision === b?.revision;
+}
+
+function keepUnchangedSpots(known: readonly Spot[], arrived: Spot[]): Spot[] {
+  if (known.length === 0 || arrived.length === 0) return arrived;
+  const byId = new Map(known.map((spot) => [spot.id, spot]));
+  return arrived.map((spot) => {
+    const old = byId.get(spot.id);
+    return old && JSON.stringify(toRow(old)) === JSON.stringify(toRow(spot)) ? old : spot;
+  });
+}
+
+/** `known` itself when nothing differs. With `whole`, spots that did not arrive are gone. */
+export function applySpots(
+  known: readonly Spot[],
+  arrived: Spot[],
+  removed: readonly string[],
+  whole: boolean,
+): readonly Spot[] {
+  const changed = keepUnchangedSpots(known, arrived);
+  const next = whole ? changed : mergeChanges(known, changed, removed);
+  return next === known || (next.length === known.length && next.every((spot, i) => spot === known[i])) ? known : next;
+}
+
+export function applyCrowds(known: ReadonlyMap<string, Crowd>, arrived: readonly Crowd[]): ReadonlyMap<string, Crowd> {
+  const next = new Map<string, Crowd>();
+  let changed = arrived.length !== known.size;
+  for (const crowd of arrived) {
+    const old = known.get(crowd[0]);
+    const same = old !== undefined && old.every((value, i) => value === crowd[i]);
+    next.set(crowd[0], same ? old : crowd);
+    changed ||= !same;
+  }
+  return changed ? next : known;
+}
+
+/** Throws on a reply that is malformed or does not follow from `known`. Whatever is unchanged keeps its identity. */
+export function applyReply(known: Snapshot, body: unknown, now: number): Snapshot {
+  const { epoch, revision, full, rows, removed, crowdTag, crowds } = replySchema.parse(body);
+  const arrived = spotsOfRows(rows);
+  if (arrived === null) throw new TypeError('The catalogue reply has a malformed row');
+  if (!full && (known.cursor?.epoch !== epoch || revision < known.cursor.revision)) {
+    throw new RangeError('The catalogue changes do not follow from the saved revision');
+  }
+  return {
+    cursor: { epoch, revision },
+    spots: applySpots(known.spots, arrived, removed, full),
+    crowdTag: crowds ? crowdTag : known.crowdTag,
+    crowds: crowds ? applyCrowds(known.crowds, crowds) : known.crowds,
+    syncedAt: now,
+  };
+}
