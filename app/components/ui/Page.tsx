@@ -1,0 +1,67 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+
+interface Props {
+  children: ReactNode;
+  /** Stays at the bottom, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** Turn off when the child is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Turn off when sections run from edge to edge. */
+  padded?: boolean;
+}
+
+/** The body of a screen: a centred column that scrolls and stays clear of the keyboard and the home bar. */
+export function Page({ children, footer, scroll = true, padded = true }: Props): ReactElement {
+  const styles = useStyles();
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      style={styles.page}
+      behavior={Platform.OS === 'web' ? undefined : 'padding'}
+      keyboardVerticalOffset={headerHeight}
+    >
+      <View style={[styles.column, { paddingBottom: aboveTabs ? 0 : bottom }]}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, padded && styles.padded]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The grey band between two sections of a page. */
+export function Band(): ReactElement {
+  return <View style={useStyles().band} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.ground },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center', backgroundColor: palette.surface },
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  padded: { padding: SPACE.lg, gap: SPACE.lg },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  band: { height: SPACE.sm, backgroundColor: palette.sunken },
+}));

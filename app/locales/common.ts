@@ -1,0 +1,46 @@
+import { wording } from './wording';
+
+export const common = wording(
+  {
+    appName: 'Water Play Spot Map',
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    loading: 'Loading',
+    retry: 'Try again',
+    openSettings: 'Open settings',
+    loadFailed: 'This could not be loaded',
+    crashed: 'Something went wrong on this screen',
+    tabs: { Map: 'Map', Board: 'Board', Chat: 'Chat', My: 'My' },
+    type: { valley: 'Valley', sea: 'Sea', pool: 'Diving pool' },
+    activity: { snorkel: 'Snorkeling', freedive: 'Freediving', scuba: 'Scuba', play: 'Water play' },
+    near: 'near {{place}}',
+    errors: {
+      offline: 'You are offline. Try again when you have a signal.',
+      timeout: 'The server took too long to answer.',
+      server: 'The server could not do that. Try again in a moment.',
+      unknown: 'That did not work. Try again.',
+    },
+  },
+  {
+    appName: '물놀이 지도',
+    back: '뒤로',
+    cancel: '취소',
+    close: '닫기',
+    loading: '불러오는 중',
+    retry: '다시 시도',
+    openSettings: '설정 열기',
+    loadFailed: '불러오지 못했어요',
+    crashed: '화면에 문제가 생겼어요',
+    tabs: { Map: '지도', Board: '게시판', Chat: '채팅', My: '마이' },
+    type: { valley: '계곡', sea: '바다', pool: '다이빙풀' },
+    activity: { snorkel: '스노클링', freedive: '프리다이빙', scuba: '스쿠버', play: '물놀이' },
+    near: '{{place}} 근처',
+    errors: {
+      offline: '오프라인 상태예요. 연결되면 다시 시도해 주세요.',
+      timeout: '서버 응답이 너무 늦어요.',
+      server: '서버에서 처리하지 못했어요. 잠시 후 다시 시도해 주세요.',
+      unknown: '처리하지 못했어요. 다시 시도해 주세요.',
+    },
+  },
+);

@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { common } from './common';
+import { map } from './map';
+import { search } from './search';
+import { spot } from './spot';
+import { trip } from './trip';
+
+const WORDS = { common, map, search, spot, trip };
+
+type Subject = keyof typeof WORDS;
+export const SUBJECTS = Object.keys(WORDS) as Subject[];
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [S in Subject]: (typeof WORDS)[S]['en'] };
+  }
+}
+
+const inLanguage = (language: 'en' | 'ko') =>
+  Object.fromEntries(SUBJECTS.map((subject) => [subject, WORDS[subject][language]]));
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: { en: inLanguage('en'), ko: inLanguage('ko') },
+  initAsync: false,
+  // React never reads a string as markup, so escaping here would only garble names.
+  interpolation: { escapeValue: false },
+});
