@@ -1,0 +1,13 @@
+import { formatPosition } from '../geo/position';
+import type { Spot } from '../spots/spot';
+
+export type SharedSpot = Pick<Spot, 'id' | 'name' | 'address' | 'lat' | 'lng'>;
+
+export function spotLink(publicUrl: string, spotId: string): string {
+  return `${publicUrl.replace(/\/+$/, '')}/spot/${encodeURIComponent(spotId)}`;
+}
+
+/** Name, address (or else coordinates) and link. It tells only of the spot, and nothing of who shares it or where. */
+export function shareText(spot: SharedSpot, publicUrl: string): string {
+  return [spot.name, spot.address ?? formatPosition(spot), spotLink(publicUrl, spot.id)].join('\n');
+}
