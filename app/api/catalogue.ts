@@ -1,12 +1,22 @@
 import type { Snapshot } from '@/utils/catalogue/snapshot';
 
-import { http } from './http';
+import { ApiFailure, http } from './http';
 
-// Any sync can turn out to be the whole catalogue, and the time-out covers the download: 1.6 MB at the stated limit.
+// A time-out covers the whole download, which is 1.6 MB at the stated limit.
 const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+// A request for changes can be answered with the whole catalogue, so one that ran out of time gets longer next.
+let lastTimedOut = false;
 
 /** The reply is unchecked: `applyReply` checks it. */
 export async function fetchCatalogueChanges({ cursor, crowdTag }: Snapshot): Promise<unknown> {
   const params = { epoch: cursor?.epoch, since: cursor?.revision, crowdTag: crowdTag ?? undefined };
-  return (await http.get<unknown>('/catalogue', { params, timeout: DOWNLOAD_TIMEOUT_MS })).data;
+  const timeout = cursor === null || lastTimedOut ? DOWNLOAD_TIMEOUT_MS : http.defaults.timeout;
+  lastTimedOut = false;
+  try {
+    return (await http.get<unknown>('/catalogue', { params, timeout })).data;
+  } catch (error) {
+    lastTimedOut = error instanceof ApiFailure && error.code === 'timeout';
+    throw error;
+  }
 }

@@ -30,7 +30,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Drops every query whose key starts with `'me'`, from memory and from the device. */
+/** Drops every query whose key starts with `'me'`, from memory at once and from the device within a second. */
 export async function forgetPersonalQueries(): Promise<void> {
   queryClient.removeQueries({ queryKey: ['me'] });
   await persistQueryClientSave({ queryClient, ...persistOptions });

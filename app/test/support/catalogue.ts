@@ -1,0 +1,98 @@
+import { toRow, type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import type { Crowd } from '@waterspot/core/spots/crowd';
+import type { Spot } from '@waterspot/core/spots/spot';
+
+import type { ValueStore } from '@/utils/valueStore';
+
+export function testSpot(n: number, facts: Partial<Spot> = {}): Spot {
+  return {
+    id: `spot-${n}`,
+    name: `시험 계곡 ${n}`,
+    lat: 35 + (n % 200) / 100,
+    lng: 127 + (n % 150) / 100,
+    address: null,
+    type: 'valley',
+    activities: ['play'],
+    source: null,
+    depthM: null,
+    hasParking: 'unknown',
+    hazards: null,
+    description: null,
+    parking: null,
+    waterQuality: null,
+    verified: false,
+    ratingAvg: 0,
+    ratingCount: 0,
+    mediaIds: [],
+    ...facts,
+  };
+}
+
+export const testSpots = (count: number, facts?: Partial<Spot>) =>
+  Array.from({ length: count }, (_, n) => testSpot(n, facts));
+
+/** The server's side of `GET /catalogue`, in memory. */
+export class CatalogueSource {
+  epoch = 'first';
+  revision = 0;
+  crowds: Crowd[] = [];
+  readonly spots = new Map<string, Spot>();
+  private readonly changedAt = new Map<string, number>();
+
+  constructor(spots: Spot[] = []) {
+    spots.forEach((spot) => this.put(spot));
+  }
+
+  put(spot: Spot) {
+    this.spots.set(spot.id, spot);
+    this.changedAt.set(spot.id, ++this.revision);
+  }
+
+  remove(id: string) {
+    this.spots.delete(id);
+    this.changedAt.set(id, ++this.revision);
+  }
+
+  reply(asked: { epoch?: string; since?: number; crowdTag?: string | null } = {}): CatalogueReply {
+    const full = asked.epoch !== this.epoch;
+    const changed = (id: string) => full || this.changedAt.get(id)! > asked.since!;
+    const crowdTag = this.crowds.join();
+    return {
+      epoch: this.epoch,
+      revision: this.revision,
+      full,
+      rows: [...this.spots.values()].filter(({ id }) => changed(id)).map(toRow),
+      removed: full ? [] : [...this.changedAt.keys()].filter((id) => changed(id) && !this.spots.has(id)),
+      crowdTag,
+      ...(crowdTag !== asked.crowdTag && { crowds: this.crowds }),
+    };
+  }
+}
+
+/** A device's storage that can be made to stop working after a number of changes. */
+export class MemoryStore implements ValueStore {
+  changesLeft = Infinity;
+  bytesWritten = 0;
+  readonly values = new Map<string, string>();
+
+  private change() {
+    if (this.changesLeft-- <= 0) throw new Error('The storage stopped');
+  }
+
+  read = async (keys: readonly string[]) => keys.map((key) => this.values.get(key) ?? null);
+  keys = async () => [...this.values.keys()];
+  exclusive = <T>(work: () => Promise<T>) => work();
+
+  async write(key: string, value: string) {
+    this.change();
+    this.bytesWritten += Buffer.byteLength(value);
+    this.values.set(key, value);
+  }
+
+  async remove(keys: readonly string[]) {
+    for (const key of keys) {
+      this.change();
+      this.values.delete(key);
+    }
+  }
+}
