@@ -1,0 +1,14 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from './db/tables';
+import type { Settings } from './settings';
+import type { Catalogue } from './spots/catalogue';
+
+/** What every subject's routes and rules are given. */
+export interface Context {
+  db: Db;
+  settings: Settings;
+  /** Epoch milliseconds. Rules read the time only here, so that tests can set it. */
+  now: () => number;
+  catalogue: Catalogue;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const STARTER_SPOTS = 'data/starter-spots.csv';
+
+// This module runs from server/src in tests, and from dist once bundled.
+const here = dirname(fileURLToPath(import.meta.url));
+export const PACKAGE_ROOT = join(here, existsSync(join(here, '..', STARTER_SPOTS)) ? '..' : '../..');
+
+export const STARTER_SPOTS_FILE = join(PACKAGE_ROOT, STARTER_SPOTS);
+export const WEB_DIR = join(PACKAGE_ROOT, 'dist/web');

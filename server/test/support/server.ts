@@ -1,0 +1,92 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { spotFactsSchema } from '@waterspot/core/spots/schemas';
+import { connect } from '../../src/db/open';
+import { postgresDialect } from '../../src/db/postgres';
+import { IN_MEMORY, sqliteDialect } from '../../src/db/sqlite';
+import { buildServer } from '../../src/http/server';
+import { loadStarterSpots } from '../../src/import/importSpots';
+import { readSettings } from '../../src/settings';
+import { writeSpots, type NewSpot, type SpotChanges } from '../../src/spots/writeSpots';
+import { freshDatabase } from './database';
+import { addFaults } from './faults';
+
+export interface TestServerOptions {
+  starterSpots?: boolean;
+  /** As under `try`, which is the default, or as under `serve`. */
+  trial?: boolean;
+  /** Settings, as they would be in the environment. */
+  env?: Record<string, string>;
+  webDir?: string;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Follows real time until it is set, and then stands still. */
+function settableClock() {
+  let fixed: number | undefined;
+  const now = () => fixed ?? Date.now();
+  return {
+    now,
+    set: (time: number | string | Date) => void (fixed = new Date(time).getTime()),
+    advance: (ms: number) => void (fixed = now() + ms),
+  };
+}
+
+function completeSpot({ source, mediaIds, createdBy, ...facts }: Partial<NewSpot>, number: number): NewSpot {
+  const defaults = { name: `Test spot ${number}`, type: 'valley', activities: ['play'], lat: 37.5, lng: 127.5 };
+  return { ...spotFactsSchema.parse({ ...defaults, ...facts }), source, mediaIds, createdBy };
+}
+
+/** The real server on a free loopback port and an empty database. It serves the web app if that has been built. */
+export async function startTestServer({ starterSpots = false, trial = true, env, webDir }: TestServerOptions = {}) {
+  const kind = trial ? 'trial' : 'real';
+  const database = await freshDatabase();
+  const dataDir = await mkdtemp(join(tmpdir(), 'spots-test-'));
+  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: database.url, LOG_LEVEL: 'info', ...env }, kind);
+  const db = await connect(database.url ? postgresDialect(database.url) : sqliteDialect(IN_MEMORY), kind);
+
+  const clock = settableClock();
+  const logs: string[] = [];
+  const logSink = { write: (line: string) => void logs.push(line) };
+  const { api, context } = await buildServer({ db, settings, now: clock.now, webDir, logSink });
+  const faults = addFaults(api);
+  if (starterSpots) await loadStarterSpots(context);
+  const url = await api.listen({ host: '127.0.0.1', port: 0 });
+  let spotCount = 0;
+
+  return {
+    url,
+    api,
+    context,
+    clock,
+    faults,
+    /** Every line that the server has logged. */
+    logs,
+
+    /** The status and the JSON body. */
+    async get<T = any>(path: string, init?: RequestInit) {
+      const response = await fetch(url + path, init);
+      return { status: response.status, headers: response.headers, body: (await response.json()) as T };
+    },
+
+    /** Fills in whatever facts are left out, and gives the spots as stored. */
+    async addSpots(spots: Partial<NewSpot>[]) {
+      const ids = await writeSpots(context, ({ add }) => add(spots.map((spot) => completeSpot(spot, ++spotCount))));
+      const { byId } = await context.catalogue.read();
+      return ids.map((id) => byId.get(id)!);
+    },
+
+    updateSpot: (id: string, changes: SpotChanges) => writeSpots(context, ({ update }) => update(id, changes)),
+
+    async close() {
+      const closed = api.close();
+      api.server.closeAllConnections();
+      await closed;
+      await db.destroy();
+      await database.drop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
