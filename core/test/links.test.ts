@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { KOREA } from '../src/geo/position';
 import { routesTo } from '../src/links/directions';
 import { shareText, spotLink } from '../src/links/share';
-import { EMERGENCY_CALL_URL, sosSmsUrl, sosText } from '../src/links/sos';
+import { EMERGENCY_CALL_URL, fixAge, sosSmsUrl, sosText } from '../src/links/sos';
 
 const beach = { name: '협재 해변', lat: 33.394, lng: 126.2397 };
 const encoded = '%ED%98%91%EC%9E%AC%20%ED%95%B4%EB%B3%80';
@@ -78,6 +78,10 @@ describe('sharing', () => {
     expect(shareText({ ...beach, id: 's1', address: null }, 'https://spots.example')).toContain('33.39400, 126.23970');
   });
 
+  test('with no server address there is no broken link', () => {
+    expect(shareText({ ...beach, id: 's1', address: '제주시' }, '')).toBe('협재 해변\n제주시');
+  });
+
   test('an id stays one part of the path', () => {
     expect(spotLink('https://spots.example', 'a/b?c')).toBe('https://spots.example/spot/a%2Fb%3Fc');
   });
@@ -102,5 +106,15 @@ describe('SOS', () => {
         expect(sosText(position).length).toBeLessThanOrEqual(70);
       }),
     );
+  });
+
+  test.each([
+    [-3000, 'now', 0, false],
+    [59_999, 'seconds', 59, false],
+    [119_999, 'minutes', 1, false],
+    [120_000, 'minutes', 2, true],
+    [7_200_000, 'hours', 2, true],
+  ])('a fix taken %i ms ago is counted in %s', (elapsed, unit, amount, stale) => {
+    expect(fixAge(elapsed)).toEqual({ unit, amount, stale });
   });
 });

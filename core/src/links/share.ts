@@ -9,5 +9,7 @@ export function spotLink(publicUrl: string, spotId: string): string {
 
 /** Name, address (or else coordinates) and link. It tells only of the spot, and nothing of who shares it or where. */
 export function shareText(spot: SharedSpot, publicUrl: string): string {
-  return [spot.name, spot.address ?? formatPosition(spot), spotLink(publicUrl, spot.id)].join('\n');
+  const lines = [spot.name, spot.address ?? formatPosition(spot)];
+  if (publicUrl) lines.push(spotLink(publicUrl, spot.id));
+  return lines.join('\n');
 }

@@ -15,3 +15,22 @@ export function sosText({ lat, lng }: Position): string {
 export function sosSmsUrl(position: Position, device: Device): string {
   return `sms:${EMERGENCY_NUMBER}${device === 'ios' ? '&' : '?'}body=${encodeURIComponent(sosText(position))}`;
 }
+
+/** A current can carry a swimmer a hundred metres in this time. */
+const STALE_AFTER_S = 120;
+
+export interface FixAge {
+  unit: 'now' | 'seconds' | 'minutes' | 'hours';
+  amount: number;
+  stale: boolean;
+}
+
+/** A GPS clock may run ahead of the phone's, so a negative age counts as now. */
+export function fixAge(elapsedMs: number): FixAge {
+  const seconds = Math.floor(elapsedMs / 1000);
+  const stale = seconds >= STALE_AFTER_S;
+  if (seconds < 5) return { unit: 'now', amount: 0, stale };
+  if (seconds < 60) return { unit: 'seconds', amount: seconds, stale };
+  if (seconds < 3600) return { unit: 'minutes', amount: Math.floor(seconds / 60), stale };
+  return { unit: 'hours', amount: Math.floor(seconds / 3600), stale };
+}

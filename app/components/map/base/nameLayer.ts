@@ -6,7 +6,7 @@ import { placeNames } from './placeNames';
 const PANE = 'placeNames';
 const LINE_HEIGHT = 16;
 const GAP = 7;
-/** The names grow with the map and not with the text setting, as they would on a tile. */
+const SHIFT = { above: -11, below: 11 };
 const fontOf = (major: boolean) => `${major ? '600 13px' : '500 12px'}/${LINE_HEIGHT}px system-ui, sans-serif`;
 
 /** Writes place names between the land and the pins, and returns their remover. */
@@ -37,9 +37,9 @@ export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): ()
     const view = map.getBounds().pad(0.75);
     const taken: L.Bounds[] = [];
     const shown: HTMLElement[] = [];
-    for (const { lat, lng, fromZoom, untilZoom, element, half } of names) {
+    for (const { lat, lng, fromZoom, untilZoom, side, element, half } of names) {
       if (zoom < fromZoom || zoom >= untilZoom) continue;
-      const centre = map.latLngToLayerPoint([lat, lng]);
+      const centre = map.latLngToLayerPoint([lat, lng]).add([0, side ? SHIFT[side] : 0]);
       const reach = half.add([GAP, GAP / 2]);
       const room = L.bounds(centre.subtract(reach), centre.add(reach));
       if (taken.some((other) => other.overlaps(room))) continue;

@@ -6,6 +6,8 @@ import { cityOf, TOWNS, type Town } from '@waterspot/core/places/towns';
 export interface PlaceName extends Position {
   text: string;
   major: boolean;
+  /** Which side of its point the name stands on: a small island would vanish under it. */
+  side?: 'above' | 'below';
   fromZoom: number;
   untilZoom: number;
 }
@@ -47,7 +49,11 @@ export function placeNames(language: Language): PlaceName[] {
     add(townLabel(town, language), town, isDistrict(town) ? DISTRICT_ZOOM : CITY_ZOOM, Infinity);
   }
 
-  add(language === 'ko' ? '울릉도' : 'Ulleungdo', { lat: 37.5, lng: 130.87 }, 0, CITY_ZOOM);
-  add(language === 'ko' ? '독도' : 'Dokdo', { lat: 37.2408, lng: 131.8675 }, 0, Infinity);
-  return names;
+  const island = { major: false, fromZoom: 0 };
+  const [ulleungdo, dokdo] = language === 'ko' ? ['울릉도', '독도'] : ['Ulleungdo', 'Dokdo'];
+  return [
+    ...names,
+    { ...island, text: ulleungdo, lat: 37.55, lng: 130.87, untilZoom: CITY_ZOOM, side: 'above' },
+    { ...island, text: dokdo, lat: 37.238, lng: 131.8675, untilZoom: Infinity, side: 'below' },
+  ];
 }

@@ -14,7 +14,13 @@ export function addWhereabouts(map: L.Map, language: Language, inks: MapInks): (
   box.setAttribute('aria-hidden', 'true');
   Object.assign(box.style, { pointerEvents: 'none', color: inks.name, textShadow: `0 0 3px ${inks.land}` });
   const bar = box.firstElementChild as HTMLElement;
-  Object.assign(bar.style, { background: 'none', textShadow: 'inherit', borderColor: inks.name, borderWidth: '1px' });
+  Object.assign(bar.style, {
+    color: 'inherit',
+    background: 'none',
+    textShadow: 'inherit',
+    borderColor: inks.name,
+    borderWidth: '1px',
+  });
   const caption = document.createElement('div');
   box.prepend(caption);
 

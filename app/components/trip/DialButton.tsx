@@ -1,0 +1,56 @@
+import { EMERGENCY_CALL_URL, EMERGENCY_NUMBER } from '@waterspot/core/links/sos';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { CHROME_TEXT_SCALE, CORNER, SIZE, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { notify } from '@/utils/notify';
+import { openOutside } from '@/utils/outsideApps';
+
+const ICONS = { fire: 'call', coastGuard: 'help-buoy' } satisfies Record<string, IconName>;
+
+export function DialButton({ service }: { service: keyof typeof ICONS }): ReactElement {
+  const { t } = useTranslation('trip');
+  const styles = useStyles();
+  const number = EMERGENCY_NUMBER;
+  const label = t(`sos.${service}`);
+  const hint = t(`sos.${service}Hint`, { number });
+
+  async function dial(): Promise<void> {
+    if (!(await openOutside(EMERGENCY_CALL_URL))) notify(t('sos.callFailed', { number }), 'error');
+  }
+
+  return (
+    <Tap label={`${label}, ${number}, ${hint}`} onPress={() => void dial()} style={styles.button}>
+      <Icon name={ICONS[service]} size="xl" tone="onFill" />
+      <View style={styles.words}>
+        <Txt variant="heading" tone="onFill">
+          {label}
+        </Txt>
+        <Txt variant="caption" tone="onFill">
+          {hint}
+        </Txt>
+      </View>
+      <Txt variant="display" tone="onFill" maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
+        {number}
+      </Txt>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.picture,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: CORNER.lg,
+    backgroundColor: palette.dangerFill,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import { EMERGENCY_NUMBER, fixAge, sosSmsUrl } from '@waterspot/core/links/sos';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { CORNER, SPACE } from '@/constants/tokens';
+import { useNow } from '@/hooks/useNow';
+import { themedStyles } from '@/hooks/usePalette';
+import type { Fix } from '@/stores/position';
+import { notify } from '@/utils/notify';
+import { openOutside, thisDevice } from '@/utils/outsideApps';
+
+/** The user's coordinates, large enough to read out over a call, and the way to text them. */
+export function FixCard({ fix }: { fix: Fix }): ReactElement {
+  const { t } = useTranslation('trip');
+  const styles = useStyles();
+  const { unit, amount, stale } = fixAge(useNow(1000) - fix.takenAt);
+  const accuracy =
+    fix.accuracyM === null ? t('sos.accuracyUnknown') : t('sos.accuracy', { metres: Math.ceil(fix.accuracyM) });
+
+  async function compose(): Promise<void> {
+    const opened = await openOutside(sosSmsUrl(fix, thisDevice()));
+    if (!opened) notify(t('sos.textFailed', { number: EMERGENCY_NUMBER }), 'error');
+  }
+
+  return (
+    <View style={styles.card}>
+      <Txt variant="label" role="heading">
+        {t('sos.location')}
+      </Txt>
+      <View>
+        {(['lat', 'lng'] as const).map((axis) => (
+          <View key={axis} accessible style={styles.coordinate}>
+            <Txt tone="muted">{t(`sos.${axis}`)}</Txt>
+            <Txt variant="display" selectable maxFontSizeMultiplier={1.6} style={styles.digits}>
+              {fix[axis].toFixed(5)}
+            </Txt>
+          </View>
+        ))}
+      </View>
+      <Txt variant="caption" tone={stale ? 'danger' : 'muted'}>
+        {`${accuracy} · ${t(`sos.age.${unit}`, { amount })}`}
+      </Txt>
+      {stale && <Notice tone="danger" icon="time-outline" text={t('sos.stale')} />}
+      <Button icon="chatbubble-outline" label={t('sos.send')} onPress={() => void compose()} />
+      <Txt variant="caption" tone="muted">
+        {t('sos.sendHint', { number: EMERGENCY_NUMBER })}
+      </Txt>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { gap: SPACE.sm, padding: SPACE.lg, borderWidth: 1, borderColor: palette.line, borderRadius: CORNER.lg },
+  coordinate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  digits: { fontVariant: ['tabular-nums'] },
+}));
