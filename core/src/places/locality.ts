@@ -1,7 +1,7 @@
-import { nearestTo, type Position } from '../geo/position';
+import type { Position } from '../geo/position';
 import { romanName } from '../search/romanName';
 import { provinceNamed, type Province } from './provinces';
-import { cityOf, TOWNS, type Town } from './towns';
+import { cityOf, nearestTown, TOWNS, type Town } from './towns';
 
 export type Language = 'ko' | 'en';
 
@@ -56,6 +56,6 @@ export function readAddress(address: string): { province: Province; city: string
 export function localityOf(place: Position & { address?: string | null }, language: Language): Locality {
   const stated = place.address ? readAddress(place.address) : null;
   if (stated) return { label: labelOf(stated.province, stated.city, language), near: false };
-  const town = nearestTo(place, TOWNS)!.place;
+  const town = nearestTown(place);
   return { label: labelOf(town.province, cityOf(town), language), near: true };
 }

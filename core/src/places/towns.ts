@@ -16,3 +16,23 @@ export const TOWNS: readonly Town[] = PROVINCES.flatMap((province) =>
 export function cityOf(town: Town): string {
   return town.name.split(' ')[0]!;
 }
+
+/** A degree of longitude over one of latitude, in the middle of Korea. */
+const LONGITUDE_SCALE = 0.81;
+
+/** On a flat map, which is close enough to choose between offices and ten times quicker than a great circle. */
+export function nearestTown({ lat, lng }: Position): Town {
+  let nearest = TOWNS[0]!;
+  let least = Infinity;
+  for (let i = 0; i < TOWNS.length; i++) {
+    const town = TOWNS[i]!;
+    const northward = town.lat - lat;
+    const eastward = (town.lng - lng) * LONGITUDE_SCALE;
+    const squared = northward * northward + eastward * eastward;
+    if (squared < least) {
+      least = squared;
+      nearest = town;
+    }
+  }
+  return nearest;
+}

@@ -1,79 +1,101 @@
-import { romanize } from 'es-hangul';
+import { ENGLISH_FOR } from './englishWords';
+import { FIRST_SYLLABLE, LAST_SYLLABLE, PER_INITIAL, PER_VOWEL } from './hangul';
 
-/** Words that say what a place is, and words borrowed from English. Spelt out by sound they would help nobody. */
-export const ENGLISH_FOR: Readonly<Record<string, string>> = {
-  해수욕장: 'Beach',
-  해변: 'Beach',
-  비치: 'Beach',
-  계곡: 'Valley',
-  폭포: 'Falls',
-  유원지: 'Recreation Area',
-  물놀이장: 'Water Play Area',
-  물놀이터: 'Water Play Area',
-  다이빙풀장: 'Diving Pool',
-  다이빙풀: 'Diving Pool',
-  다이빙장: 'Diving Pool',
-  잠수풀장: 'Diving Pool',
-  잠수풀: 'Diving Pool',
-  실내수영장: 'Indoor Pool',
-  수영장: 'Swimming Pool',
-  체육관: 'Gymnasium',
-  지질공원: 'Geopark',
-  프리다이빙: 'Freediving',
-  다이빙: 'Diving',
-  다이브: 'Dive',
-  스노클링: 'Snorkeling',
-  스쿠버: 'Scuba',
-  포인트: 'Point',
-  센터: 'Center',
-  스포츠: 'Sports',
-  레포츠: 'Leisure Sports',
-  파크: 'Park',
-  마리나: 'Marina',
-  아일랜드: 'Island',
-  올림픽: 'Olympic',
-  스테이션: 'Station',
-  딥: 'Deep',
-  오션: 'Ocean',
-  아쿠아: 'Aqua',
-  유네스코: 'UNESCO',
-  펜션: 'Pension',
+// The Revised Romanization, as on road signs. es-hangul's `romanize` follows speech instead (함양 becomes Hamnyang and
+// 묵호 Muko, for Hamyang and Mukho), and is too slow to run over a catalogue.
+const ONSETS = 'g,kk,n,d,tt,r,m,b,pp,s,ss,,j,jj,ch,k,t,p,h'.split(',');
+const VOWELS = 'a,ae,ya,yae,eo,e,yeo,ye,o,wa,wae,oe,yo,u,wo,we,wi,yu,eu,ui,i'.split(',');
+const CODAS = ',k,k,k,n,n,n,t,l,k,m,l,l,l,p,l,m,p,p,t,t,ng,t,t,k,t,p,t'.split(',');
+const CODAS_BEFORE_VOWEL = ',g,kk,ks,n,nj,n,d,r,lg,lm,lb,ls,lt,lp,r,m,b,ps,s,ss,ng,j,ch,k,t,p,'.split(',');
+
+/** Consonants that change where two syllables meet. */
+const MEETINGS: Readonly<Record<string, string>> = {
+  kn: 'ngn',
+  km: 'ngm',
+  kr: 'ngn',
+  tn: 'nn',
+  tm: 'nm',
+  tr: 'nn',
+  pn: 'mn',
+  pm: 'mm',
+  pr: 'mn',
+  nr: 'll',
+  lr: 'll',
+  ln: 'll',
+  mr: 'mn',
+  ngr: 'ngn',
 };
 
-const TRANSLATED = new RegExp(
-  Object.keys(ENGLISH_FOR)
-    .sort((a, b) => b.length - a.length)
-    .join('|'),
-  'g',
-);
+const BY_FIRST_LETTER = new Map<string, string[]>();
+for (const word of Object.keys(ENGLISH_FOR).sort((a, b) => b.length - a.length)) {
+  BY_FIRST_LETTER.set(word[0]!, [...(BY_FIRST_LETTER.get(word[0]!) ?? []), word]);
+}
 
-// In names an h is written even where speech merges it with the stop before it: Mukho, not Muko.
-const BEFORE_H = /(?=[하-힣])/;
-const FINAL_STOPS = [1, 7, 17, 19];
+function translatedWordAt(text: string, at: number): string | undefined {
+  const words = BY_FIRST_LETTER.get(text[at]!);
+  if (words === undefined) return undefined;
+  for (let i = 0; i < words.length; i++) if (text.startsWith(words[i]!, at)) return words[i];
+  return undefined;
+}
 
-function romanWord(syllables: string): string {
+const LETTER_OR_DIGIT = /[a-z0-9]/i;
+const NO_SYLLABLE = -1;
+
+/** Spells Hangul in Latin letters, in one pass, with a space wherever two words would run together. */
+export function romanise(text: string): string {
   let spelt = '';
-  let pending = '';
-  for (const part of syllables.split(BEFORE_H)) {
-    pending += part;
-    if (!FINAL_STOPS.includes((part.charCodeAt(part.length - 1) - 0xac00) % 28)) continue;
-    spelt += romanize(pending);
-    pending = '';
+  // The last syllable's final is written only once the next sound is known.
+  let final = NO_SYLLABLE;
+  let last: 'gap' | 'korean' | 'latin' = 'gap';
+
+  for (let i = 0; i < text.length; i++) {
+    const code = text.charCodeAt(i);
+    const isSyllable = code >= FIRST_SYLLABLE && code <= LAST_SYLLABLE;
+    const translated = isSyllable ? translatedWordAt(text, i) : undefined;
+
+    if (isSyllable && translated === undefined) {
+      const offset = code - FIRST_SYLLABLE;
+      const onset = ONSETS[(offset / PER_INITIAL) | 0]!;
+      const vowel = VOWELS[((offset % PER_INITIAL) / PER_VOWEL) | 0]!;
+      if (final === NO_SYLLABLE) {
+        const sound = onset + vowel;
+        spelt += (last === 'gap' ? '' : ' ') + sound[0]!.toUpperCase() + sound.slice(1);
+      } else if (onset === '') {
+        spelt += CODAS_BEFORE_VOWEL[final] + vowel;
+      } else {
+        const meeting = CODAS[final] + onset;
+        spelt += (MEETINGS[meeting] ?? meeting) + vowel;
+      }
+      final = offset % PER_VOWEL;
+      last = 'korean';
+      continue;
+    }
+
+    if (final !== NO_SYLLABLE) spelt += CODAS[final];
+    final = NO_SYLLABLE;
+    if (translated !== undefined) {
+      spelt += (last === 'gap' ? '' : ' ') + ENGLISH_FOR[translated];
+      i += translated.length - 1;
+      last = 'korean';
+    } else {
+      const isLatin = code !== 32 && LETTER_OR_DIGIT.test(text[i]!);
+      spelt += isLatin && last === 'korean' ? ` ${text[i]}` : text[i];
+      last = isLatin ? 'latin' : 'gap';
+    }
   }
-  if (pending) spelt += romanize(pending);
-  return spelt.charAt(0).toUpperCase() + spelt.slice(1);
+  return final === NO_SYLLABLE ? spelt : spelt + CODAS[final];
 }
 
 /** A name for people who read no Korean: `해운대해수욕장` is `Haeundae Beach`. Other scripts pass through. */
 export function romanName(name: string): string {
-  return name
-    .normalize('NFC')
-    .replace(TRANSLATED, (word) => ` ${ENGLISH_FOR[word]} `)
-    .replace(/(\d)리(?![가-힣])/g, '$1-ri')
-    .replace(/[가-힣]+/g, (syllables) => ` ${romanWord(syllables)} `)
-    .replace(/[(·]/g, (mark) => (mark === '(' ? ' (' : ' · '))
-    .replace(/\s+/g, ' ')
-    .replace(/\( /g, '(')
-    .replace(/ ([),.])/g, '$1')
-    .trim();
+  return (
+    romanise(name.normalize('NFC'))
+      .replace(/(\d) Ri\b/g, '$1-ri')
+      .replace(/\(/g, ' (')
+      .replace(/·/g, ' · ')
+      .replace(/\s+/g, ' ')
+      .trim()
+      // 궁촌해변(궁촌해수욕장) says the same thing twice in English.
+      .replace(/^(.+) \(\1\)$/, '$1')
+  );
 }

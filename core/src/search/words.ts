@@ -1,0 +1,40 @@
+import { keysOf } from './hangul';
+
+/** The longest query, in characters. */
+export const QUERY_MAX = 100;
+
+/** In folded text, the mark between a name and a second name in brackets. */
+export const ASIDE = '|';
+
+const ALREADY_FOLDED = /^[가-힣]+(?: [가-힣]+)*$/;
+
+/** Lower case, one space between words, and no punctuation that people type differently. */
+export function foldText(text: string): string {
+  if (ALREADY_FOLDED.test(text)) return text;
+  return (
+    text
+      // NFKC would also fold full-width letters, but it turns bare consonants into other characters.
+      .normalize('NFC')
+      .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+      .toLowerCase()
+      .replace(/[ㄳㄵㄶㄺ-ㅀㅄ]/g, keysOf)
+      // Apostrophes, invisible characters, and the dots that a Cheonjiin keypad shows while it builds a vowel.
+      .replace(/['’\u200b-\u200d\u318d\u119e\u11a2]/g, '')
+      .replace(/[\s\-–.,/"?!~&#:;()[\]·|]+/g, (gap) => (/[()[\]·|]/.test(gap) ? ASIDE : ' '))
+      .replace(/^[ |]|[ |]$/g, '')
+  );
+}
+
+export function wordsOf(text: string): string[] {
+  return foldText(text).split(/[ |]/).filter(Boolean);
+}
+
+/** Queries that differ only in spacing or Unicode form become one. Case stays: on the wrong layout it is Shift. */
+export function tidyQuery(query: string): string {
+  return query
+    .slice(0, QUERY_MAX * 3)
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, QUERY_MAX);
+}
