@@ -6,8 +6,8 @@ export const trip = wording(
     directions: {
       title: 'Directions',
       apps: { naver: 'Naver Map', kakao: 'Kakao Map', tmap: 'TMAP', apple: 'Apple Maps', google: 'Google Maps' },
-      tmapNote: 'TMAP has no web route. Without its app, Kakao Map’s opens.',
-      tmapWebNote: 'TMAP has no web route, so Kakao Map’s opens.',
+      tmapNote: 'Opens Kakao Map on the web if TMAP is not installed.',
+      tmapWebNote: 'Has no web route, so this opens Kakao Map.',
       googleNote: 'May have no driving routes in Korea.',
       failed: 'The route could not be opened. Copy the address or the coordinates instead.',
       copyAddress: 'Copy address',

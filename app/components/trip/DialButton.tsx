@@ -1,7 +1,7 @@
 import { EMERGENCY_CALL_URL, EMERGENCY_NUMBER } from '@waterspot/core/links/sos';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -15,6 +15,8 @@ const ICONS = { fire: 'call', coastGuard: 'help-buoy' } satisfies Record<string,
 export function DialButton({ service }: { service: keyof typeof ICONS }): ReactElement {
   const { t } = useTranslation('trip');
   const styles = useStyles();
+  // Side by side, large text would leave room for half a word on a line.
+  const stacked = useWindowDimensions().fontScale > CHROME_TEXT_SCALE;
   const number = EMERGENCY_NUMBER;
   const label = t(`sos.${service}`);
   const hint = t(`sos.${service}Hint`, { number });
@@ -24,9 +26,13 @@ export function DialButton({ service }: { service: keyof typeof ICONS }): ReactE
   }
 
   return (
-    <Tap label={`${label}, ${number}, ${hint}`} onPress={() => void dial()} style={styles.button}>
+    <Tap
+      label={`${label}, ${number}, ${hint}`}
+      onPress={() => void dial()}
+      style={[styles.button, !stacked && styles.row]}
+    >
       <Icon name={ICONS[service]} size="xl" tone="onFill" />
-      <View style={styles.words}>
+      <View style={!stacked && styles.words}>
         <Txt variant="heading" tone="onFill">
           {label}
         </Txt>
@@ -34,7 +40,7 @@ export function DialButton({ service }: { service: keyof typeof ICONS }): ReactE
           {hint}
         </Txt>
       </View>
-      <Txt variant="display" tone="onFill" maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
+      <Txt variant="display" tone="onFill">
         {number}
       </Txt>
     </Tap>
@@ -43,8 +49,6 @@ export function DialButton({ service }: { service: keyof typeof ICONS }): ReactE
 
 const useStyles = themedStyles((palette) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.md,
     minHeight: SIZE.picture,
     paddingHorizontal: SPACE.lg,
@@ -52,5 +56,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.lg,
     backgroundColor: palette.dangerFill,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 }));
