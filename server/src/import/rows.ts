@@ -46,6 +46,7 @@ export function readSpot(cells: readonly string[], sheet: Sheet, defaults: RowDe
 
   const position = readPosition(cell('lat'), cell('lng'));
   if (cell('name') === '') throw new BadValue('no name');
+  if (/(?!\s)\p{Cc}/u.test(cell('name'))) throw new BadValue('a control character in the name');
   const type = ifGiven('type', (word) => readWord('type', TYPE_WORDS, word)) ?? defaults.type;
   if (!type) throw new BadValue('no type (fill it in, or give --type)');
   const activities = ifGiven('activities', readActivities) ?? defaults.activities;
