@@ -1,12 +1,23 @@
 import { isInBox } from '@waterspot/core/geo/position';
+import { createSpotSearch } from '@waterspot/core/search/spotSearch';
 import { spotTest } from '@waterspot/core/spots/filter';
-import { filterFromQuery, spotQuerySchema, type SpotQuery } from '@waterspot/core/spots/query';
+import {
+  filterFromQuery,
+  SEARCH_LIMITS,
+  searchQuerySchema,
+  spotQuerySchema,
+  type SearchReply,
+  type SpotQuery,
+} from '@waterspot/core/spots/query';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { oncePer, type Snapshot } from './catalogue';
 import { requireListedSpot } from './lookup';
 import { spotPresenter } from './replies';
+
+const searchOf = oncePer(({ listed }: Snapshot) => createSpotSearch(listed));
 
 function queryTest(query: SpotQuery): (spot: Spot) => boolean {
   const passes = spotTest(filterFromQuery(query));
@@ -19,6 +30,16 @@ export function spotRoutes(api: Api, context: Context): void {
     const { listed } = await context.catalogue.read();
     const present = await spotPresenter(context);
     return { spots: listed.filter(queryTest(query)).map(present) };
+  });
+
+  api.get('/spots/search', { schema: { querystring: searchQuerySchema } }, async ({ query }): Promise<SearchReply> => {
+    const { hits, total, hiddenCount, point } = searchOf(await context.catalogue.read()).find(query.q, {
+      accepts: queryTest(query),
+      limit: query.limit ?? SEARCH_LIMITS.defaultResults,
+    });
+    const present = await spotPresenter(context);
+    const spots = hits.map(({ spot, rank }) => ({ ...present(spot), rank }));
+    return { spots, total, hiddenCount, point: point ?? undefined };
   });
 
   api.get('/spots/:id', { schema: { params: z.object({ id: z.string() }) } }, async ({ params }) => {
