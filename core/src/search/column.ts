@@ -1,3 +1,5 @@
+import { endWithOneSlip, NO_MATCH } from './slip';
+
 /**
  * One line of text for each row, joined into one string. Without a JIT, a loop over 10,000 names costs far more than
  * one pass of the engine's own regular expressions over the same text.
@@ -15,11 +17,17 @@ export function columnOf(lines: readonly string[]): Column {
   return { text: `\n${lines.join('\n')}\n`, ends };
 }
 
-/** Visits each match of a pattern, anywhere or only where a word starts. */
+export interface Probe {
+  /** The source of a regular expression. */
+  pattern: string;
+  wordStartsOnly: boolean;
+  /** When set, the pattern only finds candidates, which must then spell these keys with at most one slip. */
+  slipOf?: string;
+}
+
 export function scanColumn(
   { text, ends }: Column,
-  pattern: string,
-  wordStartsOnly: boolean,
+  { pattern, wordStartsOnly, slipOf }: Probe,
   visit: (row: number, start: number, end: number) => void,
 ): void {
   const expression = new RegExp(wordStartsOnly ? `[\\n |]${pattern}` : pattern, 'g');
@@ -27,7 +35,9 @@ export function scanColumn(
   let row = 0;
   for (let match = expression.exec(text); match !== null; match = expression.exec(text)) {
     const start = match.index + lead;
+    const end = slipOf === undefined ? expression.lastIndex : endWithOneSlip(text, start, slipOf);
+    if (end === NO_MATCH) continue;
     while (ends[row]! < start) row++;
-    visit(row, start, expression.lastIndex);
+    visit(row, start, end);
   }
 }

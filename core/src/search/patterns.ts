@@ -5,7 +5,6 @@ import { FINALS, FIRST_SYLLABLE, INITIALS, LAST_SYLLABLE, PER_INITIAL, PER_VOWEL
 
 /** Spacing never matters. */
 const GAP = '[ |]?';
-const ANY_LETTER = '[^\\n |]';
 
 export const BEACH_WORDS = ['해수욕장', '해변', '비치'];
 const BEACH_WORD = new RegExp(`(${BEACH_WORDS.join('|')})`);
@@ -89,13 +88,12 @@ export function byEarPattern(text: string): string {
     .join(GAP);
 }
 
-/** The keys with one of them wrong, missing, extra or swapped with the next. */
-export function oneSlipPattern(keys: string): string {
-  const exact = keys.split('').map((key) => escaped(key) + GAP);
-  const from = (at: number): string => exact.slice(at).join('');
-  // Nested by position, so that a name is given up at its second difference.
-  return exact.reduceRight((later, key, at) => {
-    const swapped = at + 1 < exact.length ? `|${exact[at + 1]}${key}${from(at + 2)}` : '';
-    return `(?:${key}${later}|(?:${ANY_LETTER}${GAP})?${from(at + 1)}|${ANY_LETTER}${GAP}${from(at)}${swapped})`;
-  }, '');
+/**
+ * Where the keys may stand with one slip: either their opening is right, or the keys soon after it are. This only
+ * narrows the search, since an expression for every slip takes the engine far longer to compile than to run.
+ */
+export function slipCandidatePattern(keys: string): string {
+  const opening = Math.min(4, (keys.length - 1) >> 1);
+  const exact = (from: number, to: number): string => keys.slice(from, to).split('').map(escaped).join(GAP);
+  return `(?=${exact(0, opening)}|[^\\n]{${opening},${opening + 3}}${exact(opening + 1, opening + 5)})`;
 }

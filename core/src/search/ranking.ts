@@ -29,12 +29,12 @@ const LINE_BREAK = 10;
 const SPACE = 32;
 const ASIDE_CODE = ASIDE.charCodeAt(0);
 
-function fitNames(index: SpotIndex, term: Term): Grades {
-  const fits = new Uint8Array(index.size);
+function fitNames(index: SpotIndex, term: Term): Grades | null {
+  let fits: Grades | null = null;
   const column = index.names(term.script);
   const { text } = column;
   const lastTyped = term.text.charCodeAt(term.text.length - 1);
-  scanColumn(column, term.pattern, term.wordStartsOnly, (row, start, end) => {
+  scanColumn(column, term, (row, start, end) => {
     const before = text.charCodeAt(start - 1);
     let fit = before === SPACE || before === ASIDE_CODE ? LATER_WORD : INSIDE;
     if (before === LINE_BREAK) {
@@ -43,44 +43,50 @@ function fitNames(index: SpotIndex, term: Term): Grades {
       if (after === LINE_BREAK || after === ASIDE_CODE) fit = asTyped && after === LINE_BREAK ? EXACT : EQUIVALENT;
       else fit = asTyped ? PREFIX : UNFINISHED_PREFIX;
     }
+    fits ??= new Uint8Array(index.size);
     if (fits[row] === 0 || fit < fits[row]!) fits[row] = fit;
   });
   return fits;
 }
 
-function fitAreas(index: SpotIndex, term: Term): Grades {
-  const column = index.areas(term.script);
-  const fits = new Uint8Array(column.ends.length);
+function fitAreas(index: SpotIndex, term: Term): Grades | null {
   // One letter starts some word of nearly every area.
-  if (term.text.length < 2) return fits;
-  scanColumn(column, term.isRegion ? `${term.pattern}(?=[ \\n])` : term.pattern, true, (row) => {
-    fits[row] = term.isRegion ? REGION : ADDRESS;
+  if (term.text.length < 2) return null;
+  let fits: Grades | null = null;
+  const column = index.areas(term.script);
+  const pattern = term.isRegion ? `${term.pattern}(?=[ \\n])` : term.pattern;
+  scanColumn(column, { ...term, pattern, wordStartsOnly: true }, (row) => {
+    (fits ??= new Uint8Array(column.ends.length))[row] = term.isRegion ? REGION : ADDRESS;
   });
   return fits;
 }
 
-function gradeTerm(index: SpotIndex, term: Term, nameFits: Grades): Grades {
+function gradeRows(index: SpotIndex, term: Term, nameFits: Grades | null, areaFits: Grades | null): Grades {
   const { size } = index;
   const { areaRows, traits } = index.facts();
-  const areaFits = fitAreas(index, term);
   const wanted = term.traits;
   // 남해 is a county, and only by chance inside 부남해변.
   const worstNameFit = term.isRegion ? LATER_WORD : INSIDE;
   const grades = new Uint8Array(size);
-
   for (let row = 0; row < size; row++) {
-    const name = nameFits[row]!;
-    const area = areaFits[areaRows[row]!]!;
-    if ((traits[row]! & wanted) !== 0) grades[row] = TRAIT_OR_NAMESAKE;
+    const name = nameFits === null ? 0 : nameFits[row]!;
+    const area = areaFits === null ? 0 : areaFits[areaRows[row]!]!;
+    if (wanted !== 0 && (traits[row]! & wanted) !== 0) grades[row] = TRAIT_OR_NAMESAKE;
     else if (name === 0 || name > worstNameFit) grades[row] = area;
     else if (area === REGION) grades[row] = TRAIT_OR_NAMESAKE;
     else grades[row] = name === INSIDE ? INSIDE_NAME : NAME_WORD;
   }
+  return grades;
+}
 
-  if (term.script !== 'keys' && !term.isRegion && wanted === 0 && /^\d|^[^ㄱ-ㅎ]./.test(term.text)) {
+function gradeTerm(index: SpotIndex, term: Term, nameFits: Grades | null): Grades | null {
+  const areaFits = fitAreas(index, term);
+  let grades = nameFits || areaFits || term.traits !== 0 ? gradeRows(index, term, nameFits, areaFits) : null;
+  const mayBeStreet = term.script === 'plain' ? /^\d|^[^ㄱ-ㅎ]./.test(term.text) : !term.wordStartsOnly;
+  if (mayBeStreet && !term.isRegion && term.traits === 0) {
     const streets = index.streets();
-    scanColumn(streets, term.pattern, false, (row, start) => {
-      if (grades[row] === 0 && ' \n-('.includes(streets.text[start - 1]!)) grades[row] = ADDRESS;
+    scanColumn(streets, { pattern: term.pattern, wordStartsOnly: false }, (row, start) => {
+      if (' \n-('.includes(streets.text[start - 1]!)) (grades ??= new Uint8Array(index.size))[row] ||= ADDRESS;
     });
   }
   return grades;
@@ -92,19 +98,13 @@ function gradeEvery<T>(items: readonly T[], grade: (item: T, isLast: boolean) =>
   for (const [at, item] of items.entries()) {
     const grades = grade(item, at === items.length - 1);
     if (grades === null) return null;
-    let matches = 0;
-    if (sum === null) matches = hasMatch(grades) ? 1 : 0;
+    if (sum === null) sum = grades;
     else {
-      for (let row = 0, size = grades.length; row < size; row++) {
-        if (sum[row] === 0) grades[row] = 0;
-        else if (grades[row] !== 0) {
-          grades[row]! += sum[row]! - 1;
-          matches++;
-        }
+      for (let row = 0, size = sum.length; row < size; row++) {
+        if (sum[row] !== 0) sum[row] = grades[row] === 0 ? 0 : sum[row]! + grades[row]! - 1;
       }
     }
-    if (matches === 0) return null;
-    sum = grades;
+    if (!hasMatch(sum)) return null;
   }
   return sum;
 }
@@ -114,8 +114,8 @@ function hasMatch(grades: Grades): boolean {
   return false;
 }
 
-function keepBetter(grades: Grades, others: Grades | null): Grades {
-  if (others === null) return grades;
+function keepBetter(grades: Grades | null, others: Grades | null): Grades | null {
+  if (grades === null || others === null) return grades ?? others;
   for (let row = 0, size = grades.length; row < size; row++) {
     const other = others[row]!;
     if (other !== 0 && (grades[row] === 0 || other < grades[row]!)) grades[row] = other;
@@ -132,12 +132,12 @@ export function gradeSpots(index: SpotIndex, words: readonly string[], leeway: L
   const whole = termFor(words.join(''), leeway, true, true);
   const wholeFits = fitNames(index, whole);
 
-  const gradeWord = (text: string, unfinished: boolean): Grades => {
+  const gradeWord = (text: string, unfinished: boolean): Grades | null => {
     if (text === words[0] && words.length === 1) return gradeTerm(index, whole, wholeFits);
     const term = termFor(text, leeway, unfinished, false);
     // Half of all names hold 계곡 or 해변, and the spot's type already answers for them.
     const isTypeWord = traitsNamed(text) > ACTIVITY_TRAITS;
-    return gradeTerm(index, term, isTypeWord ? new Uint8Array(index.size) : fitNames(index, term));
+    return gradeTerm(index, term, isTypeWord ? null : fitNames(index, term));
   };
 
   const grades = gradeEvery(telling, (word, isLast) => {
@@ -149,11 +149,11 @@ export function gradeSpots(index: SpotIndex, words: readonly string[], leeway: L
       gradeEvery(parts, (part, isLastPart) => gradeWord(part, isLast && isLastPart)),
     );
   });
-  if (grades === null && !hasMatch(wholeFits)) return null;
+  if (grades === null && wholeFits === null) return null;
 
   const result = grades ?? new Uint8Array(index.size);
   for (let row = 0, size = index.size; row < size; row++) {
-    const fit = wholeFits[row]!;
+    const fit = wholeFits === null ? 0 : wholeFits[row]!;
     const byWords = result[row]!;
     if (fit === 0) {
       if (byWords !== 0) result[row] = UNFINISHED_PREFIX + byWords;

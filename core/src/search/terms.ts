@@ -1,26 +1,24 @@
+import type { Probe } from './column';
 import { HAS_HANGUL, keysOf } from './hangul';
-import { byEarPattern, oneSlipPattern, typedPattern } from './patterns';
+import { byEarPattern, slipCandidatePattern, typedPattern } from './patterns';
 import { isRegion } from './regions';
 import type { Script } from './spotIndex';
-import { isFiller, traitsBegun, traitsNamed, traitsSpelt } from './traits';
+import { isFiller, traitsBegun, traitsMistyped, traitsNamed } from './traits';
 
 /** How far a word may be from what it finds. */
 export type Leeway = 'asTyped' | 'byEar' | 'oneSlip' | 'lastSyllable';
 
 /** One word of a query, ready to be looked for. */
-export interface Term {
+export interface Term extends Probe {
   text: string;
   script: Script;
-  pattern: string;
-  /** Short or forgiven words would be found inside far too many names. */
-  wordStartsOnly: boolean;
   isRegion: boolean;
   /** The types and activities that it may mean. */
   traits: number;
 }
 
-// Under five keys, one slip reaches most other words. Over the maximum, the pattern grows with the square.
-const SLIP_KEYS = { min: 5, max: 32 };
+/** With fewer keys, one slip reaches most other words. */
+const SLIP_KEYS_MIN = 5;
 const LONGEST_KNOWN_WORD = 12;
 
 export function termFor(text: string, leeway: Leeway, unfinished: boolean, alone: boolean): Term {
@@ -32,6 +30,7 @@ export function termFor(text: string, leeway: Leeway, unfinished: boolean, alone
     text,
     script: isLatin ? 'roman' : 'plain',
     pattern: typedPattern(text, unfinished),
+    // So short a word would be found inside far too many names.
     wordStartsOnly: isLatin ? text.length < 4 : keys.length < 2,
     isRegion: region,
     traits: traitsNamed(text) || (mayBeBegun ? traitsBegun(text) : 0),
@@ -42,10 +41,15 @@ export function termFor(text: string, leeway: Leeway, unfinished: boolean, alone
   if (leeway === 'byEar' && isLatin && text.length >= 4) {
     return { ...term, pattern: byEarPattern(text), wordStartsOnly: true };
   }
-  if (leeway === 'oneSlip' && keys.length >= SLIP_KEYS.min && keys.length <= SLIP_KEYS.max) {
-    const pattern = oneSlipPattern(keys);
-    const traits = term.traits || (keys.length <= LONGEST_KNOWN_WORD + 4 ? traitsSpelt(pattern) : 0);
-    return { ...term, script: isLatin ? 'roman' : 'keys', pattern, wordStartsOnly: true, traits };
+  if (leeway === 'oneSlip' && keys.length >= SLIP_KEYS_MIN) {
+    return {
+      ...term,
+      script: isLatin ? 'roman' : 'keys',
+      pattern: slipCandidatePattern(keys),
+      slipOf: keys,
+      wordStartsOnly: true,
+      traits: term.traits || traitsMistyped(keys),
+    };
   }
   // People add a syllable that the name lacks: 경포대 for 경포, or a particle as in 제주의.
   if (leeway === 'lastSyllable' && /^[가-힣]{3,}$/.test(text)) {

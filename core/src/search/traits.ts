@@ -2,6 +2,7 @@ import { getChoseong } from 'es-hangul';
 import { ACTIVITIES, activityBits, SPOT_TYPES, type Activity, type Spot, type SpotType } from '../spots/spot';
 import { keysOf } from './hangul';
 import { BEACH_WORDS } from './patterns';
+import { endWithOneSlip } from './slip';
 
 // A spot's traits are its activities and its type, a bit each.
 
@@ -68,10 +69,11 @@ export function traitsBegun(word: string): number {
   return traitsWhere((keys, initials) => keys.startsWith(typed) || initials.startsWith(word));
 }
 
-/** The traits of every word whose keys fit a pattern. */
-export function traitsSpelt(pattern: string): number {
-  const whole = new RegExp(`^${pattern}$`);
-  return traitsWhere((keys) => whole.test(keys));
+/** The traits of every word that is one slip from these keys. */
+export function traitsMistyped(typed: string): number {
+  return traitsWhere(
+    (keys) => Math.abs(keys.length - typed.length) <= 1 && endWithOneSlip(keys, 0, typed) === keys.length,
+  );
 }
 
 export function isFiller(word: string): boolean {
