@@ -39,12 +39,14 @@ export async function findPosition({ ask }: { ask: boolean }): Promise<void> {
       : Location.getForegroundPermissionsAsync());
     if (permission.status === Location.PermissionStatus.DENIED)
       return usePosition.setState({ fix: null, reason: 'denied' });
-    if (!permission.granted) return;
+    if (permission.status === Location.PermissionStatus.UNDETERMINED) return;
     if (!(await Location.hasServicesEnabledAsync())) return usePosition.setState({ fix: null, reason: 'off' });
     usePosition.setState({ reason: 'waiting' });
     const recent = await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS });
     if (recent) recordFix(recent);
-    recordFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+    // Without `maximumAge`, which only browsers read, the web module accepts a cached position of any age.
+    const options = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: ask, maximumAge: 30_000 };
+    recordFix(await Location.getCurrentPositionAsync(options));
   } catch {
     usePosition.setState({ reason: 'off' });
   }

@@ -1,0 +1,82 @@
+import type { Position } from '@waterspot/core/geo/position';
+import type { FilterOutcome, SpotFilter } from '@waterspot/core/spots/filter';
+import type { Spot } from '@waterspot/core/spots/spot';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SpotSearch, type PickedPlace } from '@/components/search/SpotSearch';
+import { SPACE } from '@/constants/tokens';
+import { useCatalogue } from '@/stores/catalogue';
+import { clearChoices } from '@/stores/finder';
+import { FilterRow } from './FilterRow';
+import { FilterSummary } from './FilterSummary';
+import { SavedLine } from './SavedLine';
+import { TypeMenu, TypePill } from './TypeMenu';
+
+/** What hangs open under the search field. */
+export type Dropdown = 'suggestions' | 'types' | null;
+
+interface Props {
+  filter: SpotFilter;
+  outcome: FilterOutcome<Spot>;
+  origin: Position | null;
+  inPanel: boolean;
+  dropdown: Dropdown;
+  onDropdown: (dropdown: Dropdown) => void;
+  onPickSpot: (spot: Spot) => void;
+  onPickPlace: (place: PickedPlace) => void;
+  /** Hints that follow the chips. */
+  children?: ReactNode;
+}
+
+/** The search field with its type menu, the chips, and the lines that say what they are doing. */
+export function FinderBar({
+  filter,
+  outcome,
+  origin,
+  inPanel,
+  dropdown,
+  onDropdown,
+  onPickSpot,
+  onPickPlace,
+  children,
+}: Props): ReactElement {
+  const ready = useCatalogue((state) => state.status === 'ready');
+  const toggleTypes = (): void => {
+    Keyboard.dismiss();
+    onDropdown(dropdown === 'types' ? null : 'types');
+  };
+  return (
+    <View style={styles.bar}>
+      <View style={styles.field}>
+        <SpotSearch
+          filter={filter}
+          origin={origin}
+          trailing={<TypePill open={dropdown === 'types'} onPress={toggleTypes} />}
+          open={dropdown === 'suggestions'}
+          onOpenChange={(open) => onDropdown(open ? 'suggestions' : null)}
+          onPickSpot={onPickSpot}
+          onPickPlace={onPickPlace}
+          onClearFilter={clearChoices}
+        />
+      </View>
+      <View style={[styles.under, dropdown === 'types' && styles.menuRoom]}>
+        <FilterRow counts={ready ? outcome.activityCounts : null} wrap={inPanel} />
+        <View style={styles.lines}>
+          {ready && <FilterSummary outcome={outcome} />}
+          <SavedLine />
+          {dropdown === null && children}
+        </View>
+        {dropdown === 'types' && <TypeMenu />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { zIndex: 1, pointerEvents: 'box-none' },
+  field: { paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
+  under: { paddingTop: SPACE.xs, pointerEvents: 'box-none' },
+  // Android drops touches on a child that sticks out of its parent.
+  menuRoom: { minHeight: 200 },
+  lines: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
+});

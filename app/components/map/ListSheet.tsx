@@ -1,0 +1,101 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { CORNER, FLOATING, SIZE, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+
+/** Folded, half and full. */
+export type SheetStop = 0 | 1 | 2;
+
+export const FOLDED_HEIGHT = SIZE.target + SPACE.lg;
+
+export function sheetHeights(screenHeight: number, topRoom: number): [number, number, number] {
+  const full = Math.max(3 * FOLDED_HEIGHT, screenHeight - topRoom);
+  return [
+    FOLDED_HEIGHT,
+    Math.max(2 * FOLDED_HEIGHT, Math.min(Math.round(screenHeight / 2), full - FOLDED_HEIGHT)),
+    full,
+  ];
+}
+
+// The sheet takes its handle as a component, and would remount one that changed with every render.
+const HandleContent = createContext<ReactNode>(null);
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+      <View style={styles.head}>{use(HandleContent)}</View>
+    </View>
+  );
+}
+
+interface Props {
+  heights: readonly [number, number, number];
+  stop: SheetStop;
+  onStop: (stop: SheetStop) => void;
+  head: ReactNode;
+  children: ReactNode;
+}
+
+/** The head drags the sheet and the list scrolls by itself, so its last row can be reached at any height. */
+export function ListSheet({ heights, stop, onStop, head, children }: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const folded = stop === 0;
+  const handle = (
+    <>
+      <View style={styles.tabs}>{head}</View>
+      <IconButton
+        label={t(folded ? 'list.open' : 'list.fold')}
+        icon={folded ? 'chevron-up' : 'chevron-down'}
+        tone="muted"
+        onPress={() => onStop(folded ? 1 : 0)}
+      />
+    </>
+  );
+  return (
+    <HandleContent value={handle}>
+      <BottomSheet
+        index={stop}
+        snapPoints={[...heights]}
+        onChange={(index) => index >= 0 && onStop(index as SheetStop)}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={styles.sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        {children}
+      </BottomSheet>
+    </HandleContent>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  sheet: {
+    ...FLOATING,
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+    backgroundColor: palette.surface,
+  },
+  handle: { height: FOLDED_HEIGHT, justifyContent: 'space-between' },
+  grip: {
+    width: 40,
+    height: SPACE.xs,
+    marginTop: SPACE.sm,
+    alignSelf: 'center',
+    borderRadius: CORNER.round,
+    backgroundColor: palette.line,
+  },
+  head: { flexDirection: 'row', paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  tabs: { flex: 1 },
+}));

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { CHROME_TEXT_SCALE, CORNER, FLOATING, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+
+interface Props {
+  /** Null where there is no map to move, or no room for its buttons. */
+  camera: { onZoom: (steps: number) => void; onLocate: () => void } | null;
+}
+
+/** SOS on the left and the column of map buttons on the right, along the map's lower edge. */
+export function MapButtons({ camera }: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.edge}>
+      <Tap label={t('sos')} onPress={() => navigation.navigate('Sos')} style={styles.sos}>
+        <Icon name="call" size="sm" tone="onFill" />
+        <Txt variant="strong" tone="onFill" maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
+          {t('sos')}
+        </Txt>
+      </Tap>
+      <View style={styles.column}>
+        {camera && (
+          <>
+            <IconButton
+              label={t('zoomIn')}
+              icon="add"
+              tone="muted"
+              onPress={() => camera.onZoom(1)}
+              style={styles.button}
+            />
+            <IconButton
+              label={t('zoomOut')}
+              icon="remove"
+              tone="muted"
+              onPress={() => camera.onZoom(-1)}
+              style={styles.button}
+            />
+            <IconButton
+              label={t('locate')}
+              icon="locate-outline"
+              tone="muted"
+              onPress={camera.onLocate}
+              style={styles.button}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  edge: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  column: { gap: SPACE.sm, pointerEvents: 'box-none' },
+  button: { ...FLOATING, borderRadius: CORNER.md, backgroundColor: palette.surface },
+  sos: {
+    ...FLOATING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    borderRadius: CORNER.md,
+    backgroundColor: palette.dangerFill,
+  },
+}));

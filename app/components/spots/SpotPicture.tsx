@@ -1,0 +1,26 @@
+import type { Spot } from '@waterspot/core/spots/spot';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { SIZE } from '@/constants/tokens';
+import { usePalette } from '@/hooks/usePalette';
+
+/** The picture at a card's left: the type's glyph on its tint. */
+export function SpotPicture({ spot }: { spot: Spot }): ReactElement {
+  const backgroundColor = usePalette()[`${spot.type}Tint`];
+  return (
+    <View style={[styles.picture, { backgroundColor }]}>
+      <Icon name={spot.type} size="xl" tone={spot.type} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    width: '24%',
+    maxWidth: SIZE.picture,
+    minHeight: SIZE.picture,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

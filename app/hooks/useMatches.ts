@@ -1,0 +1,18 @@
+import { applyFilter, type FilterOutcome, type SpotFilter } from '@waterspot/core/spots/filter';
+import type { Spot } from '@waterspot/core/spots/spot';
+import { useMemo } from 'react';
+import { useCatalogue } from '@/stores/catalogue';
+import { DEPTH_BANDS, useFinder } from '@/stores/finder';
+
+/** The user's choices as a filter, and what it lets through of the saved catalogue. */
+export function useMatches(): { filter: SpotFilter; outcome: FilterOutcome<Spot> } {
+  const spots = useCatalogue((state) => state.spots);
+  const choices = useFinder((state) => state.choices);
+  const filter = useMemo((): SpotFilter => {
+    const { activities, types, depth, parking } = choices;
+    const depths = depth === null ? { minDepth: null, maxDepth: null } : DEPTH_BANDS[depth];
+    return { activities, types, parking, ...depths, only: null };
+  }, [choices]);
+  const outcome = useMemo(() => applyFilter(spots, filter), [spots, filter]);
+  return { filter, outcome };
+}

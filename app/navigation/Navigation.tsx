@@ -1,0 +1,46 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PALETTES } from '@/constants/tokens';
+import { useScheme } from '@/hooks/usePalette';
+import { RootStack } from './RootStack';
+import type { StackRoutes } from './routes';
+
+const config: LinkingOptions<StackRoutes>['config'] = {
+  // A shared link opens over the map, so that going back has somewhere to go.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Map: '' } },
+    Spot: 'spot/:id',
+    Sos: 'sos',
+  },
+};
+
+function themeOf(scheme: 'light' | 'dark'): Theme {
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { accent, ground, surface, ink, line } = PALETTES[scheme];
+  return {
+    ...base,
+    colors: { ...base.colors, primary: accent, background: ground, card: surface, text: ink, border: line },
+  };
+}
+
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer
+      theme={themeOf(useScheme())}
+      linking={{ prefixes: [createURL('/')], config }}
+      documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}
