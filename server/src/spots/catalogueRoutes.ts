@@ -44,7 +44,8 @@ const wholeCatalogue = oncePer((snapshot: Snapshot) =>
 export function catalogueRoutes(api: Api, context: Context): void {
   const { catalogue } = context;
 
-  api.get('/catalogue', { schema: { querystring: syncQuerySchema } }, async ({ query }, reply) => {
+  // Helmet builds its policy anew for each request, which costs more than the rest of a poll. JSON needs only nosniff.
+  api.get('/catalogue', { helmet: false, schema: { querystring: syncQuerySchema } }, async ({ query }, reply) => {
     const { epoch, since, crowdTag } = query;
     let snapshot = await catalogue.read();
     if (epoch === snapshot.epoch && since !== undefined && since > snapshot.revision) {
@@ -55,7 +56,7 @@ export function catalogueRoutes(api: Api, context: Context): void {
     const crowds = await readCrowds(context);
     const withCrowds = crowdTag !== crowds.tag;
 
-    reply.header('cache-control', 'no-store');
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     if (epoch === snapshot.epoch && since !== undefined && since <= snapshot.revision) {
       return catalogueReply(snapshot, crowds, withCrowds, since);
     }

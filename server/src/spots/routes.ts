@@ -13,6 +13,7 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { sendList } from '../http/streamedList';
 import { oncePer, type Snapshot } from './catalogue';
 import { requireListedSpot } from './lookup';
 import { spotPresenter } from './replies';
@@ -26,10 +27,10 @@ function queryTest(query: SpotQuery): (spot: Spot) => boolean {
 }
 
 export function spotRoutes(api: Api, context: Context): void {
-  api.get('/spots', { schema: { querystring: spotQuerySchema } }, async ({ query }) => {
+  api.get('/spots', { schema: { querystring: spotQuerySchema } }, async ({ query }, reply) => {
     const { listed } = await context.catalogue.read();
     const present = await spotPresenter(context);
-    return { spots: listed.filter(queryTest(query)).map(present) };
+    return sendList(reply, 'spots', listed.filter(queryTest(query)), present);
   });
 
   api.get('/spots/search', { schema: { querystring: searchQuerySchema } }, async ({ query }): Promise<SearchReply> => {
