@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { chromium } from 'playwright-core';
 import { expect, onTestFinished, test } from 'vitest';
+import { launchChromium } from './support/chromium';
 
 const WORKER = readFileSync(new URL('../app/public/service-worker.js', import.meta.url), 'utf8');
 
@@ -25,7 +25,7 @@ async function visitSite() {
     );
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const browser = await launchChromium();
   onTestFinished(async () => {
     await browser.close();
     server.close().closeAllConnections();

@@ -1,0 +1,40 @@
+import { expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+
+import { App } from '@/App';
+
+import savedByFormat1 from './fixtures/phone-cache-1.json';
+import { serveApi } from './support/api';
+
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual<typeof import('react-native')>('react-native');
+  return { __esModule: true, default: View, Marker: (props: object) => <View {...props} testID="pin" /> };
+});
+jest.mock('expo-linking', () => ({ createURL: () => 'test://' }));
+
+const PHONE = { x: 0, y: 0, width: 390, height: 760 };
+const pins = () => screen.queryAllByTestId('pin').map((pin) => pin.props.identifier as string);
+
+it('starts with no network and shows pins, the filter, the list and hazards', async () => {
+  await AsyncStorage.multiSet(Object.entries(savedByFormat1));
+  serveApi(() => 'offline');
+  render(<App />);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  // Nothing measures views here.
+  for (const view of screen.root.findAll((node) => typeof node.type === 'string' && node.props.onLayout)) {
+    fireEvent(view, 'layout', { nativeEvent: { layout: PHONE }, persist: () => {} });
+  }
+
+  await screen.findByText(/^Offline · spots saved/, {}, { timeout: 20_000 });
+  expect(pins().sort()).toEqual(['spot-0', 'spot-1', 'spot-2']);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /^Snorkeling/ }));
+  expect(pins()).toEqual(['spot-1']);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show the list' }));
+  const list = within(await screen.findByLabelText('List of spots'));
+  expect(list.queryByText('시험 계곡')).toBeNull();
+  fireEvent.press(list.getByText('시험 해변'));
+  expect(await screen.findByText('이안류 주의')).toBeTruthy();
+});
