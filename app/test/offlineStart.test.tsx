@@ -1,6 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '@/App';
 
@@ -20,11 +20,7 @@ it('starts with no network and shows pins, the filter, the list and hazards', as
   await AsyncStorage.multiSet(Object.entries(savedByFormat1));
   serveApi(() => 'offline');
   render(<App />);
-  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
-  // Nothing measures views here.
-  for (const view of screen.root.findAll((node) => typeof node.type === 'string' && node.props.onLayout)) {
-    fireEvent(view, 'layout', { nativeEvent: { layout: PHONE }, persist: () => {} });
-  }
+  fireEvent(await screen.findByTestId('measured'), 'layout', { nativeEvent: { layout: PHONE } });
 
   await screen.findByText(/^Offline · spots saved/, {}, { timeout: 20_000 });
   expect(pins().sort()).toEqual(['spot-0', 'spot-1', 'spot-2']);
@@ -32,7 +28,6 @@ it('starts with no network and shows pins, the filter, the list and hazards', as
   fireEvent.press(screen.getByRole('checkbox', { name: /^Snorkeling/ }));
   expect(pins()).toEqual(['spot-1']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show the list' }));
   const list = within(await screen.findByLabelText('List of spots'));
   expect(list.queryByText('시험 계곡')).toBeNull();
   fireEvent.press(list.getByText('시험 해변'));
