@@ -4,6 +4,7 @@ import { metresBetween } from '../src/geo/position';
 import { orderHits } from '../src/search/hits';
 import { romanName } from '../src/search/romanName';
 import { createSpotSearch } from '../src/search/spotSearch';
+import { listSuggestions } from '../src/search/suggestions';
 import { NO_FILTER, spotTest } from '../src/spots/filter';
 import type { Spot } from '../src/spots/spot';
 import { keystrokesOf } from './support/keystrokes';
@@ -136,6 +137,15 @@ describe('towns', () => {
   it('offers both of two that share a name, the nearer first', () => {
     expect(townsFor('고성')).toEqual(['강원 고성군', '경남 고성군']);
     expect(townsFor('고성', BUSAN)).toEqual(['경남 고성군', '강원 고성군']);
+  });
+
+  it.each([
+    ['가평', 'town'],
+    ['부산', 'town'],
+    ['대전', 'town'],
+    ['해운대', 'spot'],
+  ])('leads the suggestions for %s with a %s', (query, kind) => {
+    expect(listSuggestions(search.find(query))[0]?.kind).toBe(kind);
   });
 
   it('offers none when the query asks for spots', () => {

@@ -1,8 +1,18 @@
 import type { Position } from '@waterspot/core/geo/position';
+import { listSuggestions, type Suggestion } from '@waterspot/core/search/suggestions';
+import { tidyQuery } from '@waterspot/core/search/words';
 import type { SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useSuggestions } from '@/hooks/useSuggestions';
+import { showSpotNow, useCatalogue } from '@/stores/catalogue';
+import { rememberSearch } from '@/stores/recentSearches';
+import { suggestionTitle } from './describeSuggestion';
+import { RecentSearches } from './RecentSearches';
+import { SearchField } from './SearchField';
+import { SuggestionList } from './SuggestionList';
 
 export interface PickedPlace extends Position {
   label: string;
@@ -23,7 +33,53 @@ interface Props {
   onClearFilter: () => void;
 }
 
+/** The server may know a spot that the catalogue has not heard of yet, and the map needs it for its pin. */
+function inCatalogue(spot: Spot): Spot {
+  const known = useCatalogue.getState().spots.find(({ id }) => id === spot.id);
+  if (!known) showSpotNow(spot);
+  return known ?? spot;
+}
+
 /** The field and, in the flow under it, its suggestions. The map screen gives it its place and side margins. */
-export function SpotSearch({ trailing }: Props): ReactElement {
-  return <View>{trailing}</View>;
+export function SpotSearch({
+  filter,
+  origin,
+  trailing,
+  open,
+  onOpenChange,
+  onPickSpot,
+  onPickPlace,
+  onClearFilter,
+}: Props): ReactElement {
+  const language = useLanguage();
+  const [text, setText] = useState('');
+  const query = open ? tidyQuery(text) : '';
+  const found = useSuggestions(query, filter, origin);
+
+  function pick(suggestion: Suggestion | undefined): void {
+    if (!suggestion) return;
+    const label = suggestionTitle(suggestion, language);
+    rememberSearch(label);
+    onOpenChange(false);
+    if (suggestion.kind === 'spot') return onPickSpot(inCatalogue(suggestion.spot));
+    const { lat, lng } = suggestion.kind === 'town' ? suggestion.town : suggestion.point;
+    onPickPlace({ lat, lng, label, kind: suggestion.kind });
+  }
+
+  return (
+    <View>
+      <SearchField
+        text={text}
+        onTextChange={setText}
+        open={open}
+        onOpenChange={onOpenChange}
+        onSubmit={() => pick(listSuggestions(found)[0])}
+        trailing={trailing}
+      />
+      {open && query === '' && <RecentSearches onPick={setText} />}
+      {query !== '' && (
+        <SuggestionList query={query} found={found} origin={origin} onPick={pick} onClearFilter={onClearFilter} />
+      )}
+    </View>
+  );
 }

@@ -1,7 +1,5 @@
+import { SEARCH_LIMITS } from '../spots/query';
 import { keysOf } from './hangul';
-
-/** The longest query, in characters. */
-export const QUERY_MAX = 100;
 
 /** In folded text, the mark between a name and a second name in brackets. */
 export const ASIDE = '|';
@@ -32,9 +30,9 @@ export function wordsOf(text: string): string[] {
 /** Queries that differ only in spacing or Unicode form become one. Case stays: on the wrong layout it is Shift. */
 export function tidyQuery(query: string): string {
   return query
-    .slice(0, QUERY_MAX * 3)
+    .slice(0, SEARCH_LIMITS.queryMax * 3)
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .trim()
-    .slice(0, QUERY_MAX);
+    .slice(0, SEARCH_LIMITS.queryMax);
 }

@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { savedState } from '@/utils/storage';
+
+const KEPT = 8;
+
+/** What the user last picked from search, newest first. It stays on the device. */
+export const useRecentSearches = create<{ texts: string[] }>()(
+  persist((): { texts: string[] } => ({ texts: [] }), {
+    name: 'recent-searches',
+    storage: savedState,
+    merge: (saved) => {
+      const texts = (saved as { texts?: unknown } | undefined)?.texts;
+      return { texts: Array.isArray(texts) ? texts.filter((text) => typeof text === 'string') : [] };
+    },
+  }),
+);
+
+export function rememberSearch(text: string): void {
+  useRecentSearches.setState(({ texts }) => ({
+    texts: [text, ...texts.filter((other) => other !== text)].slice(0, KEPT),
+  }));
+}
+
+export function forgetSearches(): void {
+  useRecentSearches.setState({ texts: [] });
+}
