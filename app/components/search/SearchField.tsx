@@ -36,7 +36,7 @@ export function SearchField({ text, onTextChange, open, onOpenChange, onSubmit, 
   }, [open, onOpenChange]);
 
   return (
-    <View role="search" style={[styles.field, open && styles.active]}>
+    <View style={[styles.field, open && styles.active]}>
       {open ? (
         <IconButton label={t('close')} icon="chevron-back" onPress={() => onOpenChange(false)} />
       ) : (
