@@ -3,7 +3,7 @@ import L from 'leaflet';
 import { CoastLayer } from './base/coastLayer';
 import { MAP_INKS } from './base/inks';
 import { addPlaceNames } from './base/nameLayer';
-import { addWhereabouts } from './base/whereabouts';
+import { ABOVE_SHEET, addWhereabouts } from './base/whereabouts';
 
 export interface BaseMapOptions {
   dark: boolean;
@@ -26,16 +26,21 @@ function creditControl(credit: string, style: Partial<CSSStyleDeclaration>): L.C
   return control;
 }
 
-/** Puts the operator's tiles, or else the drawn coast and town names, under the pins. Returns their remover. */
+/**
+ * Puts the operator's tiles, or else the drawn coast and town names, under the pins of a map that has its view.
+ * Returns their remover.
+ */
 export function addBaseMap(map: L.Map, { dark, language, tileUrl, tileAttribution }: BaseMapOptions): () => void {
   const inks = MAP_INKS[dark ? 'dark' : 'light'];
   map.getContainer().style.background = inks.sea;
 
+  map.attributionControl?.remove();
   const ground = (tileUrl ? L.tileLayer(tileUrl) : new CoastLayer(inks)).addTo(map);
   const credit = creditControl((tileUrl ? tileAttribution : COAST_CREDIT) ?? '', {
     color: inks.name,
     background: inks.land,
     pointerEvents: 'none',
+    marginBottom: ABOVE_SHEET,
   }).addTo(map);
   const removeNames = tileUrl ? null : addPlaceNames(map, language, inks);
   const removeWhereabouts = addWhereabouts(map, language, tileUrl ? MAP_INKS.light : inks);

@@ -5,9 +5,13 @@ import { placeNames } from './placeNames';
 
 const PANE = 'placeNames';
 const LINE_HEIGHT = 16;
-const GAP = 7;
+const GAP = 4;
+/** A name steps this far down or up to clear a pin or another name, and is left out if none of these does. */
+const NUDGES = [0, 10, -10, 20, -20];
+const PIN_REACH = L.point(17, 18);
 const SHIFT = { above: -11, below: 11 };
 const fontOf = (major: boolean) => `${major ? '600 13px' : '500 12px'}/${LINE_HEIGHT}px system-ui, sans-serif`;
+const around = (centre: L.Point, reach: L.Point) => L.bounds(centre.subtract(reach), centre.add(reach));
 
 /** Writes place names between the land and the pins, and returns their remover. */
 export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): () => void {
@@ -31,21 +35,30 @@ export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): ()
     return { ...name, element, half: L.point(ruler.measureText(name.text).width / 2, LINE_HEIGHT / 2) };
   });
 
-  // Names out of view take their room too, so that a pan never swaps one name for another.
+  function pinRooms(): L.Bounds[] {
+    const rooms: L.Bounds[] = [];
+    map.eachLayer((layer) => {
+      if (layer instanceof L.Marker) rooms.push(around(map.latLngToLayerPoint(layer.getLatLng()), PIN_REACH));
+    });
+    return rooms;
+  }
+
+  // Names out of view take their room too, so that a pan seldom swaps one name for another.
   function arrange() {
     const zoom = map.getZoom();
     const view = map.getBounds().pad(0.75);
-    const taken: L.Bounds[] = [];
+    const taken = pinRooms();
     const shown: HTMLElement[] = [];
     for (const { lat, lng, fromZoom, untilZoom, side, element, half } of names) {
       if (zoom < fromZoom || zoom >= untilZoom) continue;
-      const centre = map.latLngToLayerPoint([lat, lng]).add([0, side ? SHIFT[side] : 0]);
-      const reach = half.add([GAP, GAP / 2]);
-      const room = L.bounds(centre.subtract(reach), centre.add(reach));
-      if (taken.some((other) => other.overlaps(room))) continue;
-      taken.push(room);
+      const home = map.latLngToLayerPoint([lat, lng]).add([0, side ? SHIFT[side] : 0]);
+      const room = NUDGES.map((nudge) => around(home.add([0, nudge]), half.add([GAP, 0]))).find(
+        (tried) => !taken.some((other) => other.overlaps(tried)),
+      );
+      if (!room) continue;
+      taken.push(room.pad(0.1));
       if (!view.contains([lat, lng])) continue;
-      const corner = centre.subtract(half).round();
+      const corner = room.getCenter().subtract(half).round();
       element.style.left = `${corner.x}px`;
       element.style.top = `${corner.y}px`;
       shown.push(element);
@@ -53,11 +66,19 @@ export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): ()
     pane.replaceChildren(...shown);
   }
 
-  const events = { zoom: arrange, moveend: arrange, viewreset: arrange, load: arrange };
+  // Pins come and go by the dozen, so the names follow once a frame.
+  let frame = 0;
+  function arrangeSoon() {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(arrange);
+  }
+
+  const events = { zoom: arrange, moveend: arrangeSoon, layeradd: arrangeSoon, layerremove: arrangeSoon };
   map.on(events);
-  if (map.getZoom() !== undefined) arrange();
+  arrange();
   return () => {
     map.off(events);
+    cancelAnimationFrame(frame);
     pane.replaceChildren();
   };
 }
