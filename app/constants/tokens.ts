@@ -71,6 +71,7 @@ export const TEXT_STYLES = {
   strong: { fontSize: 15, lineHeight: 22, fontWeight: '600' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  chip: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;

@@ -54,7 +54,7 @@ export async function openPhone(url: string, { path = '/', keepNotice, prepare, 
   await prepare?.(context);
   const page = await context.newPage();
   await page.goto(path);
-  if (path === '/' && !keepNotice) await button(page, /^(Got it|확인했어요|확인)$/).click();
+  if (path === '/' && !keepNotice) await button(page, /^(Got it|확인)$/).click();
   return page;
 }
 

@@ -2,12 +2,12 @@ import { ACTIVITIES, type Activity } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { choose, DEPTH_BANDS, useFinder } from '@/stores/finder';
 import { ACTIVITY_ICONS } from '@/utils/spotWords';
 import { toggled } from '@/utils/toggled';
+import { FilterChip } from './FilterChip';
 
 const DEPTHS = Object.keys(DEPTH_BANDS) as (keyof typeof DEPTH_BANDS)[];
 
@@ -28,12 +28,12 @@ export function FilterRow({ counts, wrap }: Props): ReactElement {
       {ACTIVITIES.map((activity) => {
         const name = t(`common:activity.${activity}`);
         return (
-          <Chip
+          <FilterChip
             key={activity}
             text={name}
             label={counts ? t('filter.chip', { name, total: counts[activity] }) : name}
             icon={ACTIVITY_ICONS[activity]}
-            count={counts?.[activity]}
+            note={counts?.[activity]}
             on={activities.includes(activity)}
             onPress={() => choose({ activities: toggled(activities, activity) })}
           />
@@ -41,16 +41,23 @@ export function FilterRow({ counts, wrap }: Props): ReactElement {
       })}
       <View style={styles.divider} />
       {DEPTHS.map((band) => (
-        <Chip
+        <FilterChip
           key={band}
           text={t(`filter.${band}`)}
           icon="depth"
+          note={t('filter.depth')}
+          label={`${t('filter.depth')} ${t(`filter.${band}`)}`}
           on={depth === band}
           onPress={() => choose({ depth: depth === band ? null : band })}
         />
       ))}
       <View style={styles.divider} />
-      <Chip text={t('filter.parking')} icon="car-outline" on={parking} onPress={() => choose({ parking: !parking })} />
+      <FilterChip
+        text={t('filter.parking')}
+        icon="car-outline"
+        on={parking}
+        onPress={() => choose({ parking: !parking })}
+      />
     </View>
   );
 
@@ -69,7 +76,7 @@ export function FilterRow({ counts, wrap }: Props): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   scroller: { flexGrow: 0 },
-  chips: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xs, paddingHorizontal: SPACE.lg },
+  chips: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.lg },
   wrapped: { flexWrap: 'wrap' },
   divider: { width: 1, height: 20, marginHorizontal: SPACE.hair, backgroundColor: palette.outline },
 }));

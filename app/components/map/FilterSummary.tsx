@@ -17,7 +17,7 @@ export function FilterSummary({ outcome }: { outcome: FilterOutcome<Spot> }): Re
   const choices = [
     ...activities.map((activity) => t(`common:activity.${activity}`)),
     ...types.map((type) => t(`common:type.${type}`)),
-    ...(depth ? [t(`filter.${depth}`)] : []),
+    ...(depth ? [`${t('filter.depth')} ${t(`filter.${depth}`)}`] : []),
     ...(parking ? [t('filter.parking')] : []),
   ];
   if (choices.length === 0) return null;

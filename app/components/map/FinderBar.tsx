@@ -75,8 +75,8 @@ export function FinderBar({
 const styles = StyleSheet.create({
   bar: { zIndex: 1, pointerEvents: 'box-none' },
   field: { paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
-  under: { paddingTop: SPACE.xs, pointerEvents: 'box-none' },
+  under: { gap: SPACE.xs, paddingTop: SPACE.sm, pointerEvents: 'box-none' },
   // Android drops touches on a child that sticks out of its parent.
-  menuRoom: { minHeight: 200 },
+  menuRoom: { minHeight: 204 },
   lines: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
 });

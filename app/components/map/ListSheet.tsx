@@ -69,7 +69,7 @@ export function ListSheet({ heights, stop, onStop, head, children }: Props): Rea
         enableOverDrag={false}
         handleComponent={Handle}
         backgroundComponent={null}
-        style={styles.sheet}
+        style={[styles.sheet, !folded && styles.raised]}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -81,12 +81,8 @@ export function ListSheet({ heights, stop, onStop, head, children }: Props): Rea
 }
 
 const useStyles = themedStyles((palette) => ({
-  sheet: {
-    ...FLOATING,
-    borderTopLeftRadius: CORNER.sheet,
-    borderTopRightRadius: CORNER.sheet,
-    backgroundColor: palette.surface,
-  },
+  sheet: { ...FLOATING, backgroundColor: palette.surface },
+  raised: { borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
   handle: { height: FOLDED_HEIGHT, justifyContent: 'space-between' },
   grip: {
     width: 40,

@@ -61,7 +61,13 @@ export function MapButtons({ camera }: Props): ReactElement {
 const useStyles = themedStyles((palette) => ({
   edge: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
   column: { gap: SPACE.sm, pointerEvents: 'box-none' },
-  button: { ...FLOATING, borderRadius: CORNER.md, backgroundColor: palette.surface },
+  button: {
+    ...FLOATING,
+    borderRadius: CORNER.md,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
   sos: {
     ...FLOATING,
     flexDirection: 'row',

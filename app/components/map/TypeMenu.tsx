@@ -99,6 +99,8 @@ const useStyles = themedStyles((palette) => ({
     minWidth: 200,
     paddingVertical: SPACE.xs,
     borderRadius: CORNER.lg,
+    borderWidth: 1,
+    borderColor: palette.line,
     backgroundColor: palette.surface,
   },
   option: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg },

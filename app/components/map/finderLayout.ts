@@ -1,5 +1,5 @@
 import type { Insets, Size } from '@waterspot/core/map/camera';
-import { CORNER, SIZE, SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { FOLDED_HEIGHT, sheetHeights } from './ListSheet';
 
 export interface FinderLayout {
@@ -12,16 +12,16 @@ export interface FinderLayout {
 }
 
 /** The search field, the chips and the line that sums them up. */
-const BAR_HEIGHT = SPACE.sm + SIZE.field + SPACE.xs + 2 * SIZE.target + SPACE.sm;
+const BAR_HEIGHT = SPACE.sm + SIZE.field + SPACE.xs + 2 * SIZE.target + SPACE.lg;
 const MARGIN = SIZE.target;
 const BUTTON_COLUMN = SPACE.lg + SIZE.target + SIZE.target / 2 + SPACE.sm;
 
 export function finderLayout(screen: Size, safeTop: number, hasMap: boolean): FinderLayout {
   const panel = !hasMap || screen.width >= SIZE.wide;
-  // The map ends under the folded sheet's corners, so its credits show and "in view" means what can be seen.
+  // The map ends at the folded sheet, so its credits show and "in view" means what can be seen.
   const mapSize = panel
     ? { width: Math.max(SIZE.panel, screen.width - SIZE.panel), height: screen.height }
-    : { width: screen.width, height: screen.height - FOLDED_HEIGHT + CORNER.sheet };
+    : { width: screen.width, height: screen.height - FOLDED_HEIGHT };
   const top = panel ? MARGIN : safeTop + BAR_HEIGHT + SIZE.target / 2;
   return {
     panel,

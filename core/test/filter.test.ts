@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { applyFilter, NO_FILTER, spotTest } from '../src/spots/filter';
+import { ACTIVITIES } from '../src/spots/spot';
+import { anyFilter, anySpots, idsOf, plainScan } from './support/finding';
+import { starterSpots } from './support/starterSpots';
+
+const filtered = (choices) => applyFilter(starterSpots, { ...NO_FILTER, ...choices });
+
+test('no choice lets every starter spot through, with the published counts', () => {
+  const { matches, activityCounts } = filtered({});
+  expect(matches).toHaveLength(803);
+  expect(activityCounts).toEqual({ play: 762, scuba: 43, snorkel: 35, freedive: 26 });
+});
+
+test('two activities give their union once each, and sea with freediving gives no pools', () => {
+  const union = new Set([
+    ...filtered({ activities: ['snorkel'] }).matches,
+    ...filtered({ activities: ['scuba'] }).matches,
+  ]);
+  expect(idsOf(filtered({ activities: ['snorkel', 'scuba'] }).matches)).toEqual(idsOf([...union]));
+  expect(filtered({ activities: ['freedive'], types: ['sea'] }).matches).toEqual([]);
+});
+
+test('an unknown depth is never shallow, and is counted as left out', () => {
+  const { matches, unknownCount } = filtered({ maxDepth: 1.5 });
+  expect(matches.every((spot) => spot.depthM !== null && spot.depthM <= 1.5)).toBe(true);
+  expect(unknownCount).toBe(803 - 160);
+});
+
+test('a set of ids narrows the other choices', () => {
+  const pool = starterSpots.find((spot) => spot.type === 'pool');
+  const valley = starterSpots.find((spot) => spot.type === 'valley');
+  expect(filtered({ only: new Set([pool.id, valley.id]), types: ['pool'] }).matches).toEqual([pool]);
+});
+
+test('matches, chip counts and the unknown count agree with a plain scan', () => {
+  fc.assert(
+    fc.property(anySpots, anyFilter, (spots, filter) => {
+      const { matches, activityCounts, unknownCount } = applyFilter(spots, filter);
+      expect(matches).toEqual(plainScan(spots, filter));
+      expect(spots.filter(spotTest(filter))).toEqual(matches);
+      for (const activity of ACTIVITIES) {
+        expect(activityCounts[activity]).toBe(plainScan(spots, { ...filter, activities: [activity] }).length);
+      }
+      const couldMatch = spots.filter((spot) => {
+        const depths = spot.depthM === null ? { minDepth: null, maxDepth: null } : {};
+        return plainScan([spot], { ...filter, ...depths, parking: filter.parking && spot.hasParking !== 'unknown' })
+          .length;
+      });
+      expect(unknownCount).toBe(couldMatch.length - matches.length);
+    }),
+  );
+});

@@ -1,0 +1,261 @@
+import { describe, expect, test } from 'vitest';
+import { cards, drag, labelsOf, markers, savedCamera, settled, spotsInArea, spotsOnMap } from './support/map';
+import { accessFaults, button, chip, openPhone, screenshot, sees, SEOUL, serverForTest, tab } from './support/phone';
+
+async function starterMap(options = {}) {
+  const server = await serverForTest({ starterSpots: true });
+  const page = await openPhone(server.url, options);
+  await markers(page).first().waitFor();
+  return { server, page };
+}
+
+const onMap = (page) => expect.poll(() => spotsOnMap(page));
+const openList = async (page) => {
+  await button(page, 'Show the list').click();
+  await page.waitForTimeout(700);
+};
+const poll = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+const scroller = (page) => page.getByRole('group', { name: 'List of spots' });
+
+describe('the filter', () => {
+  test('each chip gives the published count, and neither filtering nor panning makes a request', async () => {
+    const { page } = await starterMap();
+    await onMap(page).toBe(803);
+    await page.waitForLoadState('networkidle');
+    // The 30-second poll is not caused by a tap, so it is held still.
+    await page.evaluate(() => Array.from({ length: 2000 }, (_, id) => clearInterval(id)));
+    const requests = [];
+    page.on('request', (request) => requests.push(request.url()));
+
+    for (const [name, count] of Object.entries({ Snorkeling: 35, Freediving: 26, Scuba: 43, 'Water play': 762 })) {
+      const box = await chip(page, `${name}, ${count}`).boundingBox();
+      expect(box.x + box.width).toBeLessThan(390);
+      await chip(page, name).click();
+      await onMap(page).toBe(count);
+      await tab(page, `Near me ${count}`).waitFor();
+      await button(page, 'Clear filters').click();
+    }
+    await button(page, 'Zoom in').click();
+    await settled(page);
+    await drag(page, [120, 560], [60, -90]);
+    expect(await spotsInArea(page)).toBeLessThan(803);
+    expect(await spotsOnMap(page)).toBe(await spotsInArea(page));
+    expect(requests).toEqual([]);
+  });
+
+  test('groups combine, unknowns are counted, and an empty result offers the way out', async () => {
+    const { page, server } = await starterMap();
+    await chip(page, 'Snorkeling').click();
+    await chip(page, 'Scuba').click();
+    await onMap(page).toBe((await server.get('/spots?activity=snorkel,scuba')).body.spots.length);
+    await button(page, 'Clear filters').click();
+
+    await chip(page, 'Depth up to 1.5 m').click();
+    await sees(page, '643 left out: depth unknown');
+    await onMap(page).toBe((await server.get('/spots?maxDepth=1.5')).body.spots.length);
+    await button(page, 'Clear filters').click();
+
+    await chip(page, 'Freediving').click();
+    await button(page, /^Spot type/).click();
+    await chip(page, 'Sea').click();
+    await onMap(page).toBe(0);
+    await chip(page, 'Freediving, 0').waitFor();
+    await button(page, /^Spot type/).click();
+    await button(page, /^No spot matches these filters/).click();
+    await onMap(page).toBe(803);
+  });
+
+  test('with no match in view it names the nearest, and goes there on a tap', async () => {
+    const { page } = await starterMap({ geolocation: { latitude: 33.45, longitude: 126.55 } });
+    await button(page, 'Go to my location').click();
+    await settled(page);
+    await chip(page, 'Depth 20 m or more').click();
+    await button(page, /^No match in this area\. Nearest: .+, \d+ km from here/).click();
+    await markers(page)
+      .and(button(page, /Diving pool$/))
+      .waitFor();
+  });
+});
+
+describe('the map', () => {
+  test('taps on clusters lead to a pin, and going back or reopening finds everything as it was', async () => {
+    const { page } = await starterMap({ geolocation: SEOUL });
+    await chip(page, 'Water play').click();
+    const pin = markers(page).and(button(page, /, (Valley|Sea)$/));
+    await button(page, /^\d{2,3} spots here/)
+      .nth(2)
+      .click();
+    await settled(page);
+    expect(await spotsOnMap(page)).toBe(await spotsInArea(page));
+    await openList(page);
+    await scroller(page).evaluate((list) => (list.scrollTop = 400));
+    await page.waitForTimeout(300);
+    const [camera, labels] = [await savedCamera(page), await labelsOf(markers(page))];
+
+    await pin.first().press('Enter');
+    await sees(page, 'Hazards');
+    await button(page, 'Back').click();
+    await settled(page);
+    expect(await savedCamera(page)).toEqual(camera);
+    expect(await labelsOf(markers(page))).toEqual(labels);
+    expect(await scroller(page).evaluate((list) => list.scrollTop)).toBe(400);
+
+    await page.reload();
+    await expect.poll(async () => (await labelsOf(markers(page))).sort()).toEqual([...labels].sort());
+    expect(await chip(page, 'Water play').isChecked()).toBe(true);
+  });
+
+  test('every freediving spot can be reached by taps alone', async () => {
+    const { page, server } = await starterMap();
+    await chip(page, 'Freediving').click();
+    await onMap(page).toBe(26);
+    const reached = new Set();
+    const explore = async (camera) => {
+      const labels = await labelsOf(markers(page));
+      for (const [index, label] of labels.entries()) {
+        if (!label.endsWith('spots here')) {
+          reached.add(label);
+          continue;
+        }
+        if (reached.size === 26) return;
+        await markers(page).nth(index).press('Enter');
+        await settled(page);
+        await explore(await savedCamera(page));
+        await page.evaluate((back) => {
+          const saved = JSON.parse(localStorage.getItem('finder'));
+          localStorage.setItem('finder', JSON.stringify({ ...saved, state: { ...saved.state, camera: back ?? null } }));
+        }, camera);
+        await page.reload();
+        await markers(page).first().waitFor();
+      }
+    };
+    await page.reload();
+    await onMap(page).toBe(26);
+    await explore(await savedCamera(page));
+    expect(reached.size).toBe((await server.get('/spots?activity=freedive')).body.spots.length);
+  });
+
+  test('32 spots at one point are listed, the last row can be reached, and a new one joins them', async () => {
+    const server = await serverForTest();
+    await server.addSpots(
+      Array.from({ length: 32 }, (_, index) => ({ name: `Stacked ${index + 10}`, lat: 37.6, lng: 127.5 })),
+    );
+    const page = await openPhone(server.url);
+    await button(page, '32 spots here').click();
+    await tab(page, 'At this point').waitFor();
+    await page.waitForTimeout(700);
+
+    await server.addSpots([{ name: 'Stacked 99', lat: 37.6, lng: 127.5 }]);
+    await poll(page);
+    await button(page, '33 spots here').waitFor();
+    await page.mouse.move(200, 650);
+    const last = button(page, /^Stacked 99/);
+    await expect
+      .poll(async () => {
+        await page.mouse.wheel(0, 900);
+        const box = (await last.count()) ? await last.boundingBox() : null;
+        return box !== null && box.y + box.height <= 844 - 56;
+      })
+      .toBe(true);
+
+    await drag(page, [300, 220], [-60, 40]);
+    expect((await savedCamera(page)).zoom).toBeGreaterThan(0);
+    expect((await tab(page, 'At this point').boundingBox()).y).toBeLessThan(500);
+  });
+
+  test("a spot's name stays text on its pin, card and page", async () => {
+    const server = await serverForTest();
+    const name = '<img src=x onerror=alert(1)>';
+    await server.addSpots([{ name, hazards: '<b>rocks</b>' }]);
+    const page = await openPhone(server.url);
+    await markers(page)
+      .getByText(/<img src/i)
+      .waitFor();
+    await markers(page).click();
+    await sees(page, '<b>rocks</b>');
+    await page.getByRole('heading', { name }).waitFor();
+    expect(await page.locator('img[src=x], b').count()).toBe(0);
+  });
+
+  test('a first start with no server says so, and recovers on a tap', async () => {
+    const server = await serverForTest({ starterSpots: true });
+    const page = await openPhone(server.url, {
+      prepare: (context) => context.route('**/catalogue*', (route) => route.fulfill({ status: 503 })),
+    });
+    const retry = button(page, /^The spots could not be loaded/);
+    await retry.waitFor();
+    await page.context().unroute('**/catalogue*');
+    await retry.click();
+    await onMap(page).toBe(803);
+  });
+});
+
+describe('the list', () => {
+  test('it is nearest first and says where from, also with the map elsewhere', async () => {
+    const { page } = await starterMap({ geolocation: SEOUL });
+    await button(page, '38 spots here').click();
+    await settled(page);
+    await openList(page);
+    await sees(page, /Straight-line distances from you \(near .*Seoul\)/);
+    expect((await labelsOf(cards(page)))[0]).toMatch(/4\d\d km.*Jeju/);
+    await tab(page, /^Near me/).click();
+    await expect.poll(async () => (await labelsOf(cards(page)))[0]).toMatch(/Seoul/);
+    const distances = (await labelsOf(cards(page))).map((label) => Number(/([\d.]+) km/.exec(label)[1]));
+    expect(distances).toEqual([...distances].sort((a, b) => a - b));
+  });
+
+  test.each([
+    ['denied', {}, 'Location permission is denied'],
+    [
+      'never answered',
+      {
+        geolocation: SEOUL,
+        prepare: (context) => context.addInitScript('navigator.geolocation.getCurrentPosition = () => {}'),
+      },
+      'Still waiting for your location',
+    ],
+    [
+      'switched off',
+      {
+        geolocation: SEOUL,
+        prepare: (context) =>
+          context.addInitScript('navigator.geolocation.getCurrentPosition = (_, fail) => fail({ code: 2 })'),
+      },
+      'Location is switched off',
+    ],
+  ])('with location %s it is sorted by name under a banner', async (_, options, banner) => {
+    const { page } = await starterMap(options);
+    await openList(page);
+    await sees(page, banner);
+    const names = (await labelsOf(cards(page))).map((label) => label.split(',')[0]);
+    expect(names.length).toBeGreaterThan(3);
+    expect(names).toEqual([...names].sort());
+  });
+
+  test('from 900 wide it is a side panel, and a spot is a centred column', async () => {
+    const { page } = await starterMap({ viewport: { width: 1280, height: 800 } });
+    const card = await cards(page).first().boundingBox();
+    expect(card.x + card.width).toBeLessThan(400);
+    await screenshot(page, 'map-wide');
+    await cards(page).first().click();
+    expect((await button(page, 'Directions').boundingBox()).x).toBeGreaterThan(320);
+  });
+});
+
+test.each([
+  ['light', 390, 844],
+  ['dark', 390, 844],
+  ['light', 320, 568],
+])('the map, list and detail have no access fault in %s at %d wide', async (colorScheme, width, height) => {
+  const { page } = await starterMap({ colorScheme, viewport: { width, height }, geolocation: SEOUL });
+  await chip(page, 'Scuba').click();
+  expect(await accessFaults(page)).toEqual([]);
+  await screenshot(page, `map-${colorScheme}-${width}`);
+  await openList(page);
+  expect(await accessFaults(page)).toEqual([]);
+  await screenshot(page, `list-${colorScheme}-${width}`);
+  await cards(page).first().press('Enter');
+  await sees(page, 'Hazards');
+  expect(await accessFaults(page)).toEqual([]);
+  await screenshot(page, `spot-${colorScheme}-${width}`);
+});
