@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { DialButton } from '@/components/trip/DialButton';
 import { FixCard } from '@/components/trip/FixCard';
 import { SafetyNotice } from '@/components/trip/SafetyNotice';
+import { SendLocation } from '@/components/trip/SendLocation';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { usePreciseWatch } from '@/hooks/usePreciseWatch';
@@ -20,7 +21,7 @@ export function SosScreen(): ReactElement {
       : undefined;
 
   return (
-    <Page>
+    <Page footer={fix && <SendLocation fix={fix} />}>
       <SafetyNotice />
       <DialButton service="fire" />
       <DialButton service="coastGuard" />

@@ -27,7 +27,7 @@ export function DialButton({ service }: { service: keyof typeof ICONS }): ReactE
 
   return (
     <Tap
-      label={`${label}, ${number}, ${hint}`}
+      label={`${label}, ${hint}, ${number}`}
       onPress={() => void dial()}
       style={[styles.button, !stacked && styles.row]}
     >

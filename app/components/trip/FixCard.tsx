@@ -1,29 +1,21 @@
-import { EMERGENCY_NUMBER, fixAge, sosSmsUrl } from '@waterspot/core/links/sos';
+import { fixAge } from '@waterspot/core/links/sos';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/tokens';
 import { useNow } from '@/hooks/useNow';
 import { themedStyles } from '@/hooks/usePalette';
 import type { Fix } from '@/stores/position';
-import { notify } from '@/utils/notify';
-import { openOutside, thisDevice } from '@/utils/outsideApps';
 
-/** The user's coordinates, large enough to read out over a call, and the way to text them. */
+/** The user's coordinates, large enough to read out over a call. */
 export function FixCard({ fix }: { fix: Fix }): ReactElement {
   const { t } = useTranslation('trip');
   const styles = useStyles();
   const { unit, amount, stale } = fixAge(useNow(1000) - fix.takenAt);
   const accuracy =
     fix.accuracyM === null ? t('sos.accuracyUnknown') : t('sos.accuracy', { metres: Math.ceil(fix.accuracyM) });
-
-  async function compose(): Promise<void> {
-    const opened = await openOutside(sosSmsUrl(fix, thisDevice()));
-    if (!opened) notify(t('sos.textFailed', { number: EMERGENCY_NUMBER }), 'error');
-  }
 
   return (
     <View style={styles.card}>
@@ -44,10 +36,6 @@ export function FixCard({ fix }: { fix: Fix }): ReactElement {
         {`${accuracy} · ${t(`sos.age.${unit}`, { amount })}`}
       </Txt>
       {stale && <Notice tone="danger" icon="time-outline" text={t('sos.stale')} />}
-      <Button icon="chatbubble-outline" label={t('sos.send')} onPress={() => void compose()} />
-      <Txt variant="caption" tone="muted">
-        {t('sos.sendHint', { number: EMERGENCY_NUMBER })}
-      </Txt>
     </View>
   );
 }
