@@ -9,7 +9,7 @@ import { starterSpots } from './support/starterSpots';
 
 const PHONE = { width: 390, height: 728 };
 const INSETS = { top: 190, right: 90, bottom: 104, left: 44 };
-const HOME = cameraFitting(KOREA, PHONE, { top: 0, right: 0, bottom: 0, left: 0 });
+const HOME = cameraFitting(KOREA, PHONE, { top: 190, right: 8, bottom: 95, left: 8 });
 
 const drawn = (spots, camera, size = PHONE) =>
   clustersInBox(clusterSpots(spots, clusterLevel(camera.zoom), markerSpacing(size)), visibleBox(camera, size));

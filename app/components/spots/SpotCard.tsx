@@ -38,7 +38,7 @@ export const SpotCard = memo(function SpotCard({
     ...activityTags(spot),
     ...standingTags(spot),
   ];
-  const label = [spot.name, second, distance, where, ...tags.map((tag) => tag.text)].filter(Boolean).join(', ');
+  const label = [spot.name, distance, second, where, ...tags.map((tag) => tag.text)].filter(Boolean).join(', ');
 
   return (
     <Tap label={label} onPress={() => navigation.navigate('Spot', { id: spot.id })} style={styles.card}>

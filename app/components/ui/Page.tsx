@@ -31,6 +31,7 @@ export function Page({ children, footer, scroll = true, padded = true }: Props):
       <View style={[styles.column, { paddingBottom: aboveTabs ? 0 : bottom }]}>
         {scroll ? (
           <ScrollView
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, padded && styles.padded]}
           >
