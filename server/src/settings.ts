@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { ACCOUNT_SETTINGS } from './accounts/settings';
 import { OperatorError } from './errors';
+import { WEATHER_SETTINGS } from './weather/settings';
 
 export type DatabaseKind = 'trial' | 'real';
 
@@ -40,6 +42,8 @@ const environmentSchema = z
       )
       .optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
+    ...ACCOUNT_SETTINGS,
+    ...WEATHER_SETTINGS,
   })
   .refine((env) => env.TILE_URL === undefined || env.TILE_ATTRIBUTION !== undefined, {
     path: ['TILE_ATTRIBUTION'],

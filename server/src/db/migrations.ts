@@ -1,3 +1,15 @@
+import { createAccountTables } from '../accounts/tables';
+import { createAlertTables } from '../alerts/tables';
+import { createBoardTables } from '../board/tables';
+import { createChatTables } from '../chat/tables';
+import { createContentTables } from '../content/tables';
+import { createEditTables } from '../edits/tables';
+import { createFavoriteTables } from '../favorites/tables';
+import { createMediaTables } from '../media/tables';
+import { createModerationTables } from '../moderation/tables';
+import { createReviewTables } from '../reviews/tables';
+import { createVisitTables } from '../visits/tables';
+import { createWeatherTables } from '../weather/tables';
 import { createSpotTables } from '../spots/tables';
 import { createSystemTables } from '../system/tables';
 import type { Db } from './tables';
@@ -6,4 +18,16 @@ import type { Db } from './tables';
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   system: createSystemTables,
   spots: createSpotTables,
+  accounts: createAccountTables,
+  content: createContentTables,
+  media: createMediaTables,
+  visits: createVisitTables,
+  favorites: createFavoriteTables,
+  reviews: createReviewTables,
+  edits: createEditTables,
+  weather: createWeatherTables,
+  board: createBoardTables,
+  chat: createChatTables,
+  alerts: createAlertTables,
+  moderation: createModerationTables,
 };

@@ -2,8 +2,10 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { Chores } from '../chores';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
+import { Events } from '../events';
 import { WEB_DIR } from '../paths';
 import type { Settings } from '../settings';
 import { createCatalogue } from '../spots/catalogue';
@@ -37,7 +39,11 @@ export async function buildServer(parts: ServerParts): Promise<{ api: Api; conte
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
-  const context: Context = { db, settings, now, catalogue: createCatalogue(db), log: api.log };
+  const { log } = api;
+  const events = new Events((err, name) => log.error({ err }, `A listener for ${name} failed`));
+  const chores = new Chores(log);
+  const context: Context = { db, settings, now, catalogue: createCatalogue(db), events, chores, log };
+  api.addHook('onClose', () => chores.stop());
 
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);

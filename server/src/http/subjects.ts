@@ -1,3 +1,17 @@
+import { guardAccess } from '../accounts/access';
+import { accountRoutes } from '../accounts/routes';
+import { alertRoutes } from '../alerts/routes';
+import { boardRoutes } from '../board/routes';
+import { chatRoutes } from '../chat/routes';
+import { editRoutes } from '../edits/routes';
+import { favoriteRoutes } from '../favorites/routes';
+import { mediaRoutes } from '../media/routes';
+import { moderationRoutes } from '../moderation/routes';
+import { reviewRoutes } from '../reviews/routes';
+import { visitRoutes } from '../visits/routes';
+import { weatherRoutes } from '../weather/routes';
+import { expireReceipts } from '../content/receipts';
+import { memberSpotRoutes } from '../spots/memberRoutes';
 import type { Context } from '../context';
 import { catalogueRoutes } from '../spots/catalogueRoutes';
 import { spotRoutes } from '../spots/routes';
@@ -6,7 +20,21 @@ import type { Api } from './api';
 
 /** Every subject's routes. They share one Fastify scope, so a hook that one adds applies to all. */
 export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<void>)[] = [
+  guardAccess,
+  expireReceipts,
   systemRoutes,
   spotRoutes,
   catalogueRoutes,
+  memberSpotRoutes,
+  accountRoutes,
+  mediaRoutes,
+  visitRoutes,
+  favoriteRoutes,
+  reviewRoutes,
+  editRoutes,
+  weatherRoutes,
+  boardRoutes,
+  chatRoutes,
+  alertRoutes,
+  moderationRoutes,
 ];

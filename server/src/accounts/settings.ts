@@ -1,0 +1,2 @@
+/** Settings for the sign-in providers. */
+export const ACCOUNT_SETTINGS = {};

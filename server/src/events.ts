@@ -1,0 +1,45 @@
+import type { Target } from '@waterspot/core/content/authored';
+import type { SpotWriter } from './spots/writeSpots';
+
+/** What one subject tells the others, so that it need not import them. */
+interface Happenings {
+  /** Inside the transaction that deletes an account: each subject erases or withdraws what it holds of the member. */
+  memberLeaving: { writer: SpotWriter; userId: string };
+  // The rest are told after their transaction has committed.
+  sessionEnded: { sessionId: string };
+  memberLeft: { userId: string };
+  muteChanged: { userId: string; muted: boolean };
+  blocksChanged: { blockerId: string };
+  /** An item was hidden, restored or removed. */
+  standingChanged: { target: Target };
+  commentAdded: { postId: string; commentId: string };
+  editDecided: { editRequestId: string };
+}
+
+type Listener<Name extends keyof Happenings> = (happening: Happenings[Name]) => unknown;
+
+export class Events {
+  private readonly listeners: { [Name in keyof Happenings]?: Listener<Name>[] } = {};
+
+  constructor(private readonly onError: (error: unknown, name: string) => void) {}
+
+  on<Name extends keyof Happenings>(name: Name, listener: Listener<Name>): void {
+    ((this.listeners[name] ??= []) as Listener<Name>[]).push(listener);
+  }
+
+  /** Waits for each listener in turn. A failure is the caller's, and rolls its transaction back. */
+  async require<Name extends keyof Happenings>(name: Name, happening: Happenings[Name]): Promise<void> {
+    for (const listener of this.listeners[name] ?? []) await listener(happening);
+  }
+
+  /** For after a commit: a listener's failure is logged, since the write that it follows has succeeded. */
+  async tell<Name extends keyof Happenings>(name: Name, happening: Happenings[Name]): Promise<void> {
+    for (const listener of this.listeners[name] ?? []) {
+      try {
+        await listener(happening);
+      } catch (error) {
+        this.onError(error, name);
+      }
+    }
+  }
+}

@@ -1,0 +1,2 @@
+/** Settings for the weather and marine feeds. */
+export const WEATHER_SETTINGS = {};
