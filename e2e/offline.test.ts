@@ -39,7 +39,7 @@ async function reopen(context: BrowserContext) {
   return page;
 }
 
-const blockApi = (context: BrowserContext) => context.route(API, (route) => route.abort());
+const cutOffApi = (context: BrowserContext) => context.route(API, (route) => route.abort());
 
 test('with no network at all, the app opens with pins, filter, list and hazards', async () => {
   const { page: first, context } = await loadOnce('allow');
@@ -63,7 +63,7 @@ test('with no network at all, the app opens with pins, filter, list and hazards'
 
 test('search works on the saved spots', async () => {
   const { context } = await loadOnce();
-  await blockApi(context);
+  await cutOffApi(context);
   const page = await reopen(context);
   await page.locator('input').first().fill('ㅅㅎㅎㅂ');
   await page.getByText('시험 해변').first().click();
@@ -79,7 +79,7 @@ test('saved spots paint while the API hangs', async () => {
 
 test('catches up by itself when the server is back', async () => {
   const { server, context } = await loadOnce();
-  await blockApi(context);
+  await cutOffApi(context);
   const page = await reopen(context);
   await sees(page, SAVED_LINE);
   await server.addSpots([{ lat: 36, lng: 128 }]);
@@ -90,7 +90,7 @@ test('catches up by itself when the server is back', async () => {
 
 test('damaged storage loses no spot', async () => {
   const { page: first, context } = await loadOnce();
-  await blockApi(context);
+  await cutOffApi(context);
   await first.close();
   const editor = await context.newPage();
   await editor.goto('/service-worker.js');
@@ -107,7 +107,7 @@ test('20,000 spots stay whole while two tabs save', async () => {
   await Promise.all([first.reload(), second.goto('/')]);
   await expect.poll(() => spotsOnMap(second)).toBe(20_000);
   await second.evaluate("navigator.locks.request('water-spot-map', () => {})");
-  await blockApi(context);
+  await cutOffApi(context);
   const page = await reopen(context);
   await expect.poll(() => spotsOnMap(page)).toBe(20_000);
 });

@@ -96,6 +96,7 @@ test("with no share sheet, sharing copies the spot's name, address and link and 
     prepare: (context) => context.addInitScript('delete Navigator.prototype.share'),
   });
   await button(page, 'Share').click();
+  await button(page, 'Send to another app').click();
   await sees(page, 'Link copied');
   expect(await clipboard(page)).toBe(`Blue Hole\n제주시 한림읍\n${link}`);
 });

@@ -3,16 +3,19 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/stores/catalogue';
 import { DEPTH_BANDS, useFinder } from '@/stores/finder';
+import { useFavoriteIds } from './useFavorites';
 
 /** The user's choices as a filter, and what it lets through of the saved catalogue. */
 export function useMatches(): { filter: SpotFilter; outcome: FilterOutcome<Spot> } {
   const spots = useCatalogue((state) => state.spots);
   const choices = useFinder((state) => state.choices);
+  const favoriteIds = useFavoriteIds();
+  const only = choices.favorites ? favoriteIds : null;
   const filter = useMemo((): SpotFilter => {
     const { activities, types, depth, parking } = choices;
     const depths = depth === null ? { minDepth: null, maxDepth: null } : DEPTH_BANDS[depth];
-    return { activities, types, parking, ...depths, only: null };
-  }, [choices]);
+    return { activities, types, parking, ...depths, only };
+  }, [choices, only]);
   const outcome = useMemo(() => applyFilter(spots, filter), [spots, filter]);
   return { filter, outcome };
 }

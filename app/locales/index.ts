@@ -1,13 +1,39 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { accounts } from './accounts';
+import { alerts } from './alerts';
+import { board } from './board';
+import { chat } from './chat';
 import { common } from './common';
 import { map } from './map';
+import { media } from './media';
+import { moderation } from './moderation';
+import { reviews } from './reviews';
 import { search } from './search';
 import { spot } from './spot';
+import { spotForm } from './spotForm';
 import { trip } from './trip';
+import { visits } from './visits';
+import { weather } from './weather';
 
-const WORDS = { common, map, search, spot, trip };
+const WORDS = {
+  accounts,
+  alerts,
+  board,
+  chat,
+  common,
+  map,
+  media,
+  moderation,
+  reviews,
+  search,
+  spot,
+  spotForm,
+  trip,
+  visits,
+  weather,
+};
 
 type Subject = keyof typeof WORDS;
 export const SUBJECTS = Object.keys(WORDS) as Subject[];

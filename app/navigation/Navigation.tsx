@@ -8,8 +8,10 @@ import {
 import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertBanners } from '@/components/alerts/AlertBanners';
 import { PALETTES } from '@/constants/tokens';
 import { useScheme } from '@/hooks/usePalette';
+import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
 import { RootStack } from './RootStack';
 import type { StackRoutes } from './routes';
 
@@ -17,8 +19,9 @@ const config: LinkingOptions<StackRoutes>['config'] = {
   // A shared link opens over the map, so that going back has somewhere to go.
   initialRouteName: 'Tabs',
   screens: {
-    Tabs: { screens: { Map: '' } },
+    Tabs: { screens: { Map: '', Board: 'board', Chat: 'chat', My: 'my' } },
     Spot: 'spot/:id',
+    Post: 'post/:id',
     Sos: 'sos',
   },
 };
@@ -34,6 +37,7 @@ function themeOf(scheme: 'light' | 'dark'): Theme {
 
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
+  useSessionUpkeep();
   return (
     <NavigationContainer
       theme={themeOf(useScheme())}
@@ -41,6 +45,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
     >
       <RootStack />
+      <AlertBanners />
     </NavigationContainer>
   );
 }

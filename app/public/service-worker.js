@@ -2,7 +2,7 @@
 const CACHE = 'shell-1';
 const PAGE = '/';
 /** Opened from the cache at once. Any other address may belong to the API, so the server is asked first. */
-const APP_LINK = /^\/($|sos$|spot\/|post\/)/;
+const APP_LINK = /^\/($|sos$|board$|chat$|my$|spot\/|post\/)/;
 /** These files have a hash of their content in their names, so a kept copy is never out of date. */
 const BUILD_FILE = /^\/(_expo\/static|assets)\//;
 const NAMED_IN_PAGE = /\/_expo\/static\/[^"]+/g;

@@ -3,26 +3,27 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ApiFailure } from '@/api/http';
+import { MediaHero } from '@/components/media/MediaHero';
+import { ItemMenu } from '@/components/moderation/ItemMenu';
+import { ShareMenu } from '@/components/spots/ShareMenu';
+import { SpotActions } from '@/components/spots/SpotActions';
 import { SpotHeading } from '@/components/spots/SpotHeading';
-import { SpotInfo } from '@/components/spots/SpotInfo';
+import { SpotTabs } from '@/components/spots/SpotTabs';
 import { DirectionsSheet } from '@/components/trip/DirectionsSheet';
 import { Blank, LoadFailure } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadingCards } from '@/components/ui/LoadingCards';
+import { Notice } from '@/components/ui/Notice';
 import { Band, Page } from '@/components/ui/Page';
 import { SPACE } from '@/constants/tokens';
 import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { useServerConfig } from '@/hooks/useServerConfig';
 import { useSpotDetail } from '@/hooks/useSpotDetail';
 import type { ScreenProps } from '@/navigation/routes';
 import { focusMapOn } from '@/stores/mapFocus';
-import { shareSpot } from '@/utils/shareSpot';
 
 export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactElement {
-  const { t } = useTranslation('spot');
-  const { spot, failure, retry } = useSpotDetail(route.params.id);
-  const publicUrl = useServerConfig()?.publicUrl;
+  const { t } = useTranslation(['spot', 'common']);
+  const { spot, hidden, failure, retry } = useSpotDetail(route.params.id);
   const [directing, setDirecting] = useState(false);
   useCataloguePolling(useIsFocused());
 
@@ -32,10 +33,13 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
       title: spot.name,
       headerTitle: t('title'),
       headerRight: () => (
-        <IconButton label={t('share')} icon="share-outline" onPress={() => void shareSpot(spot, publicUrl)} />
+        <View style={styles.menus}>
+          <ShareMenu spot={spot} />
+          <ItemMenu target={{ type: 'spot', id: spot.id }} authorId={null} />
+        </View>
       ),
     });
-  }, [navigation, spot, publicUrl, t]);
+  }, [navigation, spot, t]);
 
   const toMap = (): void => navigation.popTo('Tabs', { screen: 'Map' });
   if (!spot) {
@@ -67,15 +71,19 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
   );
   return (
     <Page padded={false} footer={footer}>
+      {hidden && <Notice tone="danger" icon="eye-off-outline" title={t('common:hidden')} text={t('hiddenNote')} />}
+      <MediaHero ids={spot.mediaIds} />
       <SpotHeading spot={spot} />
+      <SpotActions spot={spot} />
       <Band />
-      <SpotInfo spot={spot} />
+      <SpotTabs spot={spot} />
       {directing && <DirectionsSheet spot={spot} onClose={() => setDirecting(false)} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  menus: { flexDirection: 'row' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   grow: { flexGrow: 1, maxWidth: '100%' },
 });

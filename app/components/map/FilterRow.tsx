@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
+import { useAsMember } from '@/hooks/useAsMember';
 import { themedStyles } from '@/hooks/usePalette';
 import { choose, DEPTH_BANDS, useFinder } from '@/stores/finder';
 import { ACTIVITY_ICONS } from '@/utils/spotWords';
@@ -21,7 +22,8 @@ interface Props {
 export function FilterRow({ counts, wrap }: Props): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
-  const { activities, depth, parking } = useFinder((state) => state.choices);
+  const { activities, depth, parking, favorites } = useFinder((state) => state.choices);
+  const asMember = useAsMember();
 
   const chips = (
     <View role="group" aria-label={t('filter.group')} style={[styles.chips, wrap && styles.wrapped]}>
@@ -57,6 +59,12 @@ export function FilterRow({ counts, wrap }: Props): ReactElement {
         icon="car-outline"
         on={parking}
         onPress={() => choose({ parking: !parking })}
+      />
+      <FilterChip
+        text={t('filter.favorites')}
+        icon={favorites ? 'heart' : 'heart-outline'}
+        on={favorites}
+        onPress={() => (favorites ? choose({ favorites: false }) : asMember(() => choose({ favorites: true })))}
       />
     </View>
   );

@@ -13,12 +13,13 @@ import { clearChoices, useFinder } from '@/stores/finder';
 export function FilterSummary({ outcome }: { outcome: FilterOutcome<Spot> }): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
-  const { activities, types, depth, parking } = useFinder((state) => state.choices);
+  const { activities, types, depth, parking, favorites } = useFinder((state) => state.choices);
   const choices = [
     ...activities.map((activity) => t(`common:activity.${activity}`)),
     ...types.map((type) => t(`common:type.${type}`)),
     ...(depth ? [`${t('filter.depth')} ${t(`filter.${depth}`)}`] : []),
     ...(parking ? [t('filter.parking')] : []),
+    ...(favorites ? [t('filter.favorites')] : []),
   ];
   if (choices.length === 0) return null;
 

@@ -124,7 +124,8 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
       onScope={setScope}
     />
   );
-  const cameraButtons = hasMap && (panel || stop === 0) ? { onZoom: zoomBy, onLocate: () => locate(matches) } : null;
+  const cameraButtons =
+    hasMap && (panel || (stop === 0 && dropdown === null)) ? { onZoom: zoomBy, onLocate: () => locate(matches) } : null;
 
   return (
     <View style={styles.finder}>

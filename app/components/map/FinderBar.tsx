@@ -59,7 +59,7 @@ export function FinderBar({
           onClearFilter={clearChoices}
         />
       </View>
-      <View style={[styles.under, dropdown === 'types' && styles.menuRoom]}>
+      <View style={[styles.under, dropdown === 'types' && styles.menuRoom, dropdown === 'suggestions' && styles.away]}>
         <FilterRow counts={ready ? outcome.activityCounts : null} wrap={inPanel} />
         <View style={styles.lines}>
           {ready && <FilterSummary outcome={outcome} />}
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   under: { gap: SPACE.xs, paddingTop: SPACE.sm, pointerEvents: 'box-none' },
   // Android drops touches on a child that sticks out of its parent.
   menuRoom: { minHeight: 204 },
+  away: { display: 'none' },
   lines: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, CORNER, FLOATING, SPACE } from '@/constants/tokens';
+import { useAsMember } from '@/hooks/useAsMember';
 import { themedStyles } from '@/hooks/usePalette';
 
 interface Props {
@@ -19,6 +20,7 @@ export function MapButtons({ camera }: Props): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const navigation = useNavigation();
+  const asMember = useAsMember();
   return (
     <View style={styles.edge}>
       <Tap label={t('sos')} onPress={() => navigation.navigate('Sos')} style={styles.sos}>
@@ -53,6 +55,13 @@ export function MapButtons({ camera }: Props): ReactElement {
             />
           </>
         )}
+        <IconButton
+          label={t('addSpot')}
+          icon="add-circle-outline"
+          tone="onFill"
+          onPress={() => asMember(() => navigation.navigate('AddSpot'))}
+          style={[styles.button, styles.add]}
+        />
       </View>
     </View>
   );
@@ -68,6 +77,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.surface,
   },
+  add: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
   sos: {
     ...FLOATING,
     flexDirection: 'row',

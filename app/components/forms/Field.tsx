@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Txt } from '@/components/ui/Txt';
+import { SPACE } from '@/constants/tokens';
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label over an input, with its hint or its error under it. */
+export function Field({ label, hint, error, children }: Props): ReactElement {
+  const note = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <Txt variant="label">{label}</Txt>
+      {children}
+      {note !== undefined && (
+        <Txt variant="caption" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+          {note}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACE.xs } });

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function MediaThumb(_: { id: string }): ReactElement | null {
+  return null;
+}

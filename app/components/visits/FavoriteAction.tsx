@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function FavoriteAction(_: { spotId: string }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useAsMember(): (action: () => void) => void {
+  return (action) => action();
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function HeadcountScreen(): ReactElement | null {
+  return null;
+}
