@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Txt } from '@/components/ui/Txt';
+import { useWrite } from '@/hooks/useWrite';
+import { FailureLine } from './FailureLine';
+import { closeMenu } from './openMenu';
+
+interface Props {
+  text: string;
+  action: string;
+  send: () => Promise<unknown>;
+  onDone: () => void;
+}
+
+export function ConfirmStep({ text, action, send, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { run, busy, failure } = useWrite(send, onDone);
+  return (
+    <>
+      <Txt>{text}</Txt>
+      <FailureLine failure={failure} />
+      <Button kind="danger" label={action} busy={busy} onPress={run} />
+      <Button kind="secondary" label={t('cancel')} onPress={closeMenu} />
+    </>
+  );
+}
