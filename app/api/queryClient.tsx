@@ -32,7 +32,9 @@ export const queryClient = new QueryClient({
 
 /** Drops every query whose key starts with `'me'`, from memory at once and from the device within a second. */
 export async function forgetPersonalQueries(): Promise<void> {
-  queryClient.removeQueries({ queryKey: ['me'] });
+  // A screen goes on showing a removed query's answer, so those that are watched are reset instead.
+  queryClient.removeQueries({ queryKey: ['me'], predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries({ queryKey: ['me'] });
   await persistQueryClientSave({ queryClient, ...persistOptions });
 }
 
