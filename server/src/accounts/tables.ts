@@ -14,6 +14,8 @@ export interface UsersTable {
   nicknameKey: string | null;
   birthYear: number | null;
   role: Role;
+  /** Kept only to revoke it when the account is deleted. */
+  appleRefreshToken: string | null;
   pushToken: string | null;
   notifyComments: Flag;
   notifyChat: Flag;
@@ -27,6 +29,8 @@ export interface AccountTables {
   users: UsersTable;
   /** `id` is the hash of the bearer token. */
   sessions: { id: string; userId: string; createdAt: number };
+  /** A deleted account, for 30 days: the keyed hash of its `sub`, and the account that the person has made since. */
+  departures: { userId: string; identityHash: string; leftAt: number; returnedAs: string | null };
 }
 
 export async function createAccountTables(db: Db): Promise<void> {
@@ -39,6 +43,7 @@ export async function createAccountTables(db: Db): Promise<void> {
     .addColumn('nicknameKey', 'text', (column) => column.unique())
     .addColumn('birthYear', 'integer')
     .addColumn('role', 'text', required)
+    .addColumn('appleRefreshToken', 'text')
     .addColumn('pushToken', 'text')
     .addColumn('notifyComments', 'integer', required)
     .addColumn('notifyChat', 'integer', required)
@@ -55,4 +60,14 @@ export async function createAccountTables(db: Db): Promise<void> {
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await db.schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+
+  await db.schema
+    .createTable('departures')
+    .addColumn('userId', 'text', (column) => userColumn(column).primaryKey())
+    .addColumn('identityHash', 'text', required)
+    .addColumn('leftAt', 'bigint', required)
+    .addColumn('returnedAs', 'text')
+    .execute();
+  await db.schema.createIndex('departuresByIdentity').on('departures').column('identityHash').execute();
+  await db.schema.createIndex('departuresByReturn').on('departures').column('returnedAs').execute();
 }
