@@ -1,4 +1,88 @@
+import multipart from '@fastify/multipart';
+import fastifyStatic from '@fastify/static';
+import { MEDIA_LIMITS, mediaReplySchema } from '@waterspot/core/media/rules';
+import { idSchema } from '@waterspot/core/paging';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
+import { notFound, Refusal } from '../errors';
 import type { Api } from '../http/api';
+import { cleanUpMedia } from './cleanUp';
+import { mediaDir, thumbnailKey } from './folder';
+import { tooLarge } from './refusals';
+import { checkAllowance, storeUpload, UPLOAD_LIMITS } from './upload';
 
-export function mediaRoutes(_api: Api, _context: Context): void {}
+const tags = ['media'];
+const params = z.object({ id: idSchema });
+const MULTIPART_WRAPPING_BYTES = 16 * 1024;
+
+async function uploadRoute(api: Api, context: Context): Promise<void> {
+  await api.register(multipart, {
+    limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MEDIA_LIMITS.videoBytes },
+    throwFileSizeLimit: false,
+  });
+  /** The member of each upload under way. */
+  const open: string[] = [];
+
+  api.post(
+    '/media',
+    {
+      config: MEMBERS,
+      schema: {
+        summary: 'Upload one photo or video as the multipart part `file`',
+        tags,
+        response: { 201: mediaReplySchema },
+      },
+    },
+    async (request, reply) => {
+      const { id: ownerId } = memberOf(request);
+      if (Number(request.headers['content-length']) > MEDIA_LIMITS.videoBytes + MULTIPART_WRAPPING_BYTES) {
+        throw tooLarge();
+      }
+      await checkAllowance(context, ownerId);
+      const own = open.filter((id) => id === ownerId).length;
+      if (own >= UPLOAD_LIMITS.openPerMember || open.length >= UPLOAD_LIMITS.openInAll) {
+        throw new Refusal(429, 'too_many_requests', 'Too many uploads at once', { 'retry-after': '5' });
+      }
+      open.push(ownerId);
+      const media = await storeUpload(context, ownerId, request).finally(() => open.splice(open.indexOf(ownerId), 1));
+      return reply.code(201).send(media);
+    },
+  );
+}
+
+async function downloadRoutes(api: Api, { db, settings }: Context): Promise<void> {
+  await api.register(fastifyStatic, { serve: false, cacheControl: false });
+
+  async function send(reply: FastifyReply, id: string, size: 'full' | 'thumbnail'): Promise<FastifyReply> {
+    const file = await db
+      .selectFrom('media')
+      .select(['kind', 'storageKey'])
+      .where('id', '=', id)
+      .where('status', '!=', 'released')
+      .executeTakeFirst();
+    if (file === undefined || (size === 'thumbnail' && file.kind === 'video')) throw notFound('file');
+    // Every use is checked with the server, so that a removed file is gone at once. An unchanged one costs a 304.
+    reply.header('cache-control', 'private, no-cache');
+    return reply.sendFile(size === 'full' ? file.storageKey : thumbnailKey(id), mediaDir(settings));
+  }
+
+  api.get(
+    '/media/:id',
+    { compress: false, schema: { summary: 'A photo as JPEG, or a video as MP4 with range requests', tags, params } },
+    (request, reply) => send(reply, request.params.id, 'full'),
+  );
+  api.get(
+    '/media/:id/thumbnail',
+    { compress: false, schema: { summary: "A photo's thumbnail", tags, params } },
+    (request, reply) => send(reply, request.params.id, 'thumbnail'),
+  );
+}
+
+export function mediaRoutes(api: Api, context: Context): void {
+  cleanUpMedia(context);
+  // Scopes of their own: no other route takes multipart bodies, and the web app has another `sendFile`.
+  api.register((scope: Api) => uploadRoute(scope, context));
+  api.register((scope: Api) => downloadRoutes(scope, context));
+}
