@@ -1,10 +1,11 @@
+import type { PostCategory } from '@waterspot/core/board/inputs';
 import type { Generated } from 'kysely';
 import { contentTable, type ContentColumns } from '../content/tables';
 import { required, userColumn, zeroAtFirst } from '../db/columns';
 import type { Db } from '../db/tables';
 
 export interface PostsTable extends ContentColumns {
-  category: 'free' | 'question' | 'review';
+  category: PostCategory;
   title: string;
   body: string;
   spotId: string | null;
@@ -39,7 +40,13 @@ export async function createBoardTables(db: Db): Promise<void> {
     .addColumn('body', 'text', required)
     .addColumn('likeCount', 'integer', zeroAtFirst)
     .execute();
-  await db.schema.createIndex('commentsByPost').on('comments').columns(['postId', 'id']).execute();
+  // With the columns of the visibility rule, a post's comments are counted from the index alone.
+  await db.schema
+    .createIndex('commentsByPost')
+    .on('comments')
+    .columns(['postId', 'id', 'removed', 'hidden', 'authorId'])
+    .execute();
+  await db.schema.createIndex('commentsByLikes').on('comments').columns(['postId', 'likeCount desc', 'id']).execute();
 
   await db.schema
     .createTable('likes')
