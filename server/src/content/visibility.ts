@@ -37,6 +37,15 @@ export function countsFor(reader: Reader, table: string): RawBuilder<SqlBool> {
   return rule(table, reader, sql`false`);
 }
 
+/** The rule for a spot, as a row or as stored. A place is nobody's speech, so blocking does not hide it. */
+export function spotVisibleTo(
+  reader: Reader,
+  spot: { hidden: boolean | Flag; removed: boolean | Flag; createdBy: string | null },
+): boolean {
+  if (spot.removed) return false;
+  return !spot.hidden || (reader !== null && (reader.role === 'operator' || reader.id === spot.createdBy));
+}
+
 /** Takes a content row joined with its author's `nickname`, which is null once they have left. */
 export function authored(row: {
   id: string;

@@ -9,14 +9,18 @@ import {
   type SearchReply,
   type SpotQuery,
 } from '@waterspot/core/spots/query';
+import { spotReplySchema } from '@waterspot/core/spots/schemas';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { z } from 'zod';
+import { ANYONE } from '../accounts/access';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { sendList } from '../http/streamedList';
 import { oncePer, type Snapshot } from './catalogue';
-import { requireListedSpot } from './lookup';
+import { requireVisibleSpot } from './lookup';
 import { spotPresenter } from './replies';
+
+const tags = ['spots'];
 
 const searchOf = oncePer(({ listed }: Snapshot) => createSpotSearch(listed));
 
@@ -27,25 +31,45 @@ function queryTest(query: SpotQuery): (spot: Spot) => boolean {
 }
 
 export function spotRoutes(api: Api, context: Context): void {
-  api.get('/spots', { schema: { querystring: spotQuerySchema } }, async ({ query }, reply) => {
-    const { listed } = await context.catalogue.read();
-    const present = await spotPresenter(context);
-    return sendList(reply, 'spots', listed.filter(queryTest(query)), present);
-  });
+  api.get(
+    '/spots',
+    { schema: { summary: 'List the spots that pass a filter', tags, querystring: spotQuerySchema } },
+    async ({ query }, reply) => {
+      const { listed } = await context.catalogue.read();
+      const present = await spotPresenter(context);
+      return sendList(reply, 'spots', listed.filter(queryTest(query)), present);
+    },
+  );
 
-  api.get('/spots/search', { schema: { querystring: searchQuerySchema } }, async ({ query }): Promise<SearchReply> => {
-    const { hits, total, hiddenCount, point } = searchOf(await context.catalogue.read()).find(query.q, {
-      accepts: queryTest(query),
-      limit: query.limit ?? SEARCH_LIMITS.defaultResults,
-    });
-    const present = await spotPresenter(context);
-    const spots = hits.map(({ spot, rank }) => ({ ...present(spot), rank }));
-    return { spots, total, hiddenCount, point: point ?? undefined };
-  });
+  api.get(
+    '/spots/search',
+    { schema: { summary: 'Search spots, best first', tags, querystring: searchQuerySchema } },
+    async ({ query }): Promise<SearchReply> => {
+      const { hits, total, hiddenCount, point } = searchOf(await context.catalogue.read()).find(query.q, {
+        accepts: queryTest(query),
+        limit: query.limit ?? SEARCH_LIMITS.defaultResults,
+      });
+      const present = await spotPresenter(context);
+      const spots = hits.map(({ spot, rank }) => ({ ...present(spot), rank }));
+      return { spots, total, hiddenCount, point: point ?? undefined };
+    },
+  );
 
-  api.get('/spots/:id', { schema: { params: z.object({ id: z.string() }) } }, async ({ params }) => {
-    const spot = await requireListedSpot(context, params.id);
-    const present = await spotPresenter(context);
-    return present(spot);
-  });
+  api.get(
+    '/spots/:id',
+    {
+      config: ANYONE,
+      schema: {
+        summary: 'Read a spot; a hidden one only as its author or an operator',
+        tags,
+        params: z.object({ id: z.string() }),
+        response: { 200: spotReplySchema },
+      },
+    },
+    async ({ params, viewer }) => {
+      const spot = await requireVisibleSpot(context, viewer, params.id);
+      const present = await spotPresenter(context);
+      return present(spot);
+    },
+  );
 }

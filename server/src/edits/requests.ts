@@ -1,0 +1,81 @@
+import { differingNames, pickFacts, type FactChanges } from '@waterspot/core/edits/changes';
+import type { EditDecision, EditRequest } from '@waterspot/core/edits/schemas';
+import type { Viewer } from '../accounts/sessions';
+import { writeOnce, type WriteKey } from '../content/receipts';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { orderedId } from '../ids';
+import { alreadyDecided } from '../moderation/verdicts';
+import { requireVisibleSpot } from '../spots/lookup';
+import { writeSpots } from '../spots/writeSpots';
+import { readEdit } from './queries';
+
+interface NewEdit {
+  spotId: string;
+  changes: FactChanges;
+  reason: string;
+}
+
+export async function requestEdit(
+  context: Context,
+  requester: Viewer,
+  { spotId, changes, reason }: NewEdit,
+  key: WriteKey,
+): Promise<EditRequest> {
+  const spot = await requireVisibleSpot(context, requester, spotId);
+  const createdAt = context.now();
+  const { id } = await context.db.transaction().execute((trx) =>
+    writeOnce(trx, key, createdAt, async () => {
+      const names = differingNames(spot, changes);
+      if (names.length === 0) throw new Refusal(400, 'nothing_changed', 'The spot already has these details');
+      const row = {
+        id: orderedId(),
+        spotId,
+        requesterId: requester.id,
+        changes: JSON.stringify(pickFacts(changes, names)),
+        before: JSON.stringify(pickFacts(spot, names)),
+        reason,
+        createdAt,
+      };
+      await trx
+        .insertInto('editRequests')
+        .values({ ...row, status: 'pending' })
+        .execute();
+      return row.id;
+    }),
+  );
+  return readEdit(context.db, id);
+}
+
+/** Of simultaneous decisions, only the first finds the request pending. */
+export async function decideEdit(
+  context: Context,
+  reviewerId: string,
+  id: string,
+  { status, note }: EditDecision,
+): Promise<EditRequest> {
+  const decided = await writeSpots(context, async ({ trx, update }) => {
+    const request = await readEdit(trx, id);
+    if (request.status !== 'pending') throw alreadyDecided();
+    const reviewedAt = context.now();
+    await trx
+      .updateTable('editRequests')
+      .set({ status, reviewNote: note, reviewerId, reviewedAt })
+      .where('id', '=', id)
+      .execute();
+    if (status === 'approved') await update(request.spotId, { ...request.changes, updatedAt: reviewedAt });
+    return readEdit(trx, id);
+  });
+  await context.events.tell('editDecided', { editRequestId: id });
+  return decided;
+}
+
+/** Nothing can be applied to a removed spot, so its requests do not wait for an operator. */
+export async function rejectIfRemoved({ db, now }: Context, spotId: string): Promise<void> {
+  await db
+    .updateTable('editRequests')
+    .set({ status: 'rejected', reviewedAt: now() })
+    .where('status', '=', 'pending')
+    .where('spotId', 'in', db.selectFrom('spots').select('id').where('id', '=', spotId).where('removed', '=', 1))
+    .execute();
+}

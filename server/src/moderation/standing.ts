@@ -1,0 +1,121 @@
+import type { Target } from '@waterspot/core/content/authored';
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+import { notFound } from '../errors';
+import { releaseMedia } from '../media/attach';
+import { refreshRating } from '../reviews/rating';
+import { writeSpots, type SpotWriter } from '../spots/writeSpots';
+
+export const CONTENT_TABLES = { post: 'posts', comment: 'comments', review: 'reviews', chat: 'chatMessages' } as const;
+
+type Content = Target & { type: keyof typeof CONTENT_TABLES };
+
+/** For a member, `hidden` means muted. */
+export type Standing = 'shown' | 'hidden' | 'removed';
+
+/** A target that no other transaction can change until this one ends. */
+export interface HeldTarget {
+  trx: Db;
+  standing: Standing;
+  /** A member cannot be removed, so for them `removed` leaves the mute in place. */
+  set: (standing: Standing) => Promise<void>;
+}
+
+const standingOf = (row: { hidden: number; removed: number }): Standing =>
+  row.removed ? 'removed' : row.hidden ? 'hidden' : 'shown';
+
+// Each `hold` of a row starts with an update that changes nothing: that is a lock on both databases.
+
+async function holdMember(trx: Db, id: string): Promise<HeldTarget> {
+  const member = trx.updateTable('users').where('id', '=', id);
+  const row = await member
+    .set((eb) => ({ muted: eb.ref('muted') }))
+    .returning(['muted as hidden', 'deleted as removed'])
+    .executeTakeFirst();
+  if (row === undefined) throw notFound('user');
+  const set = async (standing: Standing): Promise<void> => {
+    await member.set({ muted: standing === 'shown' ? 0 : 1 }).execute();
+  };
+  return { trx, standing: standingOf(row), set };
+}
+
+async function holdContent(trx: Db, target: Content): Promise<HeldTarget> {
+  const item = trx.updateTable(CONTENT_TABLES[target.type]).where('id', '=', target.id);
+  const row = await item
+    .set((eb) => ({ hidden: eb.ref('hidden') }))
+    .returning(['hidden', 'removed'])
+    .executeTakeFirst();
+  if (row === undefined) throw notFound(target.type);
+  const set = async (standing: Standing): Promise<void> => {
+    await item.set(standing === 'removed' ? { removed: 1 } : { hidden: standing === 'hidden' ? 1 : 0 }).execute();
+    if (standing === 'removed') await releaseMedia(trx, target);
+  };
+  return { trx, standing: standingOf(row), set };
+}
+
+async function holdReview(writer: SpotWriter, id: string): Promise<HeldTarget> {
+  const held = await holdContent(writer.trx, { type: 'review', id });
+  const set = async (standing: Standing): Promise<void> => {
+    await held.set(standing);
+    const review = await writer.trx
+      .selectFrom('reviews')
+      .select('spotId')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    await refreshRating(writer, review.spotId);
+  };
+  return { ...held, set };
+}
+
+/** A spot's reviews can be reached only through it, so they and their files go with it. */
+async function clearSpot(trx: Db, id: string): Promise<void> {
+  await releaseMedia(trx, { type: 'spot', id });
+  const reviews = await trx
+    .updateTable('reviews')
+    .set({ removed: 1 })
+    .where('spotId', '=', id)
+    .returning('id')
+    .execute();
+  for (const review of reviews) await releaseMedia(trx, { type: 'review', id: review.id });
+}
+
+async function holdSpot({ trx, update }: SpotWriter, id: string): Promise<HeldTarget> {
+  const row = await trx.selectFrom('spots').select(['hidden', 'removed']).where('id', '=', id).executeTakeFirst();
+  if (row === undefined) throw notFound('spot');
+  const set = async (standing: Standing): Promise<void> => {
+    await update(id, standing === 'removed' ? { removed: true } : { hidden: standing === 'hidden' });
+    if (standing === 'removed') await clearSpot(trx, id);
+  };
+  return { trx, standing: standingOf(row), set };
+}
+
+function hold<T>(context: Context, { type, id }: Target, work: (held: HeldTarget) => Promise<T>): Promise<T> {
+  if (type === 'spot') return writeSpots(context, async (writer) => work(await holdSpot(writer, id)));
+  if (type === 'review') return writeSpots(context, async (writer) => work(await holdReview(writer, id)));
+  return context.db
+    .transaction()
+    .execute(async (trx) => work(await (type === 'user' ? holdMember(trx, id) : holdContent(trx, { type, id }))));
+}
+
+/** Reports and decisions on one target take turns here. A change of standing is announced once it has committed. */
+export async function withTarget<T>(
+  context: Context,
+  target: Target,
+  work: (held: HeldTarget) => Promise<T>,
+): Promise<T> {
+  const changes: Standing[] = [];
+  const result = await hold(context, target, (held) =>
+    work({
+      ...held,
+      set: async (standing) => {
+        await held.set(standing);
+        changes.push(standing);
+      },
+    }),
+  );
+  for (const standing of changes) {
+    if (target.type !== 'user') await context.events.tell('standingChanged', { target });
+    else await context.events.tell('muteChanged', { userId: target.id, muted: standing !== 'shown' });
+  }
+  return result;
+}
