@@ -83,10 +83,9 @@ export const moderation = wording(
       keepMuted: 'Keep muted',
       saved: 'Decision saved',
       badgeHint: 'The badge means that a water-activity video creator has visited the spot.',
-      notVerified: 'Not verified',
       giveBadge: 'Mark as verified',
       takeBadge: 'Remove the badge',
-      otherSpot: 'Choose another spot',
+      findSpot: 'Search for a spot',
     },
     errors: {
       own_target: 'You cannot report or block yourself, or something of your own.',
@@ -176,10 +175,9 @@ export const moderation = wording(
       keepMuted: '제한 유지',
       saved: '처리했어요',
       badgeHint: '인증 배지는 물놀이 영상 크리에이터가 다녀간 장소라는 뜻이에요.',
-      notVerified: '인증 안 됨',
       giveBadge: '인증 배지 달기',
       takeBadge: '인증 배지 떼기',
-      otherSpot: '다른 장소 고르기',
+      findSpot: '장소 검색',
     },
     errors: {
       own_target: '자신이나 자신이 올린 것은 신고하거나 차단할 수 없어요.',

@@ -5,3 +5,8 @@ import { syncCatalogue } from '@/stores/catalogue';
 export async function refreshShown(): Promise<void> {
   await Promise.all([queryClient.invalidateQueries({ queryKey: ['me'] }), syncCatalogue()]);
 }
+
+/** Also after a refusal, which mostly means that another operator has decided first. */
+export function refreshAfter(decision: Promise<void>): Promise<void> {
+  return decision.finally(() => void refreshShown());
+}
