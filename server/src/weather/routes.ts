@@ -1,4 +1,48 @@
+import type { Spot } from '@waterspot/core/spots/spot';
+import { weatherReportSchema, type WeatherReport } from '@waterspot/core/weather/report';
+import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { requireListedSpot } from '../spots/lookup';
+import { forgetPastCalls } from './allowance';
+import { FeedCache, type ReadFeed } from './feedCache';
+import { isoTime } from './issues';
+import { landWeather } from './landWeather';
+import { seaWeather } from './seaWeather';
 
-export function weatherRoutes(_api: Api, _context: Context): void {}
+/** Without `source`, every block is empty. */
+async function reportFor(spot: Spot, source: ReadFeed | undefined, now: number): Promise<WeatherReport> {
+  let newest = 0;
+  const read: ReadFeed = async (feed) => {
+    const fetched = await source?.(feed);
+    newest = Math.max(newest, fetched?.fetchedAt ?? 0);
+    return fetched;
+  };
+  const [land, marine] = await Promise.all([
+    landWeather(read, spot, now),
+    spot.type === 'sea' ? seaWeather(read, spot, now) : null,
+  ]);
+  return { spotId: spot.id, fetchedAt: newest > 0 ? isoTime(newest) : null, ...land, marine };
+}
+
+export function weatherRoutes(api: Api, context: Context): void {
+  const key = context.settings.DATA_GO_KR_KEY;
+  const cache = key === undefined ? undefined : new FeedCache(context, key);
+  if (cache) {
+    context.chores.add('old weather', () => Promise.all([cache.forgetOld(), forgetPastCalls(context)]));
+    api.addHook('onClose', () => cache.close());
+  }
+
+  api.get(
+    '/spots/:id/weather',
+    {
+      schema: {
+        summary: "A spot's current weather, seven days and, at sea, waves, tides and water temperature",
+        tags: ['weather'],
+        params: z.object({ id: z.string() }),
+        response: { 200: weatherReportSchema },
+      },
+    },
+    async ({ params }) => reportFor(await requireListedSpot(context, params.id), cache?.reader(), context.now()),
+  );
+}
