@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sendBadge } from '@/api/moderation';
-import { SpotChooser } from '@/components/board/SpotChooser';
+import { SpotChooser } from '@/components/spots/SpotChooser';
 import { SpotCard } from '@/components/spots/SpotCard';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
