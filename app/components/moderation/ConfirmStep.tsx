@@ -4,16 +4,16 @@ import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { useWrite } from '@/hooks/useWrite';
 import { FailureLine } from './FailureLine';
-import { closeMenu } from './openMenu';
 
 interface Props {
   text: string;
   action: string;
   send: () => Promise<unknown>;
   onDone: () => void;
+  onCancel: () => void;
 }
 
-export function ConfirmStep({ text, action, send, onDone }: Props): ReactElement {
+export function ConfirmStep({ text, action, send, onDone, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const { run, busy, failure } = useWrite(send, onDone);
   return (
@@ -21,7 +21,7 @@ export function ConfirmStep({ text, action, send, onDone }: Props): ReactElement
       <Txt>{text}</Txt>
       <FailureLine failure={failure} />
       <Button kind="danger" label={action} busy={busy} onPress={run} />
-      <Button kind="secondary" label={t('cancel')} onPress={closeMenu} />
+      <Button kind="secondary" label={t('cancel')} onPress={onCancel} />
     </>
   );
 }

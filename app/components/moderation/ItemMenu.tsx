@@ -1,15 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMember } from '@/stores/session';
-import { MenuModal, type MenuItem } from './MenuModal';
-import { showMenu, useMenuStep } from './openMenu';
+import { MenuModal, type MenuItem, type MenuStep } from './MenuModal';
 
 /** The overflow menu of every item: edit and delete on one's own, report and block on other people's. */
 export function ItemMenu(item: MenuItem): ReactElement | null {
   const { t } = useTranslation('moderation');
   const { target, authorId, onEdit, onDelete } = item;
-  const step = useMenuStep(target);
+  const [step, setStep] = useState<MenuStep | null>(null);
   const own = useMember()?.id === authorId;
   if (own && !onEdit && !onDelete) return null;
   return (
@@ -18,10 +17,10 @@ export function ItemMenu(item: MenuItem): ReactElement | null {
         label={t(`menu.${target.type}`)}
         icon="ellipsis-horizontal"
         tone="muted"
-        onPress={() => showMenu(target, 'choose')}
+        onPress={() => setStep('choose')}
       />
       {/* A guest may turn out to be the author once they have signed in. */}
-      {step && <MenuModal {...item} own={own} step={own && step !== 'delete' ? 'choose' : step} />}
+      {step && <MenuModal {...item} own={own} step={own && step !== 'delete' ? 'choose' : step} onStep={setStep} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Target } from '@waterspot/core/content/authored';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,10 @@ import { Row } from '@/components/ui/Row';
 import { useAsMember } from '@/hooks/useAsMember';
 import { notify } from '@/utils/notify';
 import { ConfirmStep } from './ConfirmStep';
-import { closeMenu, showMenu, type MenuStep } from './openMenu';
 import { refreshShown } from './refreshShown';
 import { ReportStep } from './ReportStep';
+
+export type MenuStep = 'choose' | 'delete' | 'report' | 'reportAuthor' | 'block';
 
 export interface MenuItem {
   target: Target;
@@ -21,15 +21,23 @@ export interface MenuItem {
   onDelete?: () => Promise<unknown>;
 }
 
-function Choices({ target, authorId, own, onEdit, onDelete }: MenuItem & { own: boolean }): ReactElement {
+interface Props extends MenuItem {
+  own: boolean;
+  step: MenuStep;
+  /** Null closes the menu. */
+  onStep: (step: MenuStep | null) => void;
+}
+
+function Choices({ target, authorId, own, onEdit, onDelete, onStep }: Props): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const asMember = useAsMember();
   const goTo = (step: MenuStep) => (): void => {
-    closeMenu();
-    asMember(() => showMenu(target, step));
+    // For a guest the menu makes way for Sign In, and comes back afterwards.
+    onStep(null);
+    asMember(() => onStep(step));
   };
   const edit = (): void => {
-    closeMenu();
+    onStep(null);
     onEdit?.();
   };
 
@@ -55,14 +63,12 @@ function Choices({ target, authorId, own, onEdit, onDelete }: MenuItem & { own: 
 }
 
 /** One modal whose content changes, because iOS does not show a second while the first is leaving. */
-export function MenuModal({ step, ...item }: MenuItem & { own: boolean; step: MenuStep }): ReactElement | null {
+export function MenuModal(props: Props): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
-  const { target, authorId, onDelete } = item;
-  // The same item can also be on a screen that is covered.
-  if (!useIsFocused()) return null;
-
+  const { target, authorId, onDelete, step, onStep } = props;
+  const close = (): void => onStep(null);
   const finishWith = (message: string) => (): void => {
-    closeMenu();
+    close();
     notify(message);
     void refreshShown();
   };
@@ -74,8 +80,8 @@ export function MenuModal({ step, ...item }: MenuItem & { own: boolean; step: Me
     block: t('block.title'),
   };
   return (
-    <BottomModal title={titles[step]} padded={step !== 'choose'} onClose={closeMenu}>
-      {step === 'choose' && <Choices {...item} />}
+    <BottomModal title={titles[step]} padded={step !== 'choose'} onClose={close}>
+      {step === 'choose' && <Choices {...props} />}
       {step === 'report' && <ReportStep target={target} onDone={finishWith(t('report.sent'))} />}
       {step === 'reportAuthor' && authorId !== null && (
         <ReportStep target={{ type: 'user', id: authorId }} onDone={finishWith(t('report.sent'))} />
@@ -86,10 +92,17 @@ export function MenuModal({ step, ...item }: MenuItem & { own: boolean; step: Me
           action={t('block.confirm')}
           send={() => blockMember(authorId)}
           onDone={finishWith(t('block.done'))}
+          onCancel={close}
         />
       )}
       {step === 'delete' && onDelete && (
-        <ConfirmStep text={t('delete.text')} action={t('common:delete')} send={onDelete} onDone={closeMenu} />
+        <ConfirmStep
+          text={t('delete.text')}
+          action={t('common:delete')}
+          send={onDelete}
+          onDone={close}
+          onCancel={close}
+        />
       )}
     </BottomModal>
   );
