@@ -8,6 +8,7 @@ import { readSettings } from '../src/settings';
 import { CALL_SPACING_MS } from '../src/weather/allowance';
 import { AGENCY_KEY, startAgencies } from './support/agencies';
 import { REFUSALS } from './support/agencyReplies';
+import { addMember } from './support/members';
 import { startTestServer } from './support/server';
 
 const BEACH = { type: 'sea', activities: ['snorkel'], lat: 37.805, lng: 128.908 } as const;
@@ -111,6 +112,14 @@ describe('a report', () => {
     for (const id of ['nothing', beach.id, valley.id])
       expect((await server.get(`/spots/${id}/weather`)).status).toBe(404);
     expect(agencies.calls).toEqual([]);
+  });
+
+  test("of a hidden spot is given to the spot's author", async () => {
+    const { server } = await setUp();
+    const author = await addMember(server);
+    const [spot] = await server.addSpots([{ createdBy: author.id }]);
+    await server.updateSpot(spot!.id, { hidden: true });
+    expect((await author.get(`/spots/${spot!.id}/weather`)).body.current.tempC).toBe(24.3);
   });
 
   test('steps back to an earlier issue when KMA is late', async () => {

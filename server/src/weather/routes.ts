@@ -1,9 +1,10 @@
 import type { Spot } from '@waterspot/core/spots/spot';
 import { weatherReportSchema, type WeatherReport } from '@waterspot/core/weather/report';
 import { z } from 'zod';
+import { ANYONE } from '../accounts/access';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { requireListedSpot } from '../spots/lookup';
+import { requireVisibleSpot } from '../spots/lookup';
 import { forgetPastCalls } from './allowance';
 import { FeedCache, type ReadFeed } from './feedCache';
 import { isoTime } from './issues';
@@ -36,6 +37,7 @@ export function weatherRoutes(api: Api, context: Context): void {
   api.get(
     '/spots/:id/weather',
     {
+      config: ANYONE,
       schema: {
         summary: "A spot's current weather, seven days and, at sea, waves, tides and water temperature",
         tags: ['weather'],
@@ -43,6 +45,9 @@ export function weatherRoutes(api: Api, context: Context): void {
         response: { 200: weatherReportSchema },
       },
     },
-    async ({ params }) => reportFor(await requireListedSpot(context, params.id), cache?.reader(), context.now()),
+    async ({ params, viewer }) => {
+      const spot = await requireVisibleSpot(context, viewer, params.id);
+      return reportFor(spot, cache?.reader(), context.now());
+    },
   );
 }
