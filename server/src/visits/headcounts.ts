@@ -1,0 +1,66 @@
+import { MINUTE_MS, REPORT_LIFE_MIN } from '@waterspot/core/spots/crowd';
+import { HEADCOUNT_LIMITS, type HeadcountReport } from '@waterspot/core/visits/headcount';
+import { formerIdsOf } from '../accounts/returning';
+import type { WriteKey } from '../content/receipts';
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+import { Refusal } from '../errors';
+import { randomId } from '../ids';
+import { requireListedSpot } from '../spots/lookup';
+import { writeVisits } from './writeVisits';
+
+async function startWait(trx: Db, reporterId: string, spotId: string, time: number): Promise<void> {
+  const running = await trx
+    .selectFrom('headcountWaits')
+    .select('endsAt')
+    .where('reporterId', 'in', [reporterId, ...(await formerIdsOf(trx, reporterId))])
+    .where('spotId', '=', spotId)
+    .where('endsAt', '>', time)
+    .executeTakeFirst();
+  if (running) {
+    // In whole minutes, since seconds would give away the report's exact time.
+    const waitS = Math.ceil((running.endsAt - time) / MINUTE_MS) * 60;
+    const message = `A member can report a spot once every ${HEADCOUNT_LIMITS.everyMin} minutes`;
+    throw new Refusal(429, 'headcount_too_soon', message, { 'retry-after': String(waitS) });
+  }
+  const endsAt = time + HEADCOUNT_LIMITS.everyMin * MINUTE_MS;
+  await trx
+    .insertInto('headcountWaits')
+    .values({ reporterId, spotId, endsAt })
+    .onConflict((conflict) => conflict.columns(['reporterId', 'spotId']).doUpdateSet({ endsAt }))
+    .execute();
+}
+
+/**
+ * A report is its own receipt: its id is the write's key, a hash that cannot be traced without the phone's random part.
+ * So a retry adds nothing while the report counts, and no trace outlives it.
+ */
+export async function reportHeadcount(
+  context: Context,
+  reporterId: string,
+  { spotId, count }: Omit<HeadcountReport, 'id'>,
+  key: WriteKey,
+): Promise<HeadcountReport> {
+  await requireListedSpot(context, spotId);
+  const report = { id: key ?? randomId(), spotId, count };
+  await writeVisits(context, spotId, async (trx) => {
+    const time = context.now();
+    const added = await trx
+      .insertInto('headcountReports')
+      .values({ ...report, minute: Math.floor(time / MINUTE_MS) })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (added) await startWait(trx, reporterId, spotId, time);
+  });
+  return report;
+}
+
+/** Erases each reporter's id once their wait is over, and each report once it no longer counts. */
+export async function eraseSpentReports({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('headcountWaits').where('endsAt', '<=', now()).execute();
+  await db
+    .deleteFrom('headcountReports')
+    .where('minute', '<=', Math.floor(now() / MINUTE_MS) - REPORT_LIFE_MIN)
+    .execute();
+}

@@ -1,0 +1,89 @@
+import type { Paged, PageQuery } from '@waterspot/core/paging';
+import type { DaySlots, NewReservation, Reservation } from '@waterspot/core/visits/reservation';
+import { SLOT_HOURS, SLOT_LIMITS, slotFault } from '@waterspot/core/visits/slots';
+import { writeOnce, type WriteKey } from '../content/receipts';
+import type { Context } from '../context';
+import { readPage } from '../db/paging';
+import type { Db } from '../db/tables';
+import { notFound, Refusal } from '../errors';
+import { orderedId } from '../ids';
+import { requireListedSpot } from '../spots/lookup';
+import type { ReservationsTable } from './tables';
+import { markVisitsChanged, writeVisits } from './writeVisits';
+
+const SLOT_FAULTS = {
+  slot_past: 'That hour has passed in Korea',
+  slot_too_far: `A visit can be reserved up to ${SLOT_LIMITS.daysAhead} days ahead`,
+};
+
+function present({ userId: _userId, createdAt, ...reservation }: ReservationsTable): Reservation {
+  return { ...reservation, createdAt: new Date(createdAt).toISOString() };
+}
+
+const heldBy = (db: Db, userId: string) => db.selectFrom('reservations').selectAll().where('userId', '=', userId);
+
+async function requireValley(context: Context, spotId: string): Promise<void> {
+  const { type } = await requireListedSpot(context, spotId);
+  if (type !== 'valley') throw new Refusal(400, 'not_a_valley', 'Only valleys take reservations');
+}
+
+async function addReservation(trx: Db, userId: string, wanted: NewReservation, time: number): Promise<string> {
+  const fault = slotFault(wanted, time);
+  if (fault) throw new Refusal(400, fault, SLOT_FAULTS[fault]);
+  const added = await trx
+    .insertInto('reservations')
+    .values({ ...wanted, id: orderedId(), userId, status: 'active', createdAt: time })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!added) throw new Refusal(409, 'already_reserved', 'You already have a reservation at this spot on that day');
+  return added.id;
+}
+
+export async function reserve(
+  context: Context,
+  userId: string,
+  wanted: NewReservation,
+  key: WriteKey,
+): Promise<Reservation> {
+  await requireValley(context, wanted.spotId);
+  return writeVisits(context, wanted.spotId, async (trx) => {
+    const time = context.now();
+    const { id } = await writeOnce(trx, key, time, () => addReservation(trx, userId, wanted, time));
+    return present(await heldBy(trx, userId).where('id', '=', id).executeTakeFirstOrThrow());
+  });
+}
+
+/** Cancelling twice is no error, so that a retry succeeds. */
+export async function cancelReservation(context: Context, userId: string, id: string): Promise<void> {
+  const held = await heldBy(context.db, userId).where('id', '=', id).executeTakeFirst();
+  if (held === undefined) throw notFound('reservation');
+  await writeVisits(context, held.spotId, (trx) =>
+    trx.updateTable('reservations').set({ status: 'cancelled' }).where('id', '=', id).execute(),
+  );
+}
+
+export function reservationsOf(db: Db, userId: string, page: PageQuery): Promise<Paged<Reservation>> {
+  return readPage(heldBy(db, userId), 'id', page, present);
+}
+
+export async function daySlots(context: Context, spotId: string, date: string, userId?: string): Promise<DaySlots> {
+  await requireValley(context, spotId);
+  const thatDay = context.db.selectFrom('reservations').where((eb) => eb.and({ spotId, date, status: 'active' }));
+  const sums = await thatDay
+    .select((eb) => ['hour', eb.fn.sum<number>('partySize').as('total')])
+    .groupBy('hour')
+    .execute();
+  const mine = userId && (await thatDay.selectAll().where('userId', '=', userId).executeTakeFirst());
+  return {
+    date,
+    slots: SLOT_HOURS.map((hour) => sums.find((sum) => sum.hour === hour) ?? { hour, total: 0 }),
+    mine: mine ? present(mine) : null,
+  };
+}
+
+export async function eraseReservationsOf(trx: Db, userId: string): Promise<void> {
+  const spots = await trx.selectFrom('reservations').select('spotId').distinct().where('userId', '=', userId).execute();
+  for (const { spotId } of spots) await markVisitsChanged(trx, spotId);
+  await trx.deleteFrom('reservations').where('userId', '=', userId).execute();
+}
