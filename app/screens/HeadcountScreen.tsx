@@ -1,5 +1,42 @@
+import { HEADCOUNT_LIMITS, headcountSchema } from '@waterspot/core/visits/headcount';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sendHeadcount } from '@/api/visits';
+import { Stepper } from '@/components/forms/Stepper';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { SpotTitle } from '@/components/visits/SpotTitle';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { syncCatalogue } from '@/stores/catalogue';
+import { notify } from '@/utils/notify';
 
-export function HeadcountScreen(): ReactElement | null {
-  return null;
+export function HeadcountScreen({ route, navigation }: ScreenProps<'Headcount'>): ReactElement {
+  const { t } = useTranslation('visits');
+  const { spotId } = route.params;
+  const draft = useDraftForm({
+    name: `headcount/${spotId}`,
+    schema: headcountSchema,
+    defaults: { count: 0 },
+    send: ({ count }, writeKey) => sendHeadcount(spotId, count, writeKey),
+    onDone: () => {
+      void syncCatalogue();
+      notify(t('headcount.done'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <Page footer={<SubmitButton label={t('headcount.submit')} draft={draft} />}>
+      <SpotTitle spotId={spotId} />
+      <Stepper
+        control={draft.form.control}
+        name="count"
+        label={t('headcount.label')}
+        hint={t('range', HEADCOUNT_LIMITS)}
+        limits={HEADCOUNT_LIMITS}
+      />
+      <Notice icon="eye-off-outline" text={t('headcount.anonymous')} />
+    </Page>
+  );
 }

@@ -1,5 +1,80 @@
+import { PARTY_LIMITS } from '@waterspot/core/visits/reservation';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Field } from '@/components/forms/Field';
+import { Stepper } from '@/components/forms/Stepper';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Txt } from '@/components/ui/Txt';
+import { CancelReservation } from '@/components/visits/CancelReservation';
+import { DayPicker } from '@/components/visits/DayPicker';
+import { SlotBars } from '@/components/visits/SlotBars';
+import { reservationText } from '@/components/visits/slotWords';
+import { SpotTitle } from '@/components/visits/SpotTitle';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNow } from '@/hooks/useNow';
+import { useReservationForm } from '@/hooks/useReservationForm';
+import { useDaySlots } from '@/hooks/useReservations';
+import type { ScreenProps } from '@/navigation/routes';
+import { notify } from '@/utils/notify';
 
-export function ReserveScreen(): ReactElement | null {
-  return null;
+export function ReserveScreen({ route }: ScreenProps<'Reserve'>): ReactElement {
+  const { t } = useTranslation('visits');
+  const language = useLanguage();
+  const { spotId } = route.params;
+  const now = useNow();
+  const { draft, days, date, chooseDate } = useReservationForm(spotId, now);
+  const { control } = draft.form;
+  const { field: hour, fieldState } = useController({ control, name: 'hour' });
+  const slots = useDaySlots(spotId, date);
+  const mine = slots.data?.mine;
+
+  const footer = mine ? (
+    <>
+      <Txt variant="label">{t('reserve.yours', { reservation: reservationText(mine, language) })}</Txt>
+      <CancelReservation id={mine.id} />
+    </>
+  ) : (
+    <>
+      {fieldState.error && (
+        <Txt variant="caption" tone="danger" role="alert">
+          {t('reserve.chooseTime')}
+        </Txt>
+      )}
+      <SubmitButton label={t('reserve.submit')} draft={draft} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <SpotTitle spotId={spotId} />
+      <Notice text={t('reserve.noGuarantee')} />
+      <Field label={t('reserve.date')}>
+        <DayPicker label={t('reserve.date')} days={days} value={date} onChange={chooseDate} />
+      </Field>
+      {!mine && (
+        <Stepper
+          control={control}
+          name="partySize"
+          label={t('reserve.partySize')}
+          hint={t('range', PARTY_LIMITS)}
+          limits={PARTY_LIMITS}
+        />
+      )}
+      <Field label={t('reserve.time')}>
+        <Loaded read={slots}>
+          {(day) => (
+            <SlotBars
+              day={day}
+              now={now}
+              chosen={hour.value}
+              onChoose={mine ? () => notify(t('errors.already_reserved'), 'info') : hour.onChange}
+            />
+          )}
+        </Loaded>
+      </Field>
+    </Page>
+  );
 }

@@ -1,5 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SpotAction } from '@/components/spots/SpotAction';
+import { useAsMember } from '@/hooks/useAsMember';
+import { useFavorite } from '@/hooks/useFavorites';
 
-export function FavoriteAction(_: { spotId: string }): ReactElement | null {
-  return null;
+export function FavoriteAction({ spotId }: { spotId: string }): ReactElement {
+  const { t } = useTranslation('visits');
+  const asMember = useAsMember();
+  const { on, set } = useFavorite(spotId);
+  return (
+    <SpotAction
+      label={t('favorite')}
+      icon={on ? 'heart' : 'heart-outline'}
+      on={on}
+      onPress={() => asMember(() => set(!on))}
+    />
+  );
 }
