@@ -7,7 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatMoment } from '@/utils/formatTime';
-import { Figure, Figures, Footnote, WeatherBlock } from './WeatherBlock';
+import { Figure, Footnote, WeatherBlock } from './WeatherBlock';
 import { CONDITION_ICONS, withUnit } from './weatherText';
 
 export function CurrentBlock({ current, now }: { current: CurrentWeather | null; now: number }): ReactElement {
@@ -23,16 +23,17 @@ export function CurrentBlock({ current, now }: { current: CurrentWeather | null;
         <Txt variant="display">{withUnit(tempC, '°C', 1) ?? t('noValue')}</Txt>
         {condition && <Txt>{t(`conditions.${condition}`)}</Txt>}
       </View>
-      <Figures>
+      <View style={styles.figures}>
         <Figure label={t('wind')} value={withUnit(windMs, ' m/s', 1)} />
         <Figure label={t('humidity')} value={withUnit(humidity, '%')} />
         <Figure label={t('rainfall')} value={withUnit(rainMm, ' mm', 1)} />
-      </Figures>
+      </View>
       <Footnote text={t('observed', { time: formatMoment(observedAt, language) })} />
     </WeatherBlock>
   );
 }
 
 const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xl, rowGap: SPACE.sm },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
 });

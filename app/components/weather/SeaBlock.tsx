@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatMoment } from '@/utils/formatTime';
-import { Figure, Figures, Footnote, WeatherBlock } from './WeatherBlock';
+import { Figure, Footnote, WeatherBlock } from './WeatherBlock';
 import { clockText, withUnit } from './weatherText';
 
 function StationLine({ note, words }: { note: StationNote; words: 'measuredAt' | 'predictedFor' }): ReactElement {
@@ -38,14 +38,14 @@ export function SeaBlock({ marine }: { marine: Marine | null }): ReactElement {
       {tideStation ? (
         <View style={styles.part}>
           <Footnote text={t('tides')} />
-          <Figures>
+          <View style={styles.tides}>
             {tides.map(({ time, type, heightM }) => (
-              <View key={time} accessible>
+              <View key={time} accessible style={styles.tide}>
                 <Txt variant="name">{`${t(`tide.${type}`)} ${clockText(time)}`}</Txt>
                 <Txt>{withUnit(heightM, ' m', 2) ?? t('noValue')}</Txt>
               </View>
             ))}
-          </Figures>
+          </View>
           <StationLine note={tideStation} words="predictedFor" />
         </View>
       ) : (
@@ -55,4 +55,8 @@ export function SeaBlock({ marine }: { marine: Marine | null }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ part: { gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  part: { gap: SPACE.xs },
+  tides: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
+  tide: { width: '50%' },
+});

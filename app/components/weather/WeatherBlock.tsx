@@ -38,11 +38,6 @@ export function Figure({ label, value }: { label: string; value: string | null }
   );
 }
 
-export function Figures({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.figures}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   block: { gap: SPACE.md, padding: SPACE.lg },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xl, rowGap: SPACE.sm },
 });

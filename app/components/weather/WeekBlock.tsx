@@ -71,6 +71,6 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.line,
   },
-  name: { minWidth: SIZE.row },
+  name: { minWidth: SIZE.row + SPACE.sm },
   outlook: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.picture },
 }));

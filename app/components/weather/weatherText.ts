@@ -19,7 +19,7 @@ export function withUnit(value: number | null, unit: string, decimals = 0): stri
   return value === null ? null : `${Number(value.toFixed(decimals)).toFixed(decimals)}${unit}`;
 }
 
-/** "Sat 17" */
+/** The weekday and the day of the month. */
 export function dayText(date: string, language: Language): string {
   const format = new Intl.DateTimeFormat(language, { timeZone: 'Asia/Seoul', weekday: 'short', day: 'numeric' });
   return format.format(seoulMoment(date, 12));

@@ -23,7 +23,7 @@ export async function awaitTurn({ db }: Context, signal: AbortSignal): Promise<v
 }
 
 /** Counts one call. False when the day's quota is spent or the operation is paused. */
-export async function spendCall({ db, settings, now }: Context, operation: string): Promise<boolean> {
+export async function spendCall({ db, settings, now, log }: Context, operation: string): Promise<boolean> {
   const counted = await db
     .insertInto('weatherCalls')
     .values({ operation, date: seoulClock(now()).date, calls: 1 })
@@ -36,6 +36,7 @@ export async function spendCall({ db, settings, now }: Context, operation: strin
     )
     .returning('calls')
     .executeTakeFirst();
+  if (counted?.calls === settings.DATA_GO_KR_DAILY_QUOTA) log.warn({ operation }, "Today's weather quota is spent");
   return counted !== undefined;
 }
 

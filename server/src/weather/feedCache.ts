@@ -32,8 +32,7 @@ const LEASE_MS = 30_000;
 const LEASE_POLL_MS = 100;
 
 export class FeedCache {
-  private readonly refreshes = new Map<string, Promise<void>>();
-  private readonly closing = new AbortController();
+  private readonly refreshes = new Map<string, { done: Promise<void>; limit: AbortController }>();
 
   constructor(
     private readonly context: Context,
@@ -64,8 +63,9 @@ export class FeedCache {
   }
 
   async close(): Promise<void> {
-    this.closing.abort();
-    await Promise.all(this.refreshes.values());
+    const running = [...this.refreshes.values()];
+    for (const { limit } of running) limit.abort();
+    await Promise.all(running.map(({ done }) => done));
   }
 
   private rowOf(key: string) {
@@ -75,18 +75,18 @@ export class FeedCache {
   private refreshOnce<T>(feed: Feed<T>): Promise<void> {
     let refresh = this.refreshes.get(feed.key);
     if (refresh === undefined) {
-      // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it before it fires.
       const limit = new AbortController();
       const timer = setTimeout(() => limit.abort(), REFRESH_LIMIT_MS);
-      refresh = this.refresh(feed, AbortSignal.any([limit.signal, this.closing.signal]))
+      const done = this.refresh(feed, limit.signal)
         .catch((err: unknown) => this.context.log.error({ err, feed: feed.key }, 'Weather could not be stored'))
         .finally(() => {
           clearTimeout(timer);
           this.refreshes.delete(feed.key);
         });
+      refresh = { done, limit };
       this.refreshes.set(feed.key, refresh);
     }
-    return refresh;
+    return refresh.done;
   }
 
   private async refresh<T>(feed: Feed<T>, signal: AbortSignal): Promise<void> {
@@ -116,8 +116,9 @@ export class FeedCache {
       const value = JSON.stringify(await feed.load(openGateway(this.context, this.serviceKey, signal), previous));
       return { value, fetchedAt: now(), dueAt: now() + (feed.final ? DAY_MS : FRESH_MS) };
     } catch (err) {
-      if (!(err instanceof FeedFailure)) log.error({ err, feed: feed.key }, 'A weather feed failed');
-      else if (err.reason !== CALLS_PAUSED) log.warn({ reason: err.reason, feed: feed.key }, 'A weather feed failed');
+      const reason = signal.aborted ? 'no answer in time' : err instanceof FeedFailure && err.reason;
+      if (!reason) log.error({ err, feed: feed.key }, 'A weather feed failed');
+      else if (reason !== CALLS_PAUSED) log.warn({ reason, feed: feed.key }, 'A weather feed failed');
       return { dueAt: now() + FAILURE_REMEMBERED_MS };
     }
   }

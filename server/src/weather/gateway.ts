@@ -35,7 +35,7 @@ export function openGateway(context: Context, serviceKey: string, signal: AbortS
       .then(async (response) => [response.status, await response.text()] as const)
       .catch((error: { cause?: { code?: string } }) => {
         // The error's message may quote the address, key and all.
-        throw new FeedFailure(signal.aborted ? 'no answer in time' : (error.cause?.code ?? 'unreachable'));
+        throw new FeedFailure(error.cause?.code ?? 'unreachable');
       });
     return readEnvelope(status, text);
   }
