@@ -4,6 +4,8 @@ export const board = wording(
   {
     category: { all: 'All', free: 'Free', question: 'Question', review: 'Review' },
     write: 'Write a post',
+    writeFirst: 'Write the first post',
+    unnamedSpot: 'Chosen spot',
     filterBySpot: 'Filter by spot',
     clearFilter: 'Show every spot',
     empty: 'No posts yet',
@@ -27,7 +29,6 @@ export const board = wording(
       body: 'Body',
       spot: 'Spot tag (optional)',
       tagSpot: 'Tag a spot',
-      taggedSpot: 'Tagged spot',
       untag: 'Remove the spot tag',
       publish: 'Post',
       save: 'Save',
@@ -54,6 +55,8 @@ export const board = wording(
   {
     category: { all: '전체', free: '자유', question: '질문', review: '후기' },
     write: '글쓰기',
+    writeFirst: '첫 글 쓰기',
+    unnamedSpot: '선택한 장소',
     filterBySpot: '장소별로 보기',
     clearFilter: '모든 장소 보기',
     empty: '아직 글이 없어요',
@@ -77,7 +80,6 @@ export const board = wording(
       body: '내용',
       spot: '장소 태그 (선택)',
       tagSpot: '장소 태그하기',
-      taggedSpot: '태그한 장소',
       untag: '장소 태그 지우기',
       publish: '올리기',
       save: '저장',

@@ -1,5 +1,32 @@
-import type { ReactElement } from 'react';
+import type { Post } from '@waterspot/core/board/replies';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PostForm } from '@/components/board/PostForm';
+import { Loaded } from '@/components/ui/Loaded';
+import { usePost } from '@/hooks/useBoard';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function WritePostScreen(): ReactElement | null {
-  return null;
+function EditForm({ postId, onSaved }: { postId: string; onSaved: (post: Post) => void }): ReactElement {
+  return <Loaded read={usePost(postId)}>{(post) => <PostForm post={post} onSaved={onSaved} />}</Loaded>;
+}
+
+export function WritePostScreen({ route, navigation }: ScreenProps<'WritePost'>): ReactElement {
+  const { t } = useTranslation('board');
+  const { postId, spotId } = route.params ?? {};
+
+  useLayoutEffect(() => {
+    if (postId) navigation.setOptions({ title: t('composer.editTitle') });
+  }, [navigation, postId, t]);
+
+  const leave = ({ id }: Post): void => {
+    // A long upload can end after the member has gone elsewhere.
+    if (!navigation.isFocused()) return;
+    if (postId) navigation.goBack();
+    else navigation.replace('Post', { id });
+  };
+  return postId ? (
+    <EditForm key={postId} postId={postId} onSaved={leave} />
+  ) : (
+    <PostForm key={spotId} spotId={spotId} onSaved={leave} />
+  );
 }

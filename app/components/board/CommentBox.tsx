@@ -1,0 +1,81 @@
+import { commentFormSchema } from '@waterspot/core/board/inputs';
+import type { PostComment } from '@waterspot/core/board/replies';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sendComment, sendCommentChange } from '@/api/board';
+import { Input } from '@/components/forms/Input';
+import { Button } from '@/components/ui/Button';
+import { Txt } from '@/components/ui/Txt';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { refreshPost } from '@/hooks/useBoard';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { failureText } from '@/utils/failureText';
+import { notify } from '@/utils/notify';
+
+interface Props {
+  postId: string;
+  /** The comment being edited. Give the box another `key` when it changes, since each has its own draft. */
+  editing: PostComment | undefined;
+  onEditEnd: () => void;
+}
+
+export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement {
+  const { t } = useTranslation(['board', 'common']);
+  const { form, submit, busy, failure } = useDraftForm({
+    name: editing ? `comment/edit/${editing.id}` : `comment/new/${postId}`,
+    schema: commentFormSchema,
+    defaults: { body: editing?.body ?? '' },
+    send: ({ body }, writeKey) =>
+      editing ? sendCommentChange(editing.id, body) : sendComment({ postId, body }, writeKey),
+    onDone: () => {
+      void refreshPost(postId);
+      // A new comment goes to the end of the list, which may be far out of view.
+      if (editing) onEditEnd();
+      else notify(t('comments.sent'));
+    },
+  });
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'body' });
+
+  const label = t(editing ? 'comments.editing' : 'comments.field');
+  const problem = error?.message ?? (failure && `${failureText(failure)} ${t('common:form.draftKept')}`);
+  return (
+    <>
+      {editing && (
+        <View style={styles.editing}>
+          <Txt variant="label">{label}</Txt>
+          <Button kind="plain" label={t('common:cancel')} onPress={onEditEnd} />
+        </View>
+      )}
+      {problem !== null && (
+        <Txt variant="caption" tone="danger" role="alert">
+          {problem}
+        </Txt>
+      )}
+      <View style={styles.box}>
+        <Input
+          label={label}
+          placeholder={label}
+          multiline
+          autoFocus={editing !== undefined}
+          readOnly={busy}
+          value={value}
+          onChangeText={onChange}
+          invalid={error !== undefined}
+          style={styles.input}
+        />
+        <Button label={t(editing ? 'composer.save' : 'comments.send')} busy={busy} onPress={submit} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  editing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  box: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  input: { flex: 1, minHeight: SIZE.field, maxHeight: 2.5 * SIZE.field },
+});

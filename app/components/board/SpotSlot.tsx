@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SpotChooser } from '@/components/spots/SpotChooser';
+import { useChipStyles } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { useCataloguePolling } from '@/hooks/useCataloguePolling';
+import { useSpot } from '@/stores/catalogue';
+
+interface Props {
+  spotId: string | null;
+  onChange: (spotId: string | null) => void;
+  chooseLabel: string;
+  clearLabel: string;
+}
+
+/** Holds one spot or none: a post's tag, or the board's filter. */
+export function SpotSlot({ spotId, onChange, chooseLabel, clearLabel }: Props): ReactElement {
+  const { t } = useTranslation('board');
+  const chip = useChipStyles();
+  const spot = useSpot(spotId);
+  const [choosing, setChoosing] = useState(false);
+  const filled = spotId !== null;
+  useCataloguePolling(filled && spot === undefined);
+
+  const text = filled ? (spot?.name ?? t('unnamedSpot')) : chooseLabel;
+  return (
+    <View style={styles.slot}>
+      <Tap
+        label={filled ? `${text}, ${chooseLabel}` : text}
+        onPress={() => setChoosing(true)}
+        style={[chip.chip, chip.inLine, filled && chip.on, styles.shrink]}
+      >
+        <Icon name={filled ? 'location' : 'location-outline'} size="sm" tone={filled ? 'accent' : 'muted'} />
+        <Txt variant="label" tone={filled ? 'accent' : 'ink'} style={styles.shrink}>
+          {text}
+        </Txt>
+      </Tap>
+      {filled && <IconButton label={clearLabel} icon="close" tone="muted" onPress={() => onChange(null)} />}
+      {choosing && (
+        <SpotChooser
+          onClose={() => setChoosing(false)}
+          onPick={({ id }) => {
+            setChoosing(false);
+            onChange(id);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { flexDirection: 'row', alignItems: 'center' }, shrink: { flexShrink: 1 } });
