@@ -1,5 +1,28 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Page } from '@/components/ui/Page';
+import { Txt } from '@/components/ui/Txt';
+import { SPACE } from '@/constants/tokens';
 
-export function CreditsScreen(): ReactElement | null {
-  return null;
+const SECTIONS = ['spots', 'limits', 'map', 'weather'] as const;
+
+export function CreditsScreen(): ReactElement {
+  const { t } = useTranslation('accounts');
+  return (
+    <Page>
+      {SECTIONS.map((section) => (
+        <View key={section} style={styles.section}>
+          <Txt variant="heading" role="heading">
+            {t(`credits.${section}.title`)}
+          </Txt>
+          {Object.values(t(`credits.${section}.lines`, { returnObjects: true })).map((line) => (
+            <Txt key={line}>{line}</Txt>
+          ))}
+        </View>
+      ))}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ section: { gap: SPACE.sm, paddingBottom: SPACE.sm } });

@@ -1,10 +1,11 @@
 import { Command } from 'commander';
 import { description, version } from '../../../package.json';
 import { OperatorError, Refusal } from '../errors';
+import { addGrantOperatorCommand } from './grantOperatorCommand';
 import { addImportCommand } from './importCommand';
 import { addServerCommands } from './serverCommands';
 
-const COMMANDS = [addServerCommands, addImportCommand];
+const COMMANDS = [addServerCommands, addImportCommand, addGrantOperatorCommand];
 
 const program = new Command('water-spot-map').description(description).version(version).showHelpAfterError();
 for (const addTo of COMMANDS) addTo(program);
