@@ -9,7 +9,7 @@ export function openPhoneAs(
 ) {
   const member = { id, provider, nickname, role, notifyComments: true, notifyChat: true };
   // Only once, so that signing out lasts across a reload.
-  const signIn = `if (!localStorage.getItem('seeded')) {
+  const signIn = `if (location.protocol !== 'about:' && !localStorage.getItem('seeded')) {
     localStorage.setItem('seeded', 'yes');
     localStorage.setItem('session', ${JSON.stringify(JSON.stringify({ token, member }))});
   }`;
