@@ -1,5 +1,21 @@
 import type { ReactElement } from 'react';
+import { ReviewForm } from '@/components/reviews/ReviewForm';
+import { LoadingCards } from '@/components/ui/LoadingCards';
+import { Page } from '@/components/ui/Page';
+import { useOwnReview } from '@/hooks/useReviews';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function WriteReviewScreen(): ReactElement | null {
-  return null;
+export function WriteReviewScreen({ route, navigation }: ScreenProps<'WriteReview'>): ReactElement {
+  const { spotId } = route.params;
+  const { data = null, isFetched } = useOwnReview(spotId);
+  if (!isFetched) {
+    return (
+      <Page>
+        <LoadingCards />
+      </Page>
+    );
+  }
+  // The form opens without a signal too, so that a draft can be written at the spot. An earlier review that arrives
+  // later fills in whatever the draft has not changed.
+  return <ReviewForm key={JSON.stringify(data)} spotId={spotId} earlier={data} onSaved={navigation.goBack} />;
 }
