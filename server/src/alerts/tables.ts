@@ -1,5 +1,21 @@
+import type { Alert } from '@waterspot/core/alerts/alert';
+import { primaryKey, required, userColumn } from '../db/columns';
 import type { Db } from '../db/tables';
 
-export type AlertTables = object;
+export interface AlertTables {
+  /** Holds no nickname or excerpt, so nothing here outlives the deletion of what it was about. */
+  alerts: { id: string; userId: string; kind: Alert['kind']; subjectId: string; createdAt: number };
+}
 
-export async function createAlertTables(_db: Db): Promise<void> {}
+export async function createAlertTables(db: Db): Promise<void> {
+  await db.schema
+    .createTable('alerts')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('userId', 'text', userColumn)
+    .addColumn('kind', 'text', required)
+    .addColumn('subjectId', 'text', required)
+    .addColumn('createdAt', 'bigint', required)
+    .execute();
+  await db.schema.createIndex('alertsByUser').on('alerts').column('userId').execute();
+  await db.schema.createIndex('alertsByAge').on('alerts').column('createdAt').execute();
+}

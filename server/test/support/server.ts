@@ -50,18 +50,36 @@ export async function startTestServer({ starterSpots = false, trial = true, env,
   const clock = settableClock();
   const logs: string[] = [];
   const logSink = { write: (line: string) => void logs.push(line) };
-  const { api, context } = await buildServer({ db, settings, now: clock.now, webDir, logSink });
-  const faults = addFaults(api);
-  if (starterSpots) await loadStarterSpots(context);
-  const url = await api.listen({ host: '127.0.0.1', port: 0 });
+  async function serve(port: number, startsWithSpots = false) {
+    const { api, context } = await buildServer({ db, settings, now: clock.now, webDir, logSink });
+    const faults = addFaults(api);
+    if (startsWithSpots) await loadStarterSpots(context);
+    const url = await api.listen({ host: '127.0.0.1', port });
+    async function stop() {
+      const closed = api.close();
+      api.server.closeAllConnections();
+      await closed;
+    }
+    return { url, api, context, faults, stop };
+  }
+
+  let running = await serve(0, starterSpots);
+  const siblings: (typeof running)[] = [];
+  const { url } = running;
   let spotCount = 0;
 
   return {
     url,
-    api,
-    context,
+    get api() {
+      return running.api;
+    },
+    get context() {
+      return running.context;
+    },
+    get faults() {
+      return running.faults;
+    },
     clock,
-    faults,
     /** Every line that the server has logged. */
     logs,
 
@@ -73,17 +91,29 @@ export async function startTestServer({ starterSpots = false, trial = true, env,
 
     /** Fills in whatever facts are left out, and gives the spots as stored. */
     async addSpots(spots: Partial<NewSpot>[]) {
-      const ids = await writeSpots(context, ({ add }) => add(spots.map((spot) => completeSpot(spot, ++spotCount))));
-      const { byId } = await context.catalogue.read();
+      const ids = await writeSpots(running.context, ({ add }) => add(spots.map((spot) => completeSpot(spot, ++spotCount))));
+      const { byId } = await running.context.catalogue.read();
       return ids.map((id) => byId.get(id)!);
     },
 
-    updateSpot: (id: string, changes: SpotChanges) => writeSpots(context, ({ update }) => update(id, changes)),
+    updateSpot: (id: string, changes: SpotChanges) => writeSpots(running.context, ({ update }) => update(id, changes)),
+
+    /** Stops, waits for `whileDown`, and starts again on the same port and data. */
+    async restart(whileDown?: () => Promise<unknown>) {
+      await running.stop();
+      await whileDown?.();
+      running = await serve(Number(new URL(url).port));
+    },
+
+    /** Another server on the same data, which closes with this one. Only PostgreSQL carries events between them. */
+    async startSibling() {
+      const sibling = await serve(0);
+      siblings.push(sibling);
+      return sibling;
+    },
 
     async close() {
-      const closed = api.close();
-      api.server.closeAllConnections();
-      await closed;
+      for (const server of [running, ...siblings]) await server.stop();
       await db.destroy();
       await database.drop();
       await rm(dataDir, { recursive: true, force: true });
