@@ -31,7 +31,9 @@ export function useAlerts(socket: MemberSocket | null): { alert: Alert | null; d
       setAlert(arrived);
       if (isAppActive()) AccessibilityInfo.announceForAccessibility(words.title);
       else if (permission === 'granted') {
-        showInSystem(arrived, words, i18n.t('title', { ns: 'alerts' })).catch((error: unknown) => console.warn('An alert was not shown', error));
+        showInSystem(arrived, words, i18n.t('title', { ns: 'alerts' })).catch((error: unknown) =>
+          console.warn('An alert was not shown', error),
+        );
       }
     };
     socket?.on('alert', receive);

@@ -1,10 +1,15 @@
 import { useEffect } from 'react';
+import { fetchMember } from '@/api/accounts';
 import { SAVED_CHAT_KEY } from '@/api/chat';
-import { reportUnauthorized } from '@/api/http';
 import { queryClient } from '@/api/queryClient';
 import { connectSocket, type MemberSocket } from '@/api/socket';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
+
+/** A 401 here ends the session, as it does on any request. */
+function checkSession(): void {
+  fetchMember().catch((error: unknown) => console.warn('The server refused the socket', error));
+}
 
 /** Keeps one socket open while a member is signed in. Call it once. */
 export function useMemberSocket(): MemberSocket | null {
@@ -12,7 +17,7 @@ export function useMemberSocket(): MemberSocket | null {
 
   useEffect(() => {
     if (!token) return;
-    const { socket, close } = connectSocket(token, reportUnauthorized);
+    const { socket, close } = connectSocket(token, checkSession);
     const lost = (): void => useConnection.setState({ status: 'lost' });
     socket.on('connect', () => useConnection.setState({ status: 'connected' }));
     socket.on('disconnect', lost).on('connect_error', lost);

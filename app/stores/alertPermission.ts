@@ -12,7 +12,7 @@ interface Permission {
 
 export type AlertPermission = 'granted' | 'unasked' | 'denied';
 
-const usePermission = create<Permission>()(
+export const useSystemPermission = create<Permission>()(
   persist((): Permission => ({ granted: false, canAskAgain: true, asked: false }), {
     name: 'alert-permission',
     storage: savedState,
@@ -25,18 +25,18 @@ function standingOf({ granted, canAskAgain, asked }: Permission): AlertPermissio
   return canAskAgain && !asked ? 'unasked' : 'denied';
 }
 
-export const alertPermission = (): AlertPermission => standingOf(usePermission.getState());
-export const useAlertPermission = (): AlertPermission => usePermission(standingOf);
+export const alertPermission = (): AlertPermission => standingOf(useSystemPermission.getState());
+export const useAlertPermission = (): AlertPermission => useSystemPermission(standingOf);
 
 /** Never prompts. */
 export async function checkAlertPermission(): Promise<void> {
   const { granted, canAskAgain } = await readPermission();
-  usePermission.setState({ granted, canAskAgain });
+  useSystemPermission.setState({ granted, canAskAgain });
 }
 
 /** Shows the system's prompt, unless it has been answered. */
 export async function askAlertPermission(channelName: string): Promise<void> {
   if (alertPermission() !== 'unasked') return;
   const { granted, canAskAgain } = await requestPermission(channelName);
-  usePermission.setState({ granted, canAskAgain, asked: true });
+  useSystemPermission.setState({ granted, canAskAgain, asked: true });
 }

@@ -30,7 +30,11 @@ export async function readDeviceToken(): Promise<string | null> {
   return isRunningInExpoGo() ? null : String((await Notifications.getDevicePushTokenAsync()).data);
 }
 
-export async function showInSystem(alert: Alert, words: { title: string; body: string }, channelName: string): Promise<void> {
+export async function showInSystem(
+  alert: Alert,
+  words: { title: string; body: string },
+  channelName: string,
+): Promise<void> {
   await addChannel(channelName);
   await Notifications.scheduleNotificationAsync({
     content: { ...words, data: alert },

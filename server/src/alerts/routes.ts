@@ -28,7 +28,10 @@ export async function alertRoutes(api: Api, context: Context): Promise<void> {
 
   api.put(
     '/me/push-token',
-    { config: MEMBERS, schema: { summary: "Register this phone's device token", tags: ['Alerts'], body: deviceTokenSchema } },
+    {
+      config: MEMBERS,
+      schema: { summary: "Register this phone's device token", tags: ['Alerts'], body: deviceTokenSchema },
+    },
     async (request, reply) => {
       await gateway.register(request.body.token, memberOf(request).id);
       return reply.code(204).send();

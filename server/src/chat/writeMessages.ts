@@ -48,7 +48,8 @@ export function storeMessage(
       async () => {
         await checkMaySend(trx, author.id, createdAt);
         const id = orderedId();
-        if (mediaId !== null) await attachMedia(trx, { ownerId: author.id, item: { type: 'chat', id }, ids: [mediaId] });
+        if (mediaId !== null)
+          await attachMedia(trx, { ownerId: author.id, item: { type: 'chat', id }, ids: [mediaId] });
         const seq = await nextSeq(trx, roomId);
         await trx
           .insertInto('chatMessages')

@@ -91,7 +91,9 @@ export async function startTestServer({ starterSpots = false, trial = true, env,
 
     /** Fills in whatever facts are left out, and gives the spots as stored. */
     async addSpots(spots: Partial<NewSpot>[]) {
-      const ids = await writeSpots(running.context, ({ add }) => add(spots.map((spot) => completeSpot(spot, ++spotCount))));
+      const ids = await writeSpots(running.context, ({ add }) =>
+        add(spots.map((spot) => completeSpot(spot, ++spotCount))),
+      );
       const { byId } = await running.context.catalogue.read();
       return ids.map((id) => byId.get(id)!);
     },

@@ -9,7 +9,13 @@ export async function openSocket(
   { token }: { token?: unknown },
   options: Partial<ManagerOptions & SocketOptions> = {},
 ) {
-  const socket = io(url, { transports: ['websocket'], forceNew: true, reconnection: false, auth: { token }, ...options });
+  const socket = io(url, {
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+    auth: { token },
+    ...options,
+  });
   onTestFinished(() => void socket.disconnect());
   const events: [string, any][] = [];
   socket.onAny((name, payload) => events.push([name, payload]));
