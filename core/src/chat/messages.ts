@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { mediaKind } from '../media/rules';
-import { idSchema, PAGE_LIMITS } from '../paging';
+import { mediaIdSchema, mediaKind } from '../media/rules';
+import { PAGE_LIMITS } from '../paging';
 import { text } from '../text';
 import { roomIdSchema } from './rooms';
 
@@ -18,7 +18,7 @@ export const typedMessageSchema = z.object({ text: text(1, CHAT_LIMITS.textLengt
 
 export const newMessageSchema = typedMessageSchema.extend({
   roomId: roomIdSchema,
-  mediaId: idSchema.refine((id) => mediaKind(id) === 'photo', 'Must be a photo').nullish(),
+  mediaId: mediaIdSchema.refine((id) => mediaKind(id) === 'photo', 'Must be a photo').nullish(),
   /** Sent again unchanged after a lost acknowledgement, it gives the first message back. */
   key: z.string().max(100).optional(),
 });
