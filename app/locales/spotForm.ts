@@ -68,7 +68,7 @@ export const spotForm = wording(
     },
     none: '아직 등록한 장소가 없어요',
     noneHint: '지도에 없는 곳을 알고 있나요? 사진 한 장이면 충분해요.',
-    add: '장소 추가',
+    add: '장소 등록',
     errors: { catalogue_full: '지금은 지도에 장소를 더 등록할 수 없어요.' },
   },
 );

@@ -22,6 +22,8 @@ interface VideoFacts {
 
 /** Ten seconds of slow motion are 2,400 frames. The bound keeps a file of countless empty frames from tying up the server. */
 const MOST_FRAMES = 12_000;
+/** Even in an intact file, the picture, the sound and the header still disagree a little about the length. */
+const SLACK_S = 0.5;
 
 async function reading<T>(path: string, work: (input: Input) => Promise<T>): Promise<T> {
   // A failed read-ahead fails again, and is reported, when those bytes are asked for.
@@ -35,18 +37,19 @@ async function reading<T>(path: string, work: (input: Input) => Promise<T>): Pro
 }
 
 /** Measures the frames themselves, since a header can claim any length. */
-async function measure(input: Input): Promise<VideoFacts & { frames: number }> {
+async function measure(input: Input): Promise<VideoFacts> {
   const track = await input.getPrimaryVideoTrack();
   if (track === null) throw unreadable();
   const durationS = await track.computeDuration();
   const longest = await input.computeDuration();
-  // Sound runs a few hundredths past the last frame, so only a real overrun counts.
-  if (isTooLong(durationS) || isTooLong(longest - 0.5)) throw tooLong(longest);
+  if (isTooLong(durationS) || isTooLong(longest - SLACK_S)) throw tooLong(longest);
   const [width, height] = [await track.getDisplayWidth(), await track.getDisplayHeight()];
   const { packetCount: frames } = await track.computePacketStats(MOST_FRAMES + 1);
   if (Math.max(width, height) > MEDIA_LIMITS.videoEdge || frames > MOST_FRAMES) throw tooLarge();
   if (!(durationS > 0 && width > 0 && height > 0)) throw unreadable();
-  return { width, height, durationS, frames };
+  // A file that was cut short still claims its whole length.
+  if (((await track.getDurationFromMetadata()) ?? 0) > longest + SLACK_S) throw unreadable();
+  return { width, height, durationS };
 }
 
 async function remux(input: Input, path: string): Promise<void> {
@@ -78,14 +81,10 @@ async function remux(input: Input, path: string): Promise<void> {
 }
 
 /** Copies one picture track and one sound track into a new MP4, leaving behind the tags and tracks that hold a location. */
-export async function cleanVideo(source: string, target: string): Promise<VideoFacts> {
-  const sent = await reading(source, async (input) => {
+export function cleanVideo(source: string, target: string): Promise<VideoFacts> {
+  return reading(source, async (input) => {
     const facts = await measure(input);
     await remux(input, target);
     return facts;
   });
-  const { frames, ...kept } = await reading(target, measure);
-  // A file that was cut short still lists its missing frames.
-  if (frames === 0 || kept.durationS < sent.durationS - 0.1) throw unreadable();
-  return kept;
 }
