@@ -67,7 +67,7 @@ test('Acceptance 2: Adding a spot', async () => {
   expect(await spotsOf(server)).toEqual([]);
 
   // With the catalogue cut off, only the phone's own knowledge can put the pin there.
-  server.faults.offline('/catalogue');
+  server.faults.refuse(503, '/catalogue');
   await publishHere(page);
   await button(page, 'Open photo 1 of 1').waitFor();
   await screenshot(page, 'add-spot-detail');
@@ -138,9 +138,9 @@ test('a retry after a lost reply makes one spot', async () => {
   server.faults.refuse(503, '/catalogue');
   await publishHere(page);
   await sees(page, 'Your draft is kept.');
+  server.faults.clear();
   expect(await spotsOf(server)).toHaveLength(1);
 
-  server.faults.clear();
   server.faults.refuse(503, '/catalogue');
   await page.goto('/');
   await button(page, 'Add a spot').click();

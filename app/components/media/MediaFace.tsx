@@ -25,7 +25,7 @@ export function MediaFace({ kind, uri }: { kind: MediaKind; uri: string }): Reac
         <Image
           source={uri}
           recyclingKey={uri}
-          alt=""
+          accessibilityLabel=""
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -80,7 +80,8 @@ export function ViewerPage({ id, stage, playing, onError }: Props): ReactElement
       ) : (
         <Image
           source={uri}
-          alt={t('photo')}
+          accessible
+          accessibilityLabel={t('photo')}
           contentFit="contain"
           allowDownscaling={false}
           onLoad={({ source }) => setLoaded({ picture: source })}
