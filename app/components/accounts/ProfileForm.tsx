@@ -63,7 +63,6 @@ export function ProfileForm({ busy, failure, onSend, onStartOver }: Props): Reac
         label={t('profile.birthYear')}
         hint={t('profile.birthYearHint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
         maxLength={4}
       />
       {birthdayDecides(birthYear, openedAt) && (
