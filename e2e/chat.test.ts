@@ -96,6 +96,7 @@ test('a photo is sent, a block takes its author off the screen, and an own messa
   const [{ page: ana }, { page: bo }] = [await inChat(server, 'Ana'), await inChat(server, 'Bo')];
   const chooser = ana.waitForEvent('filechooser');
   await button(ana, /photo/i).click();
+  await ana.getByRole('dialog').getByRole('button', { name: /library|choose/i }).click();
   await (await chooser).setFiles({ name: 'sea.jpg', mimeType: 'image/jpeg', buffer: await photoBytes() });
   await sees(ana, 'Add a few words');
   await screenshot(ana, 'chat-attached');
