@@ -230,11 +230,19 @@ describe('favorites', () => {
     await tab(page, 'Near me 1').waitFor();
   });
 
-  test("a guest's tap opens Sign In", async () => {
+  test("a guest's tap opens Sign In, and then favorites", async () => {
     const { server, spotId } = await valley();
     const page = await openPhone(server.url, { path: `/spot/${spotId}` });
     await chip(page, 'Favorite').click();
-    await button(page, /Kakao/).waitFor();
+    await button(page, 'Sign in with Kakao').click();
+    await page.getByRole('textbox', { name: 'Trial name' }).fill('visitor');
+    await button(page, 'Continue').click();
+    await page.getByRole('textbox', { name: 'Birth year' }).fill('1990');
+    await page.getByRole('textbox', { name: 'Nickname' }).fill('Visitor');
+    await button(page, 'Sign up').click();
+    const saved = () => server.context.db.selectFrom('favorites').select('spotId').execute();
+    await expect.poll(saved).toEqual([{ spotId }]);
+    await expect.poll(() => chip(page, 'Favorite').isChecked()).toBe(true);
   });
 });
 
