@@ -13,7 +13,6 @@ const mockKept = new Map<string, string>();
 let mockKeys = 0;
 
 jest.mock('@/utils/writeKey', () => ({ newWriteKey: () => `key${++mockKeys}` }));
-jest.mock('expo-video', () => ({}));
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   requestCameraPermissionsAsync: jest.fn(),

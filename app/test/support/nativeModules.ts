@@ -20,5 +20,8 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// jest-expo has no stand-in for the video player, and importing it without one throws.
+jest.mock('expo-video', () => ({}));
+
 // No test reaches a network. One that needs replies uses `serveApi`.
 globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
