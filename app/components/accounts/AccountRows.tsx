@@ -1,9 +1,11 @@
+import { NATIONWIDE } from '@waterspot/core/chat/rooms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eraseAccount, sendSignOut } from '@/api/accounts';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { useWrite } from '@/hooks/useWrite';
+import { chooseRoom } from '@/stores/chatRoom';
 import { dropDraftsOf } from '@/stores/drafts';
 import { forgetSearches } from '@/stores/recentSearches';
 import { endSession, useSession } from '@/stores/session';
@@ -27,6 +29,7 @@ export function AccountRows({ memberId }: { memberId: string }): ReactElement {
     endSession();
     dropDraftsOf(memberId);
     forgetSearches();
+    chooseRoom(NATIONWIDE);
     notify(t('leave.done'));
   });
   // A toast would be behind the modal.
