@@ -1,10 +1,12 @@
 import type { Target } from '@waterspot/core/content/authored';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { addComment, addPost, like } from './support/board';
+import { delivered } from './support/chat';
 import { uploadPhoto } from './support/media';
 import { addMember, clientOf, type TestMember } from './support/members';
 import { decide, reportByMany } from './support/moderation';
 import { startTestServer, type TestServer } from './support/server';
+import { openRoom, openSocket } from './support/sockets';
 
 type Client = ReturnType<typeof clientOf>;
 
@@ -25,6 +27,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
+const HISTORY = '/rooms/nationwide/messages';
 const EVERYONE = ['guest', 'other', 'blocker', 'author', 'operator'];
 const UNBLOCKING = EVERYONE.filter((name) => name !== 'blocker');
 
@@ -115,6 +118,19 @@ describe.each(STATES)('once $state', ({ state, reach, sees, counts }) => {
     expect(await fileStatus(photo)).toBe(fileIs);
   });
 
+  it('a chat message is in the history of the right readers, and no socket is sent it again', async () => {
+    const photo = await uploadPhoto(author);
+    const { id } = await (await openRoom(server, author)).say('Needle', { mediaId: photo });
+    const listener = await openRoom(server, blocker);
+    await reach({ type: 'chat', id });
+
+    for (const path of [HISTORY, `${HISTORY}?after=0`]) expect(await whoReads(path, 'Needle')).toEqual(membersIn(sees));
+    await delivered(server, listener);
+    expect(listener.heard('message')).toEqual([]);
+    expect(listener.heard('stale')).not.toEqual([]);
+    expect(await fileStatus(photo)).toBe(fileIs);
+  });
+
   it('a spot is in lists, search, the catalogue, tags and favorites only while public', async () => {
     const [photo, reviewPhoto] = [await uploadPhoto(author), await uploadPhoto(other)];
     const facts = { name: 'Needle', type: 'valley', activities: ['play'], lat: 36, lng: 128, mediaIds: [photo] };
@@ -159,4 +175,68 @@ it('editing a hidden post, comment or review does not bring it back', async () =
 
   await author.delete(`/posts/${post.id}`);
   expect((await operator.get('/operator/queue')).body.items).toMatchObject([{ text: 'New' }, { text: 'New' }]);
+});
+
+it('what a blocked member says reaches the blocker neither live nor as an alert', async () => {
+  const [watching, away] = [await openRoom(server, blocker), await openRoom(server, other)];
+  const speaker = await openRoom(server, author);
+  await away.ask('leave', {});
+  await block();
+  await speaker.say('First');
+  await delivered(server, watching, away);
+  expect(watching.heard('message')).toEqual([]);
+  expect(away.heard('alert')).toMatchObject([{ kind: 'chat' }]);
+
+  await watching.ask('leave', {});
+  await speaker.say('Second');
+  for (const member of [blocker, other]) await addComment(author, (await addPost(member)).id);
+  await delivered(server, watching, away);
+  expect(watching.heard('alert')).toEqual([]);
+  expect(away.heard('alert').at(-1)).toMatchObject({ kind: 'comment' });
+});
+
+it('five reports mute a member on their open socket until an operator unmutes them', async () => {
+  const speaker = await openRoom(server, author);
+  const target = { type: 'user', id: author.id } as const;
+  await hideThen(target, 'remove');
+  expect(await speaker.say('Refused')).toMatchObject({ code: 'muted' });
+  await decide(operator, target, 'restore');
+  await speaker.say('Heard');
+  await delivered(server, speaker);
+  expect(speaker.heard('muted').at(-1)).toEqual({ muted: false });
+  expect((await other.get(HISTORY)).body.messages).toMatchObject([{ text: 'Heard' }]);
+});
+
+it('a decision on an edit alerts its requester alone', async () => {
+  const [requester, bystander] = [await openSocket(server, author), await openSocket(server, other)];
+  const edit = { changes: { depthM: 5 }, reason: 'Measured it myself' };
+  const { id } = (await author.post(`/spots/${spotId}/edit-requests`, edit)).body;
+  await operator.post(`/operator/edit-requests/${id}`, { status: 'approved' });
+  await delivered(server, requester, bystander);
+  expect([requester.heard('alert').length, bystander.heard('alert').length]).toEqual([1, 0]);
+});
+
+it('a deleted member reads as deleted everywhere', async () => {
+  const post = await addPost(author, { spotId });
+  await addComment(author, post.id);
+  await author.put(`/spots/${spotId}/reviews/mine`, { stars: 4, text: '' });
+  await author.post(`/spots/${spotId}/edit-requests`, { changes: { depthM: 5 }, reason: 'Measured it myself' });
+  await (await openRoom(server, author)).say('Goodbye');
+  await hideThen({ type: 'comment', id: (await addComment(author, post.id)).id });
+  await hideThen({ type: 'user', id: author.id });
+  await block();
+  expect((await author.delete('/me')).status).toBe(204);
+
+  const shared = ['/posts', `/posts/${post.id}`, `/posts?spotId=${spotId}`, `/comments?postId=${post.id}`];
+  const reads = [
+    ...[...shared, `/spots/${spotId}/reviews`, HISTORY].flatMap((path) => [blocker.get(path), operator.get(path)]),
+    operator.get('/operator/queue'),
+    operator.get('/operator/edit-requests'),
+  ];
+  for (const { text } of await Promise.all(reads)) {
+    expect(text).toContain('"nickname":null');
+    expect(text).not.toMatch(new RegExp(`${author.id}|${author.nickname}`));
+  }
+  expect((await blocker.get('/blocks')).body.items).toEqual([]);
+  expect((await blocker.post('/blocks', { blockedId: author.id })).status).toBe(404);
 });
