@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -26,4 +26,5 @@ for (const name of readdirSync(staging, { recursive: true, encoding: 'utf8' })) 
 }
 
 rmSync(destination, { recursive: true, force: true });
+mkdirSync(join(ROOT, 'dist'), { recursive: true });
 renameSync(staging, destination);

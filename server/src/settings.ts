@@ -41,6 +41,7 @@ const environmentSchema = z
         ),
       )
       .optional(),
+    RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
     ...ACCOUNT_SETTINGS,
     ...WEATHER_SETTINGS,

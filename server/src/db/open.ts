@@ -1,6 +1,7 @@
 import { Kysely, type Dialect } from 'kysely';
 import { OperatorError } from '../errors';
 import type { DatabaseKind, Settings } from '../settings';
+import { beginEpochIfRestored } from '../spots/epoch';
 import { claimAs } from '../system/marks';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
@@ -14,6 +15,7 @@ export async function connect(dialect: Dialect, kind?: DatabaseKind): Promise<Db
     await db.transaction().execute(async (trx) => {
       await migrate(trx);
       if (kind) await claimAs(trx, kind);
+      await beginEpochIfRestored(trx);
     });
     return db;
   } catch (error) {

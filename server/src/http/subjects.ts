@@ -17,10 +17,14 @@ import { catalogueRoutes } from '../spots/catalogueRoutes';
 import { spotRoutes } from '../spots/routes';
 import { systemRoutes } from '../system/routes';
 import type { Api } from './api';
+import { describeApi } from './openApi';
+import { limitRequests } from './requestLimits';
 
 /** Every subject's routes. They share one Fastify scope, so a hook that one adds applies to all. */
 export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<void>)[] = [
+  describeApi,
   guardAccess,
+  limitRequests,
   expireReceipts,
   systemRoutes,
   spotRoutes,

@@ -30,7 +30,7 @@ export interface SpotsTable extends Omit<SpotFacts, 'activities'> {
 
 export interface SpotTables {
   spots: SpotsTable;
-  /** One row. Whatever restores a database must give it a new `epoch`, so that phones start again. */
+  /** One row. A restored database gets a new `epoch`, so that phones start again. */
   catalogueHead: { epoch: string; revision: number };
 }
 
