@@ -17,9 +17,9 @@ import {
   type PhoneOptions,
 } from './support/phone';
 
-const field = (page: Page) => page.getByRole('textbox', { name: /^(Search spots|스팟 검색)$/ });
+const field = (page: Page) => page.getByRole('textbox', { name: /^(Search spots|장소 검색)$/ });
 const card = (page: Page) => page.getByRole('region', { name: /^(Suggestions|검색 결과)$/ });
-const rows = (page: Page) => card(page).getByRole('button');
+const rows = (page: Page) => card(page).getByRole('button').filter({ hasNotText: 'See them on the map' });
 
 async function openMap(options?: PhoneOptions) {
   const server = await serverForTest({ starterSpots: true });

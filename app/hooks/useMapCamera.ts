@@ -12,11 +12,13 @@ import { notify } from '@/utils/notify';
 export const SPOT_ZOOM = 13;
 export const TOWN_ZOOM = 10.5;
 
-interface MapCamera {
+export interface MapCamera {
   camera: Camera;
   box: Box;
   /** Centres a place in the uncovered part of the map, backing off until the nearest of `among` shows too. */
   goTo: (place: Position, zoom: number, among?: readonly Position[]) => void;
+  moveTo: (camera: Camera) => void;
+  fit: (places: readonly Position[]) => void;
   zoomBy: (steps: number) => void;
   locate: (among: readonly Position[]) => void;
 }
@@ -31,10 +33,16 @@ export function useMapCamera(canvas: RefObject<CanvasHandle | null>, size: Size,
   );
   const box = useMemo(() => visibleBox(camera, size), [camera, size]);
 
+  const moveTo = (next: Camera): void => canvas.current?.moveTo(next);
   const goTo: MapCamera['goTo'] = (place, zoom, among = []) => {
     const { lat, lng } = nearestTo(place, among)?.place ?? place;
     const opposite = { lat: 2 * place.lat - lat, lng: 2 * place.lng - lng };
-    canvas.current?.moveTo(cameraFitting(boxAround([{ lat, lng }, opposite])!, size, insets, zoom));
+    moveTo(cameraFitting(boxAround([{ lat, lng }, opposite])!, size, insets, zoom));
+  };
+
+  const fit: MapCamera['fit'] = (places) => {
+    const around = boxAround(places);
+    if (around) moveTo(cameraFitting(around, size, insets, SPOT_ZOOM));
   };
 
   const goToMe = (fix: Position, among: readonly Position[]): void => {
@@ -65,6 +73,6 @@ export function useMapCamera(canvas: RefObject<CanvasHandle | null>, size: Size,
     useMapFocus.setState({ target: null });
   }, [target]);
 
-  const zoomBy = (steps: number): void => canvas.current?.moveTo({ ...camera, zoom: clampZoom(camera.zoom + steps) });
-  return { camera, box, goTo, zoomBy, locate };
+  const zoomBy = (steps: number): void => moveTo({ ...camera, zoom: clampZoom(camera.zoom + steps) });
+  return { camera, box, moveTo, goTo, fit, zoomBy, locate };
 }

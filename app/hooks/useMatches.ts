@@ -3,6 +3,7 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/stores/catalogue';
 import { DEPTH_BANDS, useFinder } from '@/stores/finder';
+import { spotsFound } from '@/utils/searchOf';
 import { useFavoriteIds } from './useFavorites';
 
 /** The user's choices as a filter, and what it lets through of the saved catalogue. */
@@ -16,6 +17,8 @@ export function useMatches(): { filter: SpotFilter; outcome: FilterOutcome<Spot>
     const depths = depth === null ? { minDepth: null, maxDepth: null } : DEPTH_BANDS[depth];
     return { activities, types, parking, ...depths, only };
   }, [choices, only]);
-  const outcome = useMemo(() => applyFilter(spots, filter), [spots, filter]);
+  const words = useFinder((state) => state.words);
+  const searched = useMemo(() => (words === null ? spots : spotsFound(spots, words)), [spots, words]);
+  const outcome = useMemo(() => applyFilter(searched, filter), [searched, filter]);
   return { filter, outcome };
 }

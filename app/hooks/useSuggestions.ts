@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Position } from '@waterspot/core/geo/position';
-import { createSpotSearch, type Findings, type SpotSearch } from '@waterspot/core/search/spotSearch';
+import type { Findings, SpotSearch } from '@waterspot/core/search/spotSearch';
 import { withReply } from '@waterspot/core/search/suggestions';
 import { spotTest, type SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useEffect, useMemo, useState } from 'react';
 import { askForSpots, searchParams } from '@/api/search';
 import { useCatalogue } from '@/stores/catalogue';
+import { searchOf } from '@/utils/searchOf';
 import { useOnline } from './useOnline';
 
 const ROWS = 20;
@@ -15,7 +16,7 @@ const TYPING_PAUSE_MS = 250;
 const INDEXING = { startMs: 1000, gapMs: 16 };
 
 function usePreparedSearch(spots: readonly Spot[]): SpotSearch<Spot> {
-  const search = useMemo(() => createSpotSearch(spots), [spots]);
+  const search = searchOf(spots);
   useEffect(() => {
     let timer = setTimeout(function slice() {
       if (!search.prepare()) timer = setTimeout(slice, INDEXING.gapMs);

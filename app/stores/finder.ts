@@ -34,14 +34,17 @@ interface FinderState {
   choices: Choices;
   /** Null until the map has moved, when it opens on all of Korea. */
   camera: Camera | null;
+  /** A search whose results the map and list are narrowed to. It is not remembered. */
+  words: string | null;
 }
 
 export const useFinder = create<FinderState>()(
-  persist((): FinderState => ({ choices: NO_CHOICES, camera: null }), {
+  persist((): FinderState => ({ choices: NO_CHOICES, camera: null, words: null }), {
     name: 'finder',
     version: 1,
     storage: savedState,
-    merge: (saved, current) => savedSchema.safeParse(saved).data ?? current,
+    partialize: ({ choices, camera }) => ({ choices, camera }),
+    merge: (saved, current) => ({ ...current, ...savedSchema.safeParse(saved).data }),
   }),
 );
 
@@ -54,7 +57,11 @@ export function choose(change: Partial<Choices>): void {
 }
 
 export function clearChoices(): void {
-  choose(NO_CHOICES);
+  useFinder.setState({ choices: NO_CHOICES, words: null });
+}
+
+export function narrowTo(words: string | null): void {
+  useFinder.setState({ words });
 }
 
 export function rememberCamera(camera: Camera): void {

@@ -25,7 +25,13 @@ const onPickPlace = jest.fn();
 function MapTop({ startFilter }) {
   const [open, setOpen] = useState(false);
   const [filter, setFilter] = useState(startFilter);
-  const handlers = { onOpenChange: setOpen, onPickSpot, onPickPlace, onClearFilter: () => setFilter(NO_FILTER) };
+  const handlers = {
+    onOpenChange: setOpen,
+    onPickSpot,
+    onPickPlace,
+    onShowAll: () => undefined,
+    onClearFilter: () => setFilter(NO_FILTER),
+  };
   return <SpotSearch filter={filter} origin={SEOUL} trailing={null} open={open} {...handlers} />;
 }
 

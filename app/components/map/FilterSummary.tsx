@@ -14,7 +14,9 @@ export function FilterSummary({ outcome }: { outcome: FilterOutcome<Spot> }): Re
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const { activities, types, depth, parking, favorites } = useFinder((state) => state.choices);
+  const words = useFinder((state) => state.words);
   const choices = [
+    ...(words === null ? [] : [`“${words}”`]),
     ...activities.map((activity) => t(`common:activity.${activity}`)),
     ...types.map((type) => t(`common:type.${type}`)),
     ...(depth ? [`${t('filter.depth')} ${t(`filter.${depth}`)}`] : []),

@@ -1,29 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Size } from '@waterspot/core/map/camera';
-import { openCluster } from '@waterspot/core/map/clusters';
-import type { Spot } from '@waterspot/core/spots/spot';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PickedPlace } from '@/components/search/SpotSearch';
 import { FirstLaunchNotice } from '@/components/trip/FirstLaunchNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SIZE, SPACE } from '@/constants/tokens';
-import type { ListScope } from '@/hooks/useListedSpots';
-import { SPOT_ZOOM, TOWN_ZOOM, useMapCamera } from '@/hooks/useMapCamera';
-import { isPin, useMarkers } from '@/hooks/useMarkers';
+import { useFinderMoves } from '@/hooks/useFinderMoves';
+import { useMapCamera } from '@/hooks/useMapCamera';
+import { useMarkers } from '@/hooks/useMarkers';
 import { useMatches } from '@/hooks/useMatches';
 import { themedStyles } from '@/hooks/usePalette';
-import { useSteady } from '@/hooks/useSteady';
 import { rememberCamera } from '@/stores/finder';
 import { usePosition } from '@/stores/position';
-import { feelTap } from '@/utils/haptics';
 import { canDrawMap } from './canDrawMap';
 import type { CanvasHandle } from './canvasProps';
-import { FinderBar, type Dropdown } from './FinderBar';
+import { FinderBar } from './FinderBar';
 import { finderLayout } from './finderLayout';
-import { ListSheet, type SheetStop } from './ListSheet';
+import { ListSheet } from './ListSheet';
 import { ListTabs } from './ListTabs';
 import { MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
@@ -34,68 +28,22 @@ import { ScopedList } from './ScopedList';
 export function Finder({ screen }: { screen: Size }): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const navigation = useNavigation();
   const safeTop = useSafeAreaInsets().top;
   const hasMap = canDrawMap();
-  const { panel, mapSize, insets, sheet } = useMemo(
-    () => finderLayout(screen, safeTop, hasMap),
-    [screen, safeTop, hasMap],
-  );
+  const layout = useMemo(() => finderLayout(screen, safeTop, hasMap), [screen, safeTop, hasMap]);
+  const { panel, mapSize, insets, sheet } = layout;
 
   const canvas = useRef<CanvasHandle>(null);
-  const [dropdown, setDropdown] = useState<Dropdown>(null);
-  const [scope, setScope] = useState<ListScope>('near');
-  const [stop, setStop] = useState<SheetStop>(0);
-  const [place, setPlace] = useState<PickedPlace | null>(null);
   const fix = usePosition((state) => state.fix);
   const { filter, outcome } = useMatches();
   const { matches } = outcome;
-  const { camera, box, goTo, zoomBy, locate } = useMapCamera(canvas, mapSize, insets);
+  const view = useMapCamera(canvas, mapSize, insets);
+  const { camera, box, zoomBy, locate } = view;
   const { clusters, markers } = useMarkers(matches, box, camera.zoom, mapSize);
+  const moves = useFinderMoves({ layout, view, filter, clusters });
+  const { dropdown, scope, stop, place } = moves;
 
-  const closeDropdown = (): void => {
-    Keyboard.dismiss();
-    setDropdown(null);
-  };
-  /** Clears the way for a move of the map. */
-  const showMap = (): void => {
-    closeDropdown();
-    setStop(0);
-  };
-  const showList = (next: ListScope): void => {
-    closeDropdown();
-    setScope(next);
-    if (stop === 0) setStop(1);
-  };
-  const goToSpot = (spot: Spot): void => {
-    showMap();
-    goTo(spot, SPOT_ZOOM);
-  };
-  const pickSpot = (spot: Spot): void => {
-    goToSpot(spot);
-    navigation.navigate('Spot', { id: spot.id });
-  };
-  const pickPlace = (picked: PickedPlace): void => {
-    showMap();
-    setPlace(picked);
-    setScope('area');
-    goTo(picked, picked.kind === 'town' ? TOWN_ZOOM : SPOT_ZOOM, matches);
-  };
-  const pressMarker = useSteady((id: string) => {
-    // A native map can deliver a tap on a marker that a filter has just taken away.
-    const cluster = clusters.find(({ anchor }) => anchor.id === id);
-    if (cluster === undefined) return;
-    feelTap();
-    closeDropdown();
-    if (isPin(cluster)) return navigation.navigate('Spot', { id });
-    const opened = openCluster(cluster, camera.zoom, mapSize, insets);
-    if ('stack' in opened) return showList(opened.stack);
-    showMap();
-    setScope('area');
-    canvas.current?.moveTo(opened.camera);
-  });
-
-  const hint = hasMap && markers.length === 0 && <MapHint matches={matches} centre={camera} onGo={goToSpot} />;
+  const hint = hasMap && markers.length === 0 && <MapHint matches={matches} centre={camera} onGo={moves.goToSpot} />;
   const bar = (
     <FinderBar
       filter={filter}
@@ -103,9 +51,10 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
       origin={fix}
       inPanel={panel}
       dropdown={dropdown}
-      onDropdown={setDropdown}
-      onPickSpot={pickSpot}
-      onPickPlace={pickPlace}
+      onDropdown={moves.setDropdown}
+      onPickSpot={moves.pickSpot}
+      onPickPlace={moves.pickPlace}
+      onShowAll={moves.showAll}
     >
       {!hasMap && <Notice text={t('noMapKey')} />}
       {!panel && stop !== 2 && hint}
@@ -113,7 +62,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
     </FinderBar>
   );
   const inView = markers.reduce((sum, marker) => sum + marker.total, 0);
-  const tabs = <ListTabs scope={scope} everywhere={matches.length} inView={inView} onScope={showList} />;
+  const tabs = <ListTabs scope={scope} everywhere={matches.length} inView={inView} onScope={moves.showList} />;
   const list = (
     <ScopedList
       matches={matches}
@@ -121,7 +70,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
       box={box}
       place={place}
       sunk={panel ? null : sheet[2] - sheet[stop]}
-      onScope={setScope}
+      onScope={moves.showList}
     />
   );
   const cameraButtons =
@@ -148,8 +97,8 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
             here={fix}
             flag={place}
             onCameraChange={rememberCamera}
-            onMarkerPress={pressMarker}
-            onMapPress={closeDropdown}
+            onMarkerPress={moves.pressMarker}
+            onMapPress={moves.closeDropdown}
           />
           {panel && <View style={[styles.over, styles.panelHint]}>{hint}</View>}
         </View>
@@ -164,7 +113,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
         <MapButtons camera={cameraButtons} />
       </View>
       {!panel && (
-        <ListSheet heights={sheet} stop={stop} onStop={setStop} head={tabs}>
+        <ListSheet heights={sheet} stop={stop} onStop={moves.setStop} head={tabs}>
           {list}
         </ListSheet>
       )}

@@ -24,6 +24,7 @@ interface Props {
   onDropdown: (dropdown: Dropdown) => void;
   onPickSpot: (spot: Spot) => void;
   onPickPlace: (place: PickedPlace) => void;
+  onShowAll: (words: string | null) => void;
   /** Hints that follow the chips. */
   children?: ReactNode;
 }
@@ -38,6 +39,7 @@ export function FinderBar({
   onDropdown,
   onPickSpot,
   onPickPlace,
+  onShowAll,
   children,
 }: Props): ReactElement {
   const ready = useCatalogue((state) => state.status === 'ready');
@@ -56,6 +58,7 @@ export function FinderBar({
           onOpenChange={(open) => onDropdown(open ? 'suggestions' : null)}
           onPickSpot={onPickSpot}
           onPickPlace={onPickPlace}
+          onShowAll={onShowAll}
           onClearFilter={clearChoices}
         />
       </View>

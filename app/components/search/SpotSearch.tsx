@@ -1,5 +1,5 @@
 import type { Position } from '@waterspot/core/geo/position';
-import { listSuggestions, type Suggestion } from '@waterspot/core/search/suggestions';
+import { listSuggestions, meansMany, type Suggestion } from '@waterspot/core/search/suggestions';
 import { tidyQuery } from '@waterspot/core/search/words';
 import type { SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
@@ -30,6 +30,8 @@ interface Props {
   onOpenChange: (open: boolean) => void;
   onPickSpot: (spot: Spot) => void;
   onPickPlace: (place: PickedPlace) => void;
+  /** Asks for every match of these words on the map, or with null for an end to that. */
+  onShowAll: (words: string | null) => void;
   onClearFilter: () => void;
 }
 
@@ -49,6 +51,7 @@ export function SpotSearch({
   onOpenChange,
   onPickSpot,
   onPickPlace,
+  onShowAll,
   onClearFilter,
 }: Props): ReactElement {
   const language = useLanguage();
@@ -66,19 +69,37 @@ export function SpotSearch({
     onPickPlace({ lat, lng, label, kind: suggestion.kind });
   }
 
+  function showAll(): void {
+    rememberSearch(query);
+    onOpenChange(false);
+    onShowAll(query);
+  }
+
+  function type(typed: string): void {
+    setText(typed);
+    if (typed === '') onShowAll(null);
+  }
+
   return (
     <View>
       <SearchField
         text={text}
-        onTextChange={setText}
+        onTextChange={type}
         open={open}
         onOpenChange={onOpenChange}
-        onSubmit={() => pick(listSuggestions(found)[0])}
+        onSubmit={() => (meansMany(found) ? showAll() : pick(listSuggestions(found)[0]))}
         trailing={trailing}
       />
       {open && query === '' && <RecentSearches onPick={setText} />}
       {query !== '' && (
-        <SuggestionList query={query} found={found} origin={origin} onPick={pick} onClearFilter={onClearFilter} />
+        <SuggestionList
+          query={query}
+          found={found}
+          origin={origin}
+          onPick={pick}
+          onShowAll={showAll}
+          onClearFilter={onClearFilter}
+        />
       )}
     </View>
   );

@@ -14,10 +14,11 @@ interface Props {
   found: SuggestionState;
   origin: Position | null;
   onPick: (suggestion: Suggestion) => void;
+  onShowAll: () => void;
   onClearFilter: () => void;
 }
 
-export function SuggestionList({ query, found, origin, onPick, onClearFilter }: Props): ReactElement {
+export function SuggestionList({ query, found, origin, onPick, onShowAll, onClearFilter }: Props): ReactElement {
   const { t } = useTranslation('search');
   const language = useLanguage();
   const { hits, total, hiddenCount, point, lacking } = found;
@@ -28,7 +29,14 @@ export function SuggestionList({ query, found, origin, onPick, onClearFilter }: 
   return (
     <SuggestionCard
       topFor={query}
-      footer={hiddenCount > 0 && <CardBar text={hidden} action={t('showHidden')} onPress={onClearFilter} />}
+      footer={
+        <>
+          {hiddenCount > 0 && <CardBar text={hidden} action={t('showHidden')} onPress={onClearFilter} />}
+          {total > 1 && point === null && (
+            <CardBar text={t('found', { total })} action={t('onMap')} onPress={onShowAll} />
+          )}
+        </>
+      }
     >
       {suggestions.map((suggestion) => (
         <SuggestionRow

@@ -57,3 +57,9 @@ export function listSuggestions({ point, towns, hits }: Findings<Spot>): Suggest
     ...places.slice(LEADING_TOWNS),
   ];
 }
+
+/** Whether the words describe spots ("경남 계곡") rather than name one spot or place. */
+export function meansMany({ point, towns, hits }: Findings<Spot>): boolean {
+  const [best, second] = hits;
+  return point === null && towns.length === 0 && second !== undefined && (best?.rank !== 0 || second.rank === 0);
+}

@@ -3,7 +3,11 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { description, version } from '../../../package.json';
 import type { Api } from './api';
 
-const SECURITY = { anyone: [{}, { bearer: [] }], member: [{ bearer: [] }], operator: [{ bearer: [] }] };
+const SECURITY: Record<string, Record<string, string[]>[]> = {
+  anyone: [{}, { bearer: [] }],
+  member: [{ bearer: [] }],
+  operator: [{ bearer: [] }],
+};
 
 /** Serves `/openapi.json`, made from the schemas that the routes added after this one check with. */
 export async function describeApi(api: Api): Promise<void> {

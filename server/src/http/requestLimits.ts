@@ -14,7 +14,8 @@ export const RATES = {
   address: { read: 12_000, write: 600 },
 } as const;
 
-const KEYS_REMEMBERED = 50_000;
+/** `cache` is how many members or addresses each counter remembers. */
+const WINDOW = { timeWindow: 60_000, cache: 50_000 };
 
 /** Refuses an overlong address or too high a rate before the body is read. */
 export async function limitRequests(api: Api, { db, settings }: Context): Promise<void> {
@@ -22,8 +23,7 @@ export async function limitRequests(api: Api, { db, settings }: Context): Promis
   const counter = (perMinute: number, keyGenerator?: (request: FastifyRequest) => string) =>
     api.createRateLimit({
       max: Math.ceil(perMinute * settings.RATE_LIMIT_FACTOR),
-      timeWindow: 60_000,
-      cache: KEYS_REMEMBERED,
+      ...WINDOW,
       ...(keyGenerator && { keyGenerator }),
     });
   const memberKey = (request: FastifyRequest): string => request.viewer!.id;

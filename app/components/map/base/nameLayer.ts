@@ -6,8 +6,8 @@ import { placeNames } from './placeNames';
 const PANE = 'placeNames';
 const LINE_HEIGHT = 16;
 const GAP = 4;
-/** A name steps this far down or up to clear a pin or another name, and is left out if none of these does. */
-const NUDGES = [0, 10, -10, 20, -20, 28, -28];
+/** A name steps this far to clear a pin or another name, or is left out. Under a pin it reads as a caption. */
+const NUDGES = [0, 10, -10, 20, 28];
 const PIN_REACH = L.point(17, 18);
 const SHIFT = { above: -11, below: 11 };
 const fontOf = (major: boolean) => `${major ? '600 13px' : '500 12px'}/${LINE_HEIGHT}px system-ui, sans-serif`;

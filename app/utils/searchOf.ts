@@ -1,0 +1,24 @@
+import { createSpotSearch, type SpotSearch } from '@waterspot/core/search/spotSearch';
+import type { Spot } from '@waterspot/core/spots/spot';
+
+const searches = new WeakMap<readonly Spot[], SpotSearch<Spot>>();
+
+/** One index for each revision of the catalogue, whoever searches it. */
+export function searchOf(spots: readonly Spot[]): SpotSearch<Spot> {
+  let search = searches.get(spots);
+  if (search === undefined) searches.set(spots, (search = createSpotSearch(spots)));
+  return search;
+}
+
+/** Every spot that the words find, in catalogue order. */
+export function spotsFound(spots: readonly Spot[], words: string): Spot[] {
+  const found: Spot[] = [];
+  // Turning each match away collects it without the cost of ranking it.
+  searchOf(spots).find(words, {
+    accepts: (spot) => {
+      found.push(spot);
+      return false;
+    },
+  });
+  return found;
+}
