@@ -48,6 +48,8 @@ test('a visitor who reads no Korean finds snorkeling on Jeju, and can read a war
   const { spots } = (await server.get('/spots?activity=snorkel&bbox=126,33,127,33.7')).body;
   await expect.poll(() => spotsOnMap(page)).toBe(spots.length);
   await screenshot(page, 'newcomer-visitor');
+  await button(page, '5 spots here').first().click();
+  await settled(page);
   await markers(page)
     .and(button(page, /Beach, Sea$/))
     .first()

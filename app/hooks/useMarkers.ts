@@ -13,7 +13,7 @@ import { useNow } from './useNow';
 
 const NAMED_FROM_ZOOM = 10;
 /** So few pins have room for their names at any zoom. */
-const NAMED_UP_TO_MARKERS = 6;
+const NAMED_UP_TO_MARKERS = 3;
 
 export function isPin({ anchor, members }: Cluster<Spot>): boolean {
   return members.length === 1 && members[0] === anchor;

@@ -99,7 +99,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
       <div ref={container} role="group" aria-label={t('map')} style={FILL} />
       {map && markers.map((look) => <SpotMarker key={look.id} {...look} map={map} onPress={onMarkerPress} />)}
       {map && here && (
-        <LeafletMarker map={map} lat={here.lat} lng={here.lng} label={t('here')} target={THUMB} layer={2}>
+        <LeafletMarker map={map} lat={here.lat} lng={here.lng} label={t('here')} target={THUMB}>
           <HereFace />
         </LeafletMarker>
       )}
