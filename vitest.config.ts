@@ -10,9 +10,20 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/test/**/*.test.ts'],
+          exclude: ['server/test/hosting/**'],
           setupFiles,
           testTimeout: 60_000,
           hookTimeout: 60_000,
+        },
+      },
+      // One file at a time, because one of them restarts the database.
+      {
+        test: {
+          name: 'hosting',
+          include: ['server/test/hosting/*.test.ts'],
+          setupFiles,
+          testTimeout: 180_000,
+          fileParallelism: false,
         },
       },
       {
