@@ -45,21 +45,32 @@ export function catalogueRoutes(api: Api, context: Context): void {
   const { catalogue } = context;
 
   // Helmet builds its policy anew for each request, which costs more than the rest of a poll. JSON needs only nosniff.
-  api.get('/catalogue', { helmet: false, schema: { querystring: syncQuerySchema } }, async ({ query }, reply) => {
-    const { epoch, since, crowdTag } = query;
-    let snapshot = await catalogue.read();
-    if (epoch === snapshot.epoch && since !== undefined && since > snapshot.revision) {
-      // The phone may have synced with another server a moment ago.
-      catalogue.invalidate();
-      snapshot = await catalogue.read();
-    }
-    const crowds = await readCrowds(context);
-    const withCrowds = crowdTag !== crowds.tag;
+  api.get(
+    '/catalogue',
+    {
+      helmet: false,
+      schema: {
+        summary: 'Every spot, or the changes since a revision, with the live headcounts',
+        tags: ['spots'],
+        querystring: syncQuerySchema,
+      },
+    },
+    async ({ query }, reply) => {
+      const { epoch, since, crowdTag } = query;
+      let snapshot = await catalogue.read();
+      if (epoch === snapshot.epoch && since !== undefined && since > snapshot.revision) {
+        // The phone may have synced with another server a moment ago.
+        catalogue.invalidate();
+        snapshot = await catalogue.read();
+      }
+      const crowds = await readCrowds(context);
+      const withCrowds = crowdTag !== crowds.tag;
 
-    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-    if (epoch === snapshot.epoch && since !== undefined && since <= snapshot.revision) {
-      return catalogueReply(snapshot, crowds, withCrowds, since);
-    }
-    return wholeCatalogue(snapshot)(crowds)(withCrowds)(reply);
-  });
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+      if (epoch === snapshot.epoch && since !== undefined && since <= snapshot.revision) {
+        return catalogueReply(snapshot, crowds, withCrowds, since);
+      }
+      return wholeCatalogue(snapshot)(crowds)(withCrowds)(reply);
+    },
+  );
 }

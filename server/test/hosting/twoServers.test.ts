@@ -1,22 +1,20 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { installation } from '../support/cli';
 import { uploadPhoto } from '../support/media';
 import { clientOf } from '../support/members';
 import { signUp } from '../support/signUp';
+import { openSocket } from '../support/sockets';
 
 const { TEST_DATABASE_URL, TEST_DATABASE_RESTART } = process.env;
 const WAIT = { timeout: 30_000, interval: 250 };
 
-async function chatOn(server, token) {
-  const socket = io(server.url, { transports: ['websocket'], auth: { token } });
-  onTestFinished(() => void socket.close());
-  const heard = [];
-  socket.onAny((event, payload) => heard.push({ event, ...payload }));
-  await socket.timeout(10_000).emitWithAck('join', { roomId: 'nationwide' });
-  return { heard, say: (text) => socket.timeout(10_000).emitWithAck('message', { roomId: 'nationwide', text }) };
+async function chatOn(server, member) {
+  const chat = await openSocket(server, member, { reconnection: true });
+  chat.socket.on('connect', () => void chat.join());
+  await chat.join();
+  return chat;
 }
 
 test.runIf(TEST_DATABASE_URL && TEST_DATABASE_RESTART)(
@@ -26,7 +24,7 @@ test.runIf(TEST_DATABASE_URL && TEST_DATABASE_RESTART)(
     const [one, two] = await Promise.all([site.start(['try']), site.start(['try'])]);
     expect((await two.get('/spots')).spots).toHaveLength(803);
     const [ann, bob] = [await signUp(one, 'ann'), await signUp(two, 'bob')];
-    const [annsChat, bobsChat] = [await chatOn(one, ann.token), await chatOn(two, bob.token)];
+    const [annsChat, bobsChat] = [await chatOn(one, ann), await chatOn(two, bob)];
 
     async function actAsOne(name) {
       const mediaIds = [await uploadPhoto(ann)];
@@ -50,10 +48,16 @@ test.runIf(TEST_DATABASE_URL && TEST_DATABASE_RESTART)(
 
       // The relay between servers drops what is sent while it reconnects, so this keeps talking until it is heard.
       await expect
-        .poll(async () => (await annsChat.say(name), bobsChat.heard.some(({ text }) => text === name)), {
-          ...WAIT,
-          interval: 1500,
-        })
+        .poll(
+          async () => (
+            annsChat.socket.emit('message', { roomId: 'nationwide', text: name }),
+            bobsChat.heard('message').some(({ text }) => text === name)
+          ),
+          {
+            ...WAIT,
+            interval: 1500,
+          },
+        )
         .toBe(true);
 
       const { body: post } = await ann.post('/posts', { category: 'free', title: name, body: name });
@@ -61,7 +65,7 @@ test.runIf(TEST_DATABASE_URL && TEST_DATABASE_RESTART)(
         .poll(
           async () => (
             await bob.post('/comments', { postId: post.id, body: name }),
-            annsChat.heard.some((heard) => heard.event === 'alert' && JSON.stringify(heard).includes(post.id))
+            annsChat.heard('alert').some((heard) => JSON.stringify(heard).includes(post.id))
           ),
           { ...WAIT, interval: 1500 },
         )

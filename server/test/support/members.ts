@@ -2,6 +2,11 @@ import { startSession } from '../../src/accounts/sessions';
 import { randomId } from '../../src/ids';
 import type { TestServer } from './server';
 
+/** What these helpers need of a server, which may be running in another process. */
+export interface Site extends Pick<TestServer, 'url' | 'addSpots'> {
+  context: Pick<TestServer['context'], 'db' | 'now'>;
+}
+
 /** Calls the API over HTTP, as a guest when there is no token. */
 export function clientOf(server: Pick<TestServer, 'url'>, token?: string) {
   const call =
@@ -33,7 +38,7 @@ export type TestMember = Awaited<ReturnType<typeof addMember>>;
 
 /** A signed-in member, made directly. The tests of accounts go through the sign-in itself. */
 export async function addMember(
-  server: TestServer,
+  server: Site,
   { nickname = `t${randomId(8)}`, role = 'member' as 'member' | 'operator' } = {},
 ) {
   const { db, now } = server.context;
@@ -55,5 +60,5 @@ export async function addMember(
   return { ...profile, token, ...clientOf(server, token) };
 }
 
-export const addMembers = (server: TestServer, count: number) =>
+export const addMembers = (server: Site, count: number) =>
   Promise.all(Array.from({ length: count }, () => addMember(server)));

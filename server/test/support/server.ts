@@ -44,7 +44,10 @@ export async function startTestServer({ starterSpots = false, trial = true, env,
   const kind = trial ? 'trial' : 'real';
   const database = await freshDatabase();
   const dataDir = await mkdtemp(join(tmpdir(), 'spots-test-'));
-  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: database.url, LOG_LEVEL: 'info', ...env }, kind);
+  const settings = readSettings(
+    { DATA_DIR: dataDir, DATABASE_URL: database.url, LOG_LEVEL: 'info', RATE_LIMIT_FACTOR: '1000', ...env },
+    kind,
+  );
   const db = await connect(database.url ? postgresDialect(database.url) : sqliteDialect(IN_MEMORY), kind);
 
   const clock = settableClock();
