@@ -7,7 +7,7 @@ import type { Db } from '../db/tables';
 import { OperatorError } from '../errors';
 import type { Settings } from '../settings';
 import { AWAITING_EPOCH } from '../spots/epoch';
-import { copyTables, postgresRows, sqliteTables } from './copyTables';
+import { copyTables, emptyLeftBehind, postgresRows, sqliteTables } from './copyTables';
 
 const ifMissing =
   <T>(fallback: T) =>
@@ -42,7 +42,7 @@ async function snapshot(source: Db, isPostgres: boolean, file: string): Promise<
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute((from) => copy.transaction().execute((to) => copyTables(tables, postgresRows(from), to)));
-    }
+    } else await emptyLeftBehind(copy);
     await copy.updateTable('catalogueHead').set({ epoch: AWAITING_EPOCH }).execute();
   } finally {
     await copy.destroy();

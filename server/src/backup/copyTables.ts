@@ -41,12 +41,20 @@ export function postgresRows(trx: Db): RowReader {
   };
 }
 
+/** Who has a room on screen is true only of the running servers' sockets. */
+const LEFT_BEHIND: readonly string[] = ['openRooms'];
+
+/** For a copy that was made of the whole file. */
+export async function emptyLeftBehind(copy: Db): Promise<void> {
+  for (const table of LEFT_BEHIND) await (copy as unknown as AnyDb).deleteFrom(table).execute();
+}
+
 /** Replaces the rows of these tables in a freshly migrated database, a batch at a time. Gives how many it wrote. */
 export async function copyTables(tables: readonly string[], read: RowReader, trx: Db): Promise<number> {
   const target = trx as unknown as AnyDb;
   for (const table of [...tables].reverse()) await target.deleteFrom(table).execute();
   let count = 0;
-  for (const table of tables) {
+  for (const table of tables.filter((name) => !LEFT_BEHIND.includes(name))) {
     for await (const rows of read(table)) {
       await target.insertInto(table).values(rows).execute();
       count += rows.length;

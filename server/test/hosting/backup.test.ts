@@ -1,12 +1,15 @@
 import { existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 import { installation } from '../support/cli';
 import { uploadPhoto, uploadVideo } from '../support/media';
 import { clientOf } from '../support/members';
 import { scratchFolder } from '../support/scratch';
 import { signUp } from '../support/signUp';
+import { openRoom } from '../support/sockets';
 
 const SQLITE = { DATABASE_URL: '' };
 const ENV = { RATE_LIMIT_FACTOR: '1000' };
@@ -25,6 +28,7 @@ async function fill(server) {
   await member.post('/comments', { postId: post.id, body: 'first' });
   await member.put(`/spots/${spot.id}/reviews/mine`, { stars: 4 });
   await member.put(`/favorites/${spot.id}`);
+  await (await openRoom(server, member)).say('hello');
 
   /** What the member can see of all that, on any server. */
   const view = async (of) => {
@@ -32,6 +36,7 @@ async function fill(server) {
       '/me',
       '/spots',
       '/favorites',
+      '/rooms/nationwide/messages',
       `/posts/${post.id}`,
       `/comments?postId=${post.id}`,
       `/spots/${spot.id}/reviews`,
@@ -61,6 +66,10 @@ test('a backup of a server that is being written to restores whole, media includ
   }
   expect(await backup).toMatchObject({ code: 0, stderr: '' });
   expect(await site.run(['backup', folder])).toMatchObject({ code: 1, stderr: expect.stringContaining('not empty') });
+
+  const saved = new Database(join(folder, 'water-spot-map.db'));
+  expect(saved.prepare('select * from openRooms').all()).toEqual([]);
+  saved.close();
 
   const epochs = [(await server.get('/catalogue')).epoch];
   for (const copy of [await scratchFolder(), await scratchFolder()]) {
@@ -93,9 +102,14 @@ describe.runIf(process.env.TEST_DATABASE_URL)('move-to-postgres', () => {
       code: 1,
       stderr: expect.stringContaining('Stop the server'),
     });
-    await before.stop();
+    // A killed server leaves its open rooms behind.
+    await before.stop('SIGKILL');
     expect(await site.run(['move-to-postgres'])).toMatchObject({ code: 0, stderr: '' });
     expect(existsSync(join(site.dataDir, 'water-spot-map.db'))).toBe(false);
+
+    const moved = new pg.Client(site.env.DATABASE_URL);
+    await moved.connect();
+    expect((await moved.query('select * from "openRooms"').finally(() => moved.end())).rows).toEqual([]);
 
     const after = await site.start(['try']);
     expect(await view(after)).toEqual(seen);
