@@ -1,10 +1,13 @@
 import type { Target } from '@waterspot/core/content/authored';
+import type { SpotFacts } from '@waterspot/core/spots/spot';
 import type { SpotWriter } from './spots/writeSpots';
 
 /** What one subject tells the others, so that it need not import them. */
 interface Happenings {
   /** Inside the transaction that deletes an account: each subject erases or withdraws what it holds of the member. */
   memberLeaving: { writer: SpotWriter; userId: string };
+  /** Inside the transaction that approves the edit. */
+  spotRetyped: { writer: SpotWriter; spotId: string; type: SpotFacts['type'] };
   // The rest are told after their transaction has committed.
   sessionEnded: { sessionId: string };
   memberLeft: { userId: string };

@@ -133,3 +133,29 @@ describe('deciding', () => {
     expect(await mine()).toMatchObject([{ status: 'rejected' }]);
   });
 });
+
+it('cancels the coming reservations of a valley that is approved as another type, and no others', async () => {
+  const elsewhere = (await server.addSpots([{}]))[0]!.id;
+  const reserve = (by: TestMember, date: string, hour: number, at = spotId) =>
+    by.post('/reservations', { spotId: at, date, hour, partySize: 2 });
+  const statuses = async (of: TestMember) =>
+    (await of.get('/reservations')).body.items.map(({ status }: { status: string }) => status).reverse();
+  server.clock.set('2027-07-17T09:00:00+09:00');
+  await reserve(member, '2027-07-17', 12);
+  await reserve(member, '2027-07-18', 6);
+  await reserve(member, '2027-07-18', 6, elsewhere);
+  await reserve(operator, '2027-07-17', 13);
+  server.clock.set('2027-07-17T13:10:00+09:00');
+
+  await answer((await ask({ type: 'pool' })).body.id, 'rejected', 'It is a valley');
+  await answer((await ask({ depthM: 4 })).body.id, 'approved');
+  expect((await spot()).planned).toBe(2);
+
+  await answer((await ask({ type: 'sea' })).body.id, 'approved');
+  expect([await statuses(member), await statuses(operator)]).toEqual([
+    ['active', 'cancelled', 'active'],
+    ['cancelled'],
+  ]);
+  expect((await spot()).planned).toBe(0);
+  expect((await reserve(member, '2027-07-19', 9)).body.code).toBe('not_a_valley');
+});

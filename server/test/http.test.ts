@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../src/settings';
+import { uploadPhoto } from './support/media';
+import { addMember } from './support/members';
 import { scratchFolder } from './support/scratch';
 import { startTestServer, type TestServerOptions } from './support/server';
 
@@ -56,6 +58,26 @@ describe('failures', () => {
 
     await server.context.db.schema.alterTable('away').renameTo('catalogueHead').execute();
     expect((await server.get('/spots')).status).toBe(200);
+  });
+
+  test("a member's requests, good, refused and failing, leave no token or position in the fullest log", async () => {
+    const server = await start({ env: { LOG_LEVEL: 'debug' } });
+    const member = await addMember(server);
+    const spot = { name: 'A valley', type: 'valley', activities: ['play'], lat: 37.8765, lng: 127.4321 };
+    const mediaIds = [await uploadPhoto(member)];
+    const bbox = 'bbox=127.4321,37.8765,128,38';
+    const replies = [
+      await member.get(`/spots?${bbox}`),
+      await member.get('/spots/search?q=37.8765,127.4321'),
+      await member.get(`/spots?${bbox},1`),
+      await member.get(`/nothing?${bbox}`),
+      await member.get(`/spots/%E0%A4?${bbox}`),
+    ];
+    await server.context.db.schema.alterTable('spots').renameTo('away').execute();
+    replies.push(await member.post(`/spots?${bbox}`, { ...spot, mediaIds }));
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 400, 404, 400, 500]);
+    expect(server.logs.join()).toContain('"route":"/spots"');
+    for (const secret of [member.token, '127.4321', '37.8765']) expect(server.logs.join()).not.toContain(secret);
   });
 
   test('/health fails without the database', async () => {

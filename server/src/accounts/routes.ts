@@ -8,6 +8,7 @@ import { verifyIdentity } from './identity';
 import { eraseMember } from './leaving';
 import { providerIssuers } from './providers';
 import { forgetOldDepartures } from './returning';
+import { closeSession } from './sessions';
 import { signIn, signUp } from './signIn';
 import { unsealApplicant } from './signUpToken';
 import { openTrialIssuer } from './trial';
@@ -61,9 +62,9 @@ export function accountRoutes(api: Api, context: Context): void {
     '/auth/logout',
     { config: MEMBERS, schema: { summary: 'End this session', tags } },
     async (request, reply) => {
-      const { sessionId } = memberOf(request);
-      await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-      await events.tell('sessionEnded', { sessionId });
+      const member = memberOf(request);
+      await closeSession(db, member);
+      await events.tell('sessionEnded', { sessionId: member.sessionId });
       return reply.code(204).send();
     },
   );

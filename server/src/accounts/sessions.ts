@@ -22,6 +22,14 @@ export async function startSession(db: Db, userId: string, createdAt: number): P
   return token;
 }
 
+/** The device token goes too, so that a phone that was signed out of is sent nothing of the member's. */
+export function closeSession(db: Db, { id, sessionId }: Viewer): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await trx.updateTable('users').set({ pushToken: null }).where('id', '=', id).execute();
+    await trx.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  });
+}
+
 export function viewerWithToken(db: Db, token: string): Promise<Viewer | undefined> {
   return db
     .selectFrom('sessions')

@@ -24,7 +24,7 @@ import { requireVisible } from './entries';
 import { addLike, readLike, withdrawLikes } from './likes';
 import { listComments, readComment } from './readComments';
 import { listPosts, readPost } from './readPosts';
-import { changeComment, publishComment } from './writeComments';
+import { publishComment, removeComment, reviseComment } from './writeComments';
 import { publishPost, removePost, revisePost } from './writePosts';
 
 const tags = ['Board'];
@@ -123,7 +123,7 @@ function commentRoutes(api: Api, context: Context): void {
       schema: { summary: 'Edit your comment', tags, params, body: commentFormSchema, response: { 200: commentSchema } },
     },
     async (request) => {
-      await changeComment(context, memberOf(request), request.params.id, request.body);
+      await reviseComment(context, memberOf(request), request.params.id, request.body.body);
       return readComment(db, memberOf(request), request.params.id);
     },
   );
@@ -132,7 +132,7 @@ function commentRoutes(api: Api, context: Context): void {
     '/comments/:id',
     { config: MEMBERS, schema: { summary: 'Delete your comment', tags, params } },
     async (request, reply) => {
-      await changeComment(context, memberOf(request), request.params.id, { removed: 1 });
+      await removeComment(context, memberOf(request), request.params.id);
       return reply.code(204).send();
     },
   );

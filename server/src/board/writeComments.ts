@@ -1,5 +1,6 @@
 import type { NewComment } from '@waterspot/core/board/inputs';
 import type { Viewer } from '../accounts/sessions';
+import { eraseContent } from '../content/erase';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
 import { orderedId } from '../ids';
@@ -25,12 +26,13 @@ export async function publishComment(
   return written.id;
 }
 
-export async function changeComment(
-  { db }: Context,
-  author: Viewer,
-  id: string,
-  change: { body: string } | { removed: 1 },
-): Promise<void> {
+export async function reviseComment({ db }: Context, author: Viewer, id: string, body: string): Promise<void> {
   await requireOwn(db, author, 'comment', id);
-  await db.updateTable('comments').set(change).where('id', '=', id).execute();
+  // A comment that was removed a moment ago must not get words again.
+  await db.updateTable('comments').set({ body }).where('id', '=', id).where('removed', '=', 0).execute();
+}
+
+export async function removeComment({ db }: Context, author: Viewer, id: string): Promise<void> {
+  await requireOwn(db, author, 'comment', id);
+  await db.transaction().execute((trx) => eraseContent(trx, { type: 'comment', id }));
 }

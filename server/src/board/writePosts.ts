@@ -1,10 +1,11 @@
 import type { NewPost, PostChanges } from '@waterspot/core/board/inputs';
 import type { Viewer } from '../accounts/sessions';
+import { eraseContent } from '../content/erase';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
 import { notFound, Refusal } from '../errors';
 import { orderedId } from '../ids';
-import { attachMedia, releaseMedia } from '../media/attach';
+import { attachMedia } from '../media/attach';
 import { findSpot } from '../spots/lookup';
 import { isListed } from '../spots/storedSpot';
 import { requireOwn } from './entries';
@@ -53,8 +54,5 @@ export async function revisePost(context: Context, author: Viewer, id: string, c
 
 export async function removePost({ db }: Context, author: Viewer, id: string): Promise<void> {
   await requireOwn(db, author, 'post', id);
-  await db.transaction().execute(async (trx) => {
-    await trx.updateTable('posts').set({ removed: 1 }).where('id', '=', id).execute();
-    await releaseMedia(trx, { type: 'post', id });
-  });
+  await db.transaction().execute((trx) => eraseContent(trx, { type: 'post', id }));
 }

@@ -1,12 +1,13 @@
 import { CHAT_LIMITS, type ChatMessage, type NewMessage } from '@waterspot/core/chat/messages';
 import type { RoomId } from '@waterspot/core/chat/rooms';
 import type { Viewer } from '../accounts/sessions';
+import { eraseContent } from '../content/erase';
 import { writeKey, writeOnce } from '../content/receipts';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../errors';
 import { orderedId } from '../ids';
-import { attachMedia, releaseMedia } from '../media/attach';
+import { attachMedia } from '../media/attach';
 import { readMessage } from './history';
 import { holdMember } from './holdMember';
 
@@ -65,14 +66,14 @@ export function storeMessage(
 export async function removeOwnMessage({ db, events }: Context, author: Viewer, id: string): Promise<void> {
   const target = { type: 'chat', id } as const;
   await db.transaction().execute(async (trx) => {
-    const { numUpdatedRows } = await trx
-      .updateTable('chatMessages')
-      .set({ removed: 1, text: '', mediaId: null })
+    const own = await trx
+      .selectFrom('chatMessages')
+      .select('id')
       .where('id', '=', id)
       .where('authorId', '=', author.id)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw notFound('message of yours');
-    await releaseMedia(trx, target);
+      .executeTakeFirst();
+    if (own === undefined) throw notFound('message of yours');
+    await eraseContent(trx, target);
   });
   await events.tell('standingChanged', { target });
 }

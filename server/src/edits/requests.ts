@@ -54,7 +54,8 @@ export async function decideEdit(
   id: string,
   { status, note }: EditDecision,
 ): Promise<EditRequest> {
-  const decided = await writeSpots(context, async ({ trx, update }) => {
+  const decided = await writeSpots(context, async (writer) => {
+    const { trx } = writer;
     const request = await readEdit(trx, id);
     if (request.status !== 'pending') throw alreadyDecided();
     const reviewedAt = context.now();
@@ -63,7 +64,11 @@ export async function decideEdit(
       .set({ status, reviewNote: note, reviewerId, reviewedAt })
       .where('id', '=', id)
       .execute();
-    if (status === 'approved') await update(request.spotId, { ...request.changes, updatedAt: reviewedAt });
+    if (status === 'approved') {
+      const { spotId, changes } = request;
+      await writer.update(spotId, { ...changes, updatedAt: reviewedAt });
+      if (changes.type) await context.events.require('spotRetyped', { writer, spotId, type: changes.type });
+    }
     return readEdit(trx, id);
   });
   await context.events.tell('editDecided', { editRequestId: id });

@@ -3,13 +3,14 @@ import { REPORTS_TO_HIDE, type Report, type ReportInput } from '@waterspot/core/
 import type { Paged, PageQuery } from '@waterspot/core/paging';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Viewer } from '../accounts/sessions';
+import { CONTENT_TABLES } from '../content/erase';
 import { spotVisibleTo, visibleTo } from '../content/visibility';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../errors';
 import { orderedId } from '../ids';
-import { CONTENT_TABLES, withTarget } from './standing';
+import { withTarget } from './standing';
 import type { ReportsTable } from './tables';
 
 const PARENTS: Partial<Record<Target['type'], { type: Target['type']; column: string }>> = {

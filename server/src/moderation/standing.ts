@@ -1,14 +1,11 @@
 import type { Target } from '@waterspot/core/content/authored';
+import { CONTENT_TABLES, eraseContent, type Content } from '../content/erase';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
 import { releaseMedia } from '../media/attach';
 import { refreshRating } from '../reviews/rating';
 import { writeSpots, type SpotWriter } from '../spots/writeSpots';
-
-export const CONTENT_TABLES = { post: 'posts', comment: 'comments', review: 'reviews', chat: 'chatMessages' } as const;
-
-type Content = Target & { type: keyof typeof CONTENT_TABLES };
 
 /** For a member, `hidden` means muted. */
 export type Standing = 'shown' | 'hidden' | 'removed';
@@ -47,8 +44,8 @@ async function holdContent(trx: Db, target: Content): Promise<HeldTarget> {
     .executeTakeFirst();
   if (row === undefined) throw notFound(target.type);
   const set = async (standing: Standing): Promise<void> => {
-    await item.set(standing === 'removed' ? { removed: 1 } : { hidden: standing === 'hidden' ? 1 : 0 }).execute();
-    if (standing === 'removed') await releaseMedia(trx, target);
+    if (standing === 'removed') await eraseContent(trx, target);
+    else await item.set({ hidden: standing === 'hidden' ? 1 : 0 }).execute();
   };
   return { trx, standing: standingOf(row), set };
 }
@@ -70,13 +67,8 @@ async function holdReview(writer: SpotWriter, id: string): Promise<HeldTarget> {
 /** A spot's reviews can be reached only through it, so they and their files go with it. */
 async function clearSpot(trx: Db, id: string): Promise<void> {
   await releaseMedia(trx, { type: 'spot', id });
-  const reviews = await trx
-    .updateTable('reviews')
-    .set({ removed: 1 })
-    .where('spotId', '=', id)
-    .returning('id')
-    .execute();
-  for (const review of reviews) await releaseMedia(trx, { type: 'review', id: review.id });
+  const reviews = await trx.selectFrom('reviews').select('id').where('spotId', '=', id).execute();
+  for (const review of reviews) await eraseContent(trx, { type: 'review', id: review.id });
 }
 
 async function holdSpot({ trx, update }: SpotWriter, id: string): Promise<HeldTarget> {

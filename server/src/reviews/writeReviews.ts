@@ -1,9 +1,10 @@
 import type { Review, ReviewInput } from '@waterspot/core/reviews/review';
 import type { Viewer } from '../accounts/sessions';
+import { eraseContent } from '../content/erase';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import { orderedId } from '../ids';
-import { attachMedia, releaseMedia } from '../media/attach';
+import { attachMedia } from '../media/attach';
 import { requireListedSpot } from '../spots/lookup';
 import { writeSpots } from '../spots/writeSpots';
 import { refreshRating } from './rating';
@@ -42,14 +43,13 @@ export async function saveReview(
 /** Deleting twice is no error, so that a retry succeeds. */
 export function deleteReview(context: Context, authorId: string, id: string): Promise<void> {
   return writeSpots(context, async (writer) => {
-    const deleted = await writer.trx
-      .updateTable('reviews')
-      .set({ removed: 1, text: '', mediaIds: '[]' })
+    const review = await writer.trx
+      .selectFrom('reviews')
+      .select('spotId')
       .where((eb) => eb.and({ id, authorId }))
-      .returning('spotId')
       .executeTakeFirst();
-    if (deleted === undefined) throw notFound('review');
-    await releaseMedia(writer.trx, { type: 'review', id });
-    await refreshRating(writer, deleted.spotId);
+    if (review === undefined) throw notFound('review');
+    await eraseContent(writer.trx, { type: 'review', id });
+    await refreshRating(writer, review.spotId);
   });
 }

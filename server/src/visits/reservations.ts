@@ -1,4 +1,5 @@
 import type { Paged, PageQuery } from '@waterspot/core/paging';
+import { seoulClock } from '@waterspot/core/seoulTime';
 import type { DaySlots, NewReservation, Reservation } from '@waterspot/core/visits/reservation';
 import { SLOT_HOURS, SLOT_LIMITS, slotFault } from '@waterspot/core/visits/slots';
 import { writeOnce, type WriteKey } from '../content/receipts';
@@ -22,12 +23,13 @@ function present({ userId: _userId, createdAt, ...reservation }: ReservationsTab
 
 const heldBy = (db: Db, userId: string) => db.selectFrom('reservations').selectAll().where('userId', '=', userId);
 
-async function requireValley(context: Context, spotId: string): Promise<void> {
-  const { type } = await requireListedSpot(context, spotId);
+function requireValley({ type }: { type: string }): void {
   if (type !== 'valley') throw new Refusal(400, 'not_a_valley', 'Only valleys take reservations');
 }
 
 async function addReservation(trx: Db, userId: string, wanted: NewReservation, time: number): Promise<string> {
+  // Read under the lock, so that no reservation slips in behind a change of type.
+  requireValley(await trx.selectFrom('spots').select('type').where('id', '=', wanted.spotId).executeTakeFirstOrThrow());
   const fault = slotFault(wanted, time);
   if (fault) throw new Refusal(400, fault, SLOT_FAULTS[fault]);
   const added = await trx
@@ -46,7 +48,7 @@ export async function reserve(
   wanted: NewReservation,
   key: WriteKey,
 ): Promise<Reservation> {
-  await requireValley(context, wanted.spotId);
+  await requireListedSpot(context, wanted.spotId);
   return writeVisits(context, wanted.spotId, async (trx) => {
     const time = context.now();
     const { id } = await writeOnce(trx, key, time, () => addReservation(trx, userId, wanted, time));
@@ -63,12 +65,24 @@ export async function cancelReservation(context: Context, userId: string, id: st
   );
 }
 
+/** From the current hour on. Visits that are over stay as they were. */
+export async function cancelComingAt(trx: Db, spotId: string, time: number): Promise<void> {
+  const { date, hour } = seoulClock(time);
+  await markVisitsChanged(trx, spotId);
+  await trx
+    .updateTable('reservations')
+    .set({ status: 'cancelled' })
+    .where('spotId', '=', spotId)
+    .where((eb) => eb('date', '>', date).or(eb('date', '=', date).and('hour', '>=', hour)))
+    .execute();
+}
+
 export function reservationsOf(db: Db, userId: string, page: PageQuery): Promise<Paged<Reservation>> {
   return readPage(heldBy(db, userId), 'id', page, present);
 }
 
 export async function daySlots(context: Context, spotId: string, date: string, userId?: string): Promise<DaySlots> {
-  await requireValley(context, spotId);
+  requireValley(await requireListedSpot(context, spotId));
   const thatDay = context.db.selectFrom('reservations').where((eb) => eb.and({ spotId, date, status: 'active' }));
   const sums = await thatDay
     .select((eb) => ['hour', eb.fn.sum<number>('partySize').as('total')])

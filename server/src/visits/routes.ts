@@ -14,7 +14,14 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { crowdMirrorOf } from './crowdMirror';
 import { eraseSpentReports, reportHeadcount } from './headcounts';
-import { cancelReservation, daySlots, eraseReservationsOf, reservationsOf, reserve } from './reservations';
+import {
+  cancelComingAt,
+  cancelReservation,
+  daySlots,
+  eraseReservationsOf,
+  reservationsOf,
+  reserve,
+} from './reservations';
 
 const tags = ['visits'];
 const params = z.object({ id: idSchema });
@@ -22,7 +29,12 @@ const params = z.object({ id: idSchema });
 export function visitRoutes(api: Api, context: Context): void {
   context.chores.add('spent headcount reports', () => eraseSpentReports(context));
   context.events.on('memberLeaving', ({ writer, userId }) => eraseReservationsOf(writer.trx, userId));
-  context.events.on('memberLeft', () => crowdMirrorOf(context).invalidate());
+  context.events.on(
+    'spotRetyped',
+    ({ writer, spotId, type }) => type !== 'valley' && cancelComingAt(writer.trx, spotId, context.now()),
+  );
+  for (const name of ['memberLeft', 'editDecided'] as const)
+    context.events.on(name, () => crowdMirrorOf(context).invalidate());
 
   api.post(
     '/spots/:id/headcount',
