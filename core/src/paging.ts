@@ -17,3 +17,7 @@ export interface Paged<T> {
   items: T[];
   nextCursor: string | null;
 }
+
+export function pageOf<T>(item: z.ZodType<T, T>): z.ZodType<Paged<T>, Paged<T>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

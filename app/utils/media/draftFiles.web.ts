@@ -1,30 +1,17 @@
+import { browserTable } from '../browserTable';
+
 // A picked file's blob: address dies with the page, so the bytes themselves are kept.
-const DATABASE = 'water-spot-map-attachments';
-const FILES = 'files';
+const transact = browserTable('water-spot-map-attachments', 'files');
 
 const addresses = new Map<string, string>();
 
-function ask<T>(mode: IDBTransactionMode, request: (files: IDBObjectStore) => IDBRequest<T>): Promise<T> {
-  const opening = indexedDB.open(DATABASE);
-  opening.onupgradeneeded = () => opening.result.createObjectStore(FILES);
-  return new Promise<IDBDatabase>((resolve, reject) => {
-    opening.onsuccess = () => resolve(opening.result);
-    opening.onerror = () => reject(opening.error);
-  }).then((database) =>
-    new Promise<T>((resolve, reject) => {
-      const work = database.transaction(FILES, mode);
-      const asked = request(work.objectStore(FILES));
-      work.oncomplete = () => resolve(asked.result);
-      work.onabort = () => reject(work.error);
-    }).finally(() => database.close()),
-  );
+async function readBlob(name: string): Promise<Blob | undefined> {
+  return (await transact('readonly', (files) => files.get(name))).result;
 }
-
-const readBlob = (name: string): Promise<Blob | undefined> => ask('readonly', (files) => files.get(name));
 
 export async function keepDraftFile(name: string, uri: string): Promise<number> {
   const blob = await (await fetch(uri)).blob();
-  await ask('readwrite', (files) => files.put(blob, name));
+  await transact('readwrite', (files) => files.put(blob, name));
   addresses.set(name, uri);
   return blob.size;
 }
@@ -44,5 +31,5 @@ export async function eraseDraftFile(name: string): Promise<void> {
   const address = addresses.get(name);
   if (address !== undefined) URL.revokeObjectURL(address);
   addresses.delete(name);
-  await ask('readwrite', (files) => files.delete(name));
+  await transact('readwrite', (files) => files.delete(name));
 }

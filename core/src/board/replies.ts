@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { authoredSchema } from '../content/authored';
+import { pageOf } from '../paging';
 import { likeTargetSchema, POST_CATEGORIES } from './inputs';
 
 const likesSchema = z.object({
@@ -7,14 +9,7 @@ const likesSchema = z.object({
   liked: z.boolean(),
 });
 
-const entrySchema = likesSchema.extend({
-  id: z.string(),
-  authorId: z.string().nullable(),
-  nickname: z.string().nullable(),
-  hidden: z.boolean(),
-  createdAt: z.string(),
-  body: z.string(),
-});
+const entrySchema = authoredSchema.extend({ ...likesSchema.shape, body: z.string() });
 
 export const postSchema = entrySchema.extend({
   category: z.enum(POST_CATEGORIES),
@@ -31,9 +26,8 @@ export const postSchema = entrySchema.extend({
 export const commentSchema = entrySchema.extend({ postId: z.string(), best: z.boolean() });
 export const likeSchema = likeTargetSchema.extend(likesSchema.shape);
 
-const pageSchema = z.object({ nextCursor: z.string().nullable() });
-export const postPageSchema = pageSchema.extend({ items: z.array(postSchema) });
-export const commentPageSchema = pageSchema.extend({ items: z.array(commentSchema) });
+export const postPageSchema = pageOf(postSchema);
+export const commentPageSchema = pageOf(commentSchema);
 
 export type Post = z.infer<typeof postSchema>;
 export type PostComment = z.infer<typeof commentSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { authoredSchema } from '../content/authored';
 import { mediaIdSchema, mediaKind } from '../media/rules';
 import { PAGE_LIMITS } from '../paging';
 import { text } from '../text';
@@ -23,17 +24,12 @@ export const newMessageSchema = typedMessageSchema.extend({
   key: z.string().max(100).optional(),
 });
 
-export const chatMessageSchema = z.object({
-  id: z.string(),
+export const chatMessageSchema = authoredSchema.extend({
   roomId: roomIdSchema,
   /** The message's place in its room, from 1. A reader is not given every number. */
   seq: z.number(),
-  authorId: z.string().nullable(),
-  nickname: z.string().nullable(),
   text: z.string(),
   mediaId: z.string().nullable(),
-  hidden: z.boolean(),
-  createdAt: z.string(),
 });
 
 const seqSchema = z.coerce

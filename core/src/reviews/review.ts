@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { authoredSchema } from '../content/authored';
 import { MEDIA_RULES, mediaIdsSchema } from '../media/rules';
-import { pageOf } from '../moderation/pageOf';
+import { pageOf } from '../paging';
 import { text } from '../text';
 
 export const REVIEW_LIMITS = { stars: 5, text: 1000 } as const;
@@ -13,12 +14,7 @@ export const reviewWordsSchema = z.object({
 
 export const reviewInputSchema = reviewWordsSchema.extend({ mediaIds: mediaIdsSchema(MEDIA_RULES.review) });
 
-export const reviewSchema = z.object({
-  id: z.string(),
-  authorId: z.string().nullable(),
-  nickname: z.string().nullable(),
-  hidden: z.boolean(),
-  createdAt: z.string(),
+export const reviewSchema = authoredSchema.extend({
   spotId: z.string(),
   stars: z.number(),
   text: z.string(),

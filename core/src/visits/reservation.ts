@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { pageOf } from '../moderation/pageOf';
-import { idSchema } from '../paging';
+import { pageOf, idSchema } from '../paging';
 import { SLOT_LIMITS } from './slots';
 
 export const PARTY_LIMITS = { least: 1, most: 20 } as const;

@@ -1,7 +1,7 @@
 import { memberChangesSchema, memberSchema } from '@waterspot/core/accounts/member';
 import { loginReplySchema, loginSchema, profileReplySchema, profileSchema } from '@waterspot/core/accounts/signIn';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { bearerOf, memberOf, MEMBERS } from './access';
 import { appleTokens } from './appleTokens';
 import { verifyIdentity } from './identity';
@@ -60,7 +60,7 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.post(
     '/auth/logout',
-    { config: MEMBERS, schema: { summary: 'End this session', tags } },
+    { config: MEMBERS, schema: { summary: 'End this session', tags, response: NO_CONTENT } },
     async (request, reply) => {
       const member = memberOf(request);
       await closeSession(db, member);
@@ -88,8 +88,12 @@ export function accountRoutes(api: Api, context: Context): void {
     },
   );
 
-  api.delete('/me', { config: MEMBERS, schema: { summary: 'Delete the account', tags } }, async (request, reply) => {
-    await eraseMember(context, apple, memberOf(request).id);
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/me',
+    { config: MEMBERS, schema: { summary: 'Delete the account', tags, response: NO_CONTENT } },
+    async (request, reply) => {
+      await eraseMember(context, apple, memberOf(request).id);
+      return reply.code(204).send();
+    },
+  );
 }

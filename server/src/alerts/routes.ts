@@ -2,7 +2,7 @@ import { deviceTokenSchema } from '@waterspot/core/alerts/alert';
 import { DAY_MS } from '@waterspot/core/seoulTime';
 import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { realtimeOf } from '../realtime/realtime';
 import { alertOfComment } from './commentAlerts';
 import { alertOfDecision } from './editAlerts';
@@ -30,7 +30,12 @@ export async function alertRoutes(api: Api, context: Context): Promise<void> {
     '/me/push-token',
     {
       config: MEMBERS,
-      schema: { summary: "Register this phone's device token", tags: ['Alerts'], body: deviceTokenSchema },
+      schema: {
+        summary: "Register this phone's device token",
+        tags: ['alerts'],
+        body: deviceTokenSchema,
+        response: NO_CONTENT,
+      },
     },
     async (request, reply) => {
       await gateway.register(request.body.token, memberOf(request).id);

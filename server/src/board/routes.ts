@@ -19,7 +19,7 @@ import { z } from 'zod';
 import { ANYONE, memberOf, MEMBERS } from '../accounts/access';
 import { writeKeyOf } from '../content/receipts';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { requireVisible } from './entries';
 import { addLike, readLike, withdrawLikes } from './likes';
 import { listComments, readComment } from './readComments';
@@ -27,7 +27,7 @@ import { listPosts, readPost } from './readPosts';
 import { publishComment, removeComment, reviseComment } from './writeComments';
 import { publishPost, removePost, revisePost } from './writePosts';
 
-const tags = ['Board'];
+const tags = ['board'];
 const params = z.object({ id: idSchema });
 
 function postRoutes(api: Api, context: Context): void {
@@ -79,7 +79,7 @@ function postRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/posts/:id',
-    { config: MEMBERS, schema: { summary: 'Delete your post', tags, params } },
+    { config: MEMBERS, schema: { summary: 'Delete your post', tags, params, response: NO_CONTENT } },
     async (request, reply) => {
       await removePost(context, memberOf(request), request.params.id);
       return reply.code(204).send();
@@ -130,7 +130,7 @@ function commentRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/comments/:id',
-    { config: MEMBERS, schema: { summary: 'Delete your comment', tags, params } },
+    { config: MEMBERS, schema: { summary: 'Delete your comment', tags, params, response: NO_CONTENT } },
     async (request, reply) => {
       await removeComment(context, memberOf(request), request.params.id);
       return reply.code(204).send();
@@ -169,7 +169,10 @@ function likeRoutes(api: Api, { db }: Context): void {
 
   api.delete(
     '/likes',
-    { config: MEMBERS, schema: { summary: 'Take your like back', tags, querystring: likeTargetSchema } },
+    {
+      config: MEMBERS,
+      schema: { summary: 'Take your like back', tags, querystring: likeTargetSchema, response: NO_CONTENT },
+    },
     async (request, reply) => {
       await db.transaction().execute((trx) => withdrawLikes(trx, memberOf(request).id, request.query));
       return reply.code(204).send();

@@ -6,7 +6,7 @@ import { memberOf, MEMBERS } from '../accounts/access';
 import { alertOfMessage } from '../alerts/chatAlerts';
 import { localGateway } from '../alerts/gateway';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { realtimeOf } from '../realtime/realtime';
 import { announceChanges } from './changes';
 import { readHistory } from './history';
@@ -14,7 +14,7 @@ import { trackPresence } from './presence';
 import { serveChat } from './sockets';
 import { removeOwnMessage } from './writeMessages';
 
-const tags = ['Chat'];
+const tags = ['chat'];
 
 export async function chatRoutes(api: Api, context: Context): Promise<void> {
   // First, so that its closing hooks run before the sockets are dropped and after their last work.
@@ -44,7 +44,12 @@ export async function chatRoutes(api: Api, context: Context): Promise<void> {
     '/messages/:id',
     {
       config: MEMBERS,
-      schema: { summary: 'Delete a chat message of your own', tags, params: z.object({ id: idSchema }) },
+      schema: {
+        summary: 'Delete a chat message of your own',
+        tags,
+        params: z.object({ id: idSchema }),
+        response: NO_CONTENT,
+      },
     },
     async (request, reply) => {
       await removeOwnMessage(context, memberOf(request), request.params.id);

@@ -4,8 +4,7 @@ import {
   editRequestSchema,
   pendingEditSchema,
 } from '@waterspot/core/edits/schemas';
-import { pageOf } from '@waterspot/core/moderation/pageOf';
-import { idSchema, pageQuerySchema } from '@waterspot/core/paging';
+import { idSchema, pageOf, pageQuerySchema } from '@waterspot/core/paging';
 import { z } from 'zod';
 import { memberOf, MEMBERS, OPERATORS } from '../accounts/access';
 import { writeKeyOf } from '../content/receipts';

@@ -3,7 +3,7 @@ import { favoritesSchema } from '@waterspot/core/visits/favorites';
 import { z } from 'zod';
 import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { requireListedSpot } from '../spots/lookup';
 
 const tags = ['favorites'];
@@ -33,7 +33,7 @@ export function favoriteRoutes(api: Api, context: Context): void {
 
   api.put(
     '/favorites/:id',
-    { config: MEMBERS, schema: { summary: 'Make a spot a favorite', tags, params } },
+    { config: MEMBERS, schema: { summary: 'Make a spot a favorite', tags, params, response: NO_CONTENT } },
     async (request, reply) => {
       const spot = await requireListedSpot(context, request.params.id);
       await db
@@ -47,7 +47,7 @@ export function favoriteRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/favorites/:id',
-    { config: MEMBERS, schema: { summary: 'Take a spot out of your favorites', tags, params } },
+    { config: MEMBERS, schema: { summary: 'Take a spot out of your favorites', tags, params, response: NO_CONTENT } },
     async (request, reply) => {
       await db
         .deleteFrom('favorites')

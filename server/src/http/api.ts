@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 /** Fastify, with each route's parameters checked and typed by its zod schemas. */
 export type Api = FastifyInstance<
@@ -15,3 +16,6 @@ export type Api = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+/** The `response` of a route that succeeds without a body. */
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };

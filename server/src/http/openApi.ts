@@ -3,6 +3,13 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { description, version } from '../../../package.json';
 import type { Api } from './api';
 
+declare module 'fastify' {
+  interface FastifySchema {
+    /** Like `response`, but only for the document: for files, and for bodies too large to check on every request. */
+    uncheckedResponse?: Record<number, unknown>;
+  }
+}
+
 const SECURITY: Record<string, Record<string, string[]>[]> = {
   anyone: [{}, { bearer: [] }],
   member: [{ bearer: [] }],
@@ -18,7 +25,8 @@ export async function describeApi(api: Api): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (input) => {
-      const { schema, url } = jsonSchemaTransform(input);
+      const { uncheckedResponse, ...checked } = input.schema ?? {};
+      const { schema, url } = jsonSchemaTransform({ ...input, schema: { response: uncheckedResponse, ...checked } });
       const access = input.route.config?.access;
       return { url, schema: { ...schema, ...(access && { security: SECURITY[access], 'x-access': access }) } };
     },

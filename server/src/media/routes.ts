@@ -17,6 +17,11 @@ const tags = ['media'];
 const params = z.object({ id: idSchema });
 const MULTIPART_WRAPPING_BYTES = 16 * 1024;
 
+const fileOf = (...types: string[]) => ({
+  description: 'The bytes of the file',
+  content: Object.fromEntries(types.map((type) => [type, { schema: z.file() }])),
+});
+
 async function uploadRoute(api: Api, context: Context): Promise<void> {
   await api.register(multipart, {
     limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MEDIA_LIMITS.videoBytes },
@@ -70,12 +75,23 @@ async function downloadRoutes(api: Api, { db, settings }: Context): Promise<void
 
   api.get(
     '/media/:id',
-    { compress: false, schema: { summary: 'A photo as JPEG, or a video as MP4 with range requests', tags, params } },
+    {
+      compress: false,
+      schema: {
+        summary: 'A photo as JPEG, or a video as MP4 with range requests',
+        tags,
+        params,
+        uncheckedResponse: { 200: fileOf('image/jpeg', 'video/mp4'), 206: fileOf('video/mp4') },
+      },
+    },
     (request, reply) => send(reply, request.params.id, 'full'),
   );
   api.get(
     '/media/:id/thumbnail',
-    { compress: false, schema: { summary: "A photo's thumbnail", tags, params } },
+    {
+      compress: false,
+      schema: { summary: "A photo's thumbnail", tags, params, uncheckedResponse: { 200: fileOf('image/jpeg') } },
+    },
     (request, reply) => send(reply, request.params.id, 'thumbnail'),
   );
 }

@@ -1,11 +1,10 @@
 import { TARGET_TYPES } from '@waterspot/core/content/authored';
-import { pageOf } from '@waterspot/core/moderation/pageOf';
 import { badgeInputSchema, queueEntrySchema, verdictSchema } from '@waterspot/core/moderation/queue';
-import { idSchema, pageQuerySchema } from '@waterspot/core/paging';
+import { idSchema, pageOf, pageQuerySchema } from '@waterspot/core/paging';
 import { z } from 'zod';
 import { OPERATORS } from '../accounts/access';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { writeSpots } from '../spots/writeSpots';
 import { readQueue } from './queue';
 import { passVerdict } from './verdicts';
@@ -36,6 +35,7 @@ export function operatorRoutes(api: Api, context: Context): void {
         tags,
         params: z.object({ type: z.enum(TARGET_TYPES), id: idSchema }),
         body: z.object({ verdict: verdictSchema }),
+        response: NO_CONTENT,
       },
     },
     async ({ params, body }, reply) => {
@@ -53,6 +53,7 @@ export function operatorRoutes(api: Api, context: Context): void {
         tags,
         params: z.object({ id: idSchema }),
         body: badgeInputSchema,
+        response: NO_CONTENT,
       },
     },
     async ({ params, body }, reply) => {

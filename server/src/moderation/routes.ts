@@ -1,11 +1,10 @@
 import { blockInputSchema, blockSchema } from '@waterspot/core/moderation/blocks';
-import { pageOf } from '@waterspot/core/moderation/pageOf';
 import { reportInputSchema, reportSchema } from '@waterspot/core/moderation/reports';
-import { idSchema, pageQuerySchema } from '@waterspot/core/paging';
+import { idSchema, pageOf, pageQuerySchema } from '@waterspot/core/paging';
 import { z } from 'zod';
 import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { addBlock, blocksBy, liftBlock } from './blocks';
 import { operatorRoutes } from './operatorRoutes';
 import { fileReport, reportsBy, withdrawReports } from './reports';
@@ -72,7 +71,12 @@ export function moderationRoutes(api: Api, context: Context): void {
     '/blocks/:id',
     {
       config: MEMBERS,
-      schema: { summary: 'Unblock the member with this id', tags, params: z.object({ id: idSchema }) },
+      schema: {
+        summary: 'Unblock the member with this id',
+        tags,
+        params: z.object({ id: idSchema }),
+        response: NO_CONTENT,
+      },
     },
     async (request, reply) => {
       await liftBlock(context, memberOf(request).id, request.params.id);

@@ -3,7 +3,7 @@ import { ownReviewSchema, reviewInputSchema, reviewPageSchema, reviewSchema } fr
 import { z } from 'zod';
 import { ANYONE, memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { requireVisibleSpot } from '../spots/lookup';
 import { ownReview, reviewsOf } from './readReviews';
 import { deleteReview, saveReview } from './writeReviews';
@@ -59,7 +59,7 @@ export function reviewRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/reviews/:id',
-    { config: MEMBERS, schema: { summary: 'Delete your review', tags, params } },
+    { config: MEMBERS, schema: { summary: 'Delete your review', tags, params, response: NO_CONTENT } },
     async (request, reply) => {
       await deleteReview(context, memberOf(request).id, request.params.id);
       return reply.code(204).send();

@@ -6,6 +6,7 @@ import type { Api } from '../http/api';
 import { packJson } from '../http/packedJson';
 import { oncePer, type Snapshot } from './catalogue';
 import { readCrowds, type CrowdIndex } from './crowds';
+import { catalogueReplySchema } from './listSchemas';
 import { isListed } from './storedSpot';
 
 const syncQuerySchema = z.object({
@@ -53,6 +54,7 @@ export function catalogueRoutes(api: Api, context: Context): void {
         summary: 'Every spot, or the changes since a revision, with the live headcounts',
         tags: ['spots'],
         querystring: syncQuerySchema,
+        uncheckedResponse: { 200: catalogueReplySchema },
       },
     },
     async ({ query }, reply) => {

@@ -17,6 +17,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { sendList } from '../http/streamedList';
 import { oncePer, type Snapshot } from './catalogue';
+import { searchReplySchema, spotListSchema } from './listSchemas';
 import { requireVisibleSpot } from './lookup';
 import { spotPresenter } from './replies';
 
@@ -33,7 +34,14 @@ function queryTest(query: SpotQuery): (spot: Spot) => boolean {
 export function spotRoutes(api: Api, context: Context): void {
   api.get(
     '/spots',
-    { schema: { summary: 'List the spots that pass a filter', tags, querystring: spotQuerySchema } },
+    {
+      schema: {
+        summary: 'List the spots that pass a filter',
+        tags,
+        querystring: spotQuerySchema,
+        uncheckedResponse: { 200: spotListSchema },
+      },
+    },
     async ({ query }, reply) => {
       const { listed } = await context.catalogue.read();
       const present = await spotPresenter(context);
@@ -43,7 +51,14 @@ export function spotRoutes(api: Api, context: Context): void {
 
   api.get(
     '/spots/search',
-    { schema: { summary: 'Search spots, best first', tags, querystring: searchQuerySchema } },
+    {
+      schema: {
+        summary: 'Search spots, best first',
+        tags,
+        querystring: searchQuerySchema,
+        uncheckedResponse: { 200: searchReplySchema },
+      },
+    },
     async ({ query }): Promise<SearchReply> => {
       const { hits, total, hiddenCount, point } = searchOf(await context.catalogue.read()).find(query.q, {
         accepts: queryTest(query),

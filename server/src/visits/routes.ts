@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { ANYONE, memberOf, MEMBERS } from '../accounts/access';
 import { writeKeyOf } from '../content/receipts';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { NO_CONTENT, type Api } from '../http/api';
 import { crowdMirrorOf } from './crowdMirror';
 import { eraseSpentReports, reportHeadcount } from './headcounts';
 import {
@@ -100,7 +100,7 @@ export function visitRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/reservations/:id',
-    { config: MEMBERS, schema: { summary: 'Cancel your reservation', tags, params } },
+    { config: MEMBERS, schema: { summary: 'Cancel your reservation', tags, params, response: NO_CONTENT } },
     async (request, reply) => {
       await cancelReservation(context, memberOf(request).id, request.params.id);
       return reply.code(204).send();
