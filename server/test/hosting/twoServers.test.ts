@@ -7,7 +7,8 @@ import { clientOf } from '../support/members';
 import { signUp } from '../support/signUp';
 import { openSocket } from '../support/sockets';
 
-const { TEST_DATABASE_URL, TEST_DATABASE_RESTART } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+const TEST_DATABASE_RESTART = process.env.TEST_DATABASE_RESTART;
 const WAIT = { timeout: 30_000, interval: 250 };
 
 async function chatOn(server, member) {
