@@ -102,13 +102,12 @@ test("with no share sheet, sharing copies the spot's name, address and link and 
 });
 
 test.each(['light', 'dark'] as const)('SOS and directions are accessible at 320 wide in %s', async (colorScheme) => {
-  const look = { colorScheme, viewport: { width: 320, height: 844 }, geolocation: HERE };
+  const look = { colorScheme, viewport: { width: 320, height: 568 }, geolocation: HERE };
   const { page, link } = await spotPage(look);
   await button(page, 'Directions').click();
   await sees(page, 'Naver Map');
   expect(await accessFaults(page)).toEqual([]);
 
-  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto(new URL('/', link).href);
   await button(page, 'SOS').click();
   await sees(page, '37.12345');

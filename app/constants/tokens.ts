@@ -96,3 +96,6 @@ export const FLOATING = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.12)' } as const;
 
 /** Text that floats over the map or sits in a bar grows this far at most, so that the map stays usable. */
 export const CHROME_TEXT_SCALE = 1.4;
+
+/** Tabs that fill a 320-wide row grow this far at most, so that no label breaks. */
+export const TIGHT_TEXT_SCALE = 1.15;

@@ -15,6 +15,9 @@ const NAMED_FROM_ZOOM = 10;
 /** So few pins have room for their names at any zoom. */
 const NAMED_UP_TO_MARKERS = 3;
 
+/** Voice control finds a pin by the bare number on its badge only where that is a word of the label. */
+const numberApart = (text: string): string => text.replace(/^(\d+) ?/, '$1 ');
+
 export function isPin({ anchor, members }: Cluster<Spot>): boolean {
   return members.length === 1 && members[0] === anchor;
 }
@@ -54,8 +57,8 @@ export function useMarkers(
     const name = shownName(anchor, language);
     const label = [
       name,
+      ...(headcount === null ? [] : [numberApart(headcountText(headcount))]),
       t(`common:type.${anchor.type}`),
-      ...(headcount === null ? [] : [headcountText(headcount)]),
     ].join(', ');
     return { ...place, kind: 'pin', type: anchor.type, name: named ? name : null, headcount, label };
   });

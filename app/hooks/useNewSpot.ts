@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { publishSpot } from '@/api/memberSpots';
 import { showSpotNow, syncCatalogue, useCatalogue } from '@/stores/catalogue';
-import { clearChoices } from '@/stores/finder';
+import { clearChoices, narrowTo } from '@/stores/finder';
 import { focusMapOn } from '@/stores/mapFocus';
 import { notify } from '@/utils/notify';
 import { useAttachments, type Attachments } from './useAttachments';
@@ -46,6 +46,7 @@ export function useNewSpot(onPublished: (spot: SpotReply) => void): NewSpotForm 
       showSpotNow(spot);
       void syncCatalogue();
       void queries.invalidateQueries({ queryKey: OWN_SPOTS_KEY });
+      narrowTo(null);
       if (!spotTest(filter)(spot)) clearChoices();
       focusMapOn(spot);
       notify(t('published'));

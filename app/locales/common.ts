@@ -87,7 +87,7 @@ export const common = wording(
       Settings: '설정',
       Credits: '데이터 출처',
       Post: '게시글',
-      Viewer: '사진과 동영상',
+      Viewer: '사진과 영상',
       AddSpot: '장소 등록',
       RequestEdit: '수정 요청',
       Headcount: '인원 제보',

@@ -77,7 +77,7 @@ export const map = wording(
     noMapKey: '이 빌드에는 Google 지도 키가 없어 지도를 그릴 수 없어요. 검색, 필터, 목록은 그대로 쓸 수 있어요.',
     flag: '선택한 위치',
     showAll: '모든 장소 보기',
-    cluster: '이 근처 {{total}}곳',
+    cluster: '이 근처 {{total}} 곳',
     clusterUnit: '곳',
     filter: {
       group: '필터',

@@ -110,7 +110,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
           { bottom: (panel ? 0 : sheet[stop]) + (stop === 0 ? SIZE.target : SPACE.sm) },
         ]}
       >
-        <MapButtons camera={cameraButtons} />
+        <MapButtons camera={cameraButtons} inRow={layout.low} />
       </View>
       {!panel && (
         <ListSheet heights={sheet} stop={stop} onStop={moves.setStop} head={tabs}>

@@ -66,7 +66,8 @@ export function ListSheet({ heights, stop, onStop, head, children }: Props): Rea
         animateOnMount={false}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
-        enableOverDrag={false}
+        // Without some give, a drag that ends on the top stop settles without a move, and is never reported.
+        enableOverDrag
         handleComponent={Handle}
         backgroundComponent={null}
         style={[styles.sheet, !folded && styles.raised]}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments, type Segment } from '@/components/ui/Segments';
+import { TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import type { ListScope } from '@/hooks/useListedSpots';
 
 interface Props {
@@ -20,6 +21,7 @@ export function ListTabs({ scope, everywhere, inView, onScope }: Props): ReactEl
   ];
   return (
     <Segments
+      textScale={TIGHT_TEXT_SCALE}
       segments={segments}
       value={stacked ? 'stack' : scope}
       onChange={(value) => onScope(value === 'stack' ? scope : value)}

@@ -13,10 +13,11 @@ import { themedStyles } from '@/hooks/usePalette';
 interface Props {
   /** Null where there is no map to move, or no room for its buttons. */
   camera: { onZoom: (steps: number) => void; onLocate: () => void } | null;
+  inRow: boolean;
 }
 
-/** SOS on the left and the column of map buttons on the right, along the map's lower edge. */
-export function MapButtons({ camera }: Props): ReactElement {
+/** SOS on the left and the map buttons on the right, along the map's lower edge. */
+export function MapButtons({ camera, inRow }: Props): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -29,7 +30,7 @@ export function MapButtons({ camera }: Props): ReactElement {
           {t('sos')}
         </Txt>
       </Tap>
-      <View style={styles.column}>
+      <View style={[styles.column, inRow && styles.row]}>
         {camera && (
           <>
             <IconButton
@@ -70,6 +71,7 @@ export function MapButtons({ camera }: Props): ReactElement {
 const useStyles = themedStyles((palette) => ({
   edge: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
   column: { gap: SPACE.sm, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: SPACE.xs },
   button: {
     ...FLOATING,
     borderRadius: CORNER.md,

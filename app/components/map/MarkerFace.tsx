@@ -48,6 +48,11 @@ export function MarkerFace({ kind, total, type, name, headcount }: MarkerLook): 
           </Txt>
         </View>
       )}
+      {name !== null && (
+        <Txt variant="micro" allowFontScaling={false} numberOfLines={1} style={styles.name}>
+          {name}
+        </Txt>
+      )}
       {headcount !== null && (
         <View style={[styles.badge, { top: name === null ? 0 : SPACE.xs }]}>
           <Icon name="person" size="tiny" tone="onFill" />
@@ -55,11 +60,6 @@ export function MarkerFace({ kind, total, type, name, headcount }: MarkerLook): 
             {headcount}
           </Txt>
         </View>
-      )}
-      {name !== null && (
-        <Txt variant="micro" allowFontScaling={false} numberOfLines={1} style={styles.name}>
-          {name}
-        </Txt>
       )}
     </View>
   );

@@ -5,6 +5,8 @@ import { FOLDED_HEIGHT, sheetHeights } from './ListSheet';
 export interface FinderLayout {
   /** Whether the search field and the list sit in a side panel instead of over the map. */
   panel: boolean;
+  /** Whether a column of map buttons would reach the hints under the chips. */
+  low: boolean;
   mapSize: Size;
   /** Where markers would be under the controls. */
   insets: Insets;
@@ -13,6 +15,7 @@ export interface FinderLayout {
 
 /** The search field, the chips and the line that sums them up. */
 const BAR_HEIGHT = SPACE.sm + SIZE.field + SPACE.xs + 2 * SIZE.target + SPACE.lg;
+const COLUMN_NEEDS = 560;
 const MARGIN = SIZE.target;
 const BUTTON_COLUMN = SPACE.lg + SIZE.target + SIZE.target / 2 + SPACE.sm;
 
@@ -25,6 +28,7 @@ export function finderLayout(screen: Size, safeTop: number, hasMap: boolean): Fi
   const top = panel ? MARGIN : safeTop + BAR_HEIGHT + SIZE.target / 2;
   return {
     panel,
+    low: !panel && screen.height - safeTop < COLUMN_NEEDS,
     mapSize,
     insets: { top, right: BUTTON_COLUMN, bottom: 2 * MARGIN + SPACE.lg, left: MARGIN },
     sheet: sheetHeights(screen.height, safeTop + BAR_HEIGHT + SIZE.row + SPACE.sm),

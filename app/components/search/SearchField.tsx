@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { textCap } from '@/components/ui/textCap';
 import { CHROME_TEXT_SCALE, CORNER, FLOATING, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
 
@@ -64,6 +65,7 @@ export function SearchField({ text, onTextChange, open, onOpenChange, onSubmit, 
         autoCorrect={false}
         maxLength={SEARCH_LIMITS.queryMax}
         maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+        {...textCap({ maxFontSizeMultiplier: CHROME_TEXT_SCALE })}
         style={styles.input}
       />
       {text !== '' && (

@@ -1,4 +1,3 @@
-import { createSpotSearch } from '@waterspot/core/search/spotSearch';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { useCataloguePolling } from '@/hooks/useCataloguePolling';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCatalogue } from '@/stores/catalogue';
+import { searchOf } from '@/utils/searchOf';
 import { townText } from '@/utils/spotWords';
 
 interface Props {
@@ -26,8 +26,7 @@ export function SpotChooser({ onPick, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const spots = useCatalogue((state) => state.spots);
   const status = useCatalogue((state) => state.status);
-  const search = useMemo(() => createSpotSearch(spots), [spots]);
-  const { hits } = useMemo(() => search.find(query), [search, query]);
+  const { hits } = useMemo(() => searchOf(spots).find(query), [spots, query]);
   // A link can open the app on a screen other than the map, which is what otherwise loads the catalogue.
   useCataloguePolling(true);
 

@@ -5,6 +5,7 @@ import { TaggedPosts } from '@/components/board/TaggedPosts';
 import { SpotReviews } from '@/components/reviews/SpotReviews';
 import { Segments } from '@/components/ui/Segments';
 import { SpotWeather } from '@/components/weather/SpotWeather';
+import { TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { SpotInfo } from './SpotInfo';
 
 const TABS = { info: SpotInfo, weather: SpotWeather, reviews: SpotReviews, posts: TaggedPosts };
@@ -17,6 +18,7 @@ export function SpotTabs({ spot }: { spot: Spot }): ReactElement {
   return (
     <>
       <Segments
+        textScale={TIGHT_TEXT_SCALE}
         segments={NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={shown}
         onChange={setShown}

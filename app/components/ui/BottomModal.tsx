@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { IconButton } from './IconButton';
+import { ModalToast } from './Toasts';
 import { Txt } from './Txt';
 
 interface Props {
@@ -41,6 +42,7 @@ export function BottomModal({ title, onClose, children, padded = true }: Props):
             {children}
           </ScrollView>
         </View>
+        <ModalToast />
       </KeyboardAvoidingView>
     </Modal>
   );

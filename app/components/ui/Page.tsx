@@ -1,10 +1,11 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
+import { useToastsAbove } from '@/stores/toast';
 
 interface Props {
   children: ReactNode;
@@ -14,6 +15,16 @@ interface Props {
   scroll?: boolean;
   /** Turn off when sections run from edge to edge. */
   padded?: boolean;
+}
+
+function Footer({ aboveTabs, children }: { aboveTabs: boolean; children: ReactNode }): ReactElement {
+  const [height, setHeight] = useState(0);
+  useToastsAbove(height + (aboveTabs ? SIZE.row : 0));
+  return (
+    <View style={useStyles().footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
 }
 
 /** The body of a screen: a centred column that scrolls and stays clear of the keyboard and the home bar. */
@@ -40,7 +51,7 @@ export function Page({ children, footer, scroll = true, padded = true }: Props):
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer aboveTabs={aboveTabs}>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
   );

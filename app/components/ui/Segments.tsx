@@ -14,10 +14,17 @@ interface Props<T extends string> {
   segments: readonly Segment<T>[];
   value: T;
   onChange: (value: T) => void;
+  /** How far the labels may grow with the phone's text size. */
+  textScale?: number;
 }
 
 /** Underlined tabs inside a screen. */
-export function Segments<T extends string>({ segments, value, onChange }: Props<T>): ReactElement {
+export function Segments<T extends string>({
+  segments,
+  value,
+  onChange,
+  textScale = CHROME_TEXT_SCALE,
+}: Props<T>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.segments}>
@@ -32,12 +39,7 @@ export function Segments<T extends string>({ segments, value, onChange }: Props<
             onPress={() => onChange(segment.value)}
             style={[styles.segment, on && styles.on]}
           >
-            <Txt
-              variant="label"
-              tone={on ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={CHROME_TEXT_SCALE}
-              style={styles.text}
-            >
+            <Txt variant="label" tone={on ? 'accent' : 'muted'} maxFontSizeMultiplier={textScale} style={styles.text}>
               {segment.label}
             </Txt>
           </Tap>

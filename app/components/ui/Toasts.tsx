@@ -1,18 +1,20 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { CORNER, FLOATING, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { Icon, type IconName } from './Icon';
+import { useToastState, type ShownToast } from '@/stores/toast';
+import { Icon } from './Icon';
 import { Txt } from './Txt';
 
-function ToastCard({ icon, text }: { icon: IconName; text: string | undefined }): ReactElement | null {
+const ICONS = { success: 'checkmark-circle', info: 'information-circle', error: 'alert-circle' } as const;
+
+function ToastCard({ kind, text }: ShownToast): ReactElement {
   const styles = useStyles();
-  if (text === undefined) return null;
   return (
     <View role="alert" style={styles.toast}>
-      <Icon name={icon} tone="surface" />
+      <Icon name={ICONS[kind]} tone="surface" />
       <Txt tone="surface" style={styles.text}>
         {text}
       </Txt>
@@ -20,18 +22,57 @@ function ToastCard({ icon, text }: { icon: IconName; text: string | undefined })
   );
 }
 
-const CARDS: ToastConfig = {
-  success: ({ text1, isVisible }) => <ToastCard icon="checkmark-circle" text={isVisible ? text1 : undefined} />,
-  info: ({ text1, isVisible }) => <ToastCard icon="information-circle" text={isVisible ? text1 : undefined} />,
-  error: ({ text1, isVisible }) => <ToastCard icon="alert-circle" text={isVisible ? text1 : undefined} />,
-};
+function PageToast({ kind, text }: ShownToast): ReactElement | null {
+  const covered = useToastState((state) => state.openModals > 0);
+  useEffect(() => {
+    useToastState.setState({ shown: { kind, text } });
+    return () => useToastState.setState({ shown: null });
+  }, [kind, text]);
+  return covered ? null : <ToastCard kind={kind} text={text} />;
+}
 
-/** Where `notify` shows its messages: above the tab bar or a page's main action. */
+const CARDS: ToastConfig = Object.fromEntries(
+  (['success', 'info', 'error'] as const).map((kind): [string, ToastConfig[string]] => [
+    kind,
+    ({ text1, isVisible }) => isVisible && text1 !== undefined && <PageToast kind={kind} text={text1} />,
+  ]),
+);
+
+/** Where `notify` shows its messages: above the tab bar, the folded list and any page's footer. */
 export function Toasts(): ReactElement {
-  return <Toast config={CARDS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + SIZE.picture} />;
+  const styles = useStyles();
+  const reach = useToastState((state) => Math.max(2 * SIZE.row, ...Object.values(state.footers)));
+  // The library reads its own offset only when a toast starts, and the screen under a toast often changes.
+  return (
+    <View style={[styles.layer, { bottom: useSafeAreaInsets().bottom + reach }]}>
+      <Toast config={CARDS} position="bottom" bottomOffset={SPACE.md} />
+    </View>
+  );
+}
+
+/** A modal covers the page's toast, so it shows that toast itself. One that outlasts the modal goes on underneath. */
+export function ModalToast(): ReactElement | null {
+  const styles = useStyles();
+  const shown = useToastState((state) => state.shown);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    const count = (change: number): void =>
+      useToastState.setState(({ openModals }) => ({ openModals: openModals + change }));
+    count(1);
+    return () => count(-1);
+  }, []);
+  return (
+    shown && (
+      <View style={[styles.overModal, { top: top + SPACE.lg }]}>
+        <ToastCard {...shown} />
+      </View>
+    )
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  overModal: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     ...FLOATING,
     flexDirection: 'row',

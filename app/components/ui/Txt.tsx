@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_STYLES, type Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
+import { textCap } from './textCap';
 
 interface Props extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -14,6 +15,11 @@ const WHOLE_WORDS = Platform.OS === 'web' ? ({ wordBreak: 'keep-all', overflowWr
 export function Txt({ variant = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
   const color = usePalette()[tone];
   return (
-    <Text lineBreakStrategyIOS="hangul-word" {...rest} style={[TEXT_STYLES[variant], WHOLE_WORDS, { color }, style]} />
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      {...rest}
+      {...textCap(rest)}
+      style={[TEXT_STYLES[variant], WHOLE_WORDS, { color }, style]}
+    />
   );
 }
