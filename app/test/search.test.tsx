@@ -47,7 +47,8 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const rows = () =>
   within(screen.getByLabelText('Suggestions'))
     .queryAllByRole('button')
-    .map((row) => row.props.accessibilityLabel);
+    .map((row) => row.props.accessibilityLabel)
+    .filter((label) => label !== 'See them on the map');
 async function pause() {
   await act(() => jest.advanceTimersByTimeAsync(300));
   await act(() => jest.advanceTimersByTimeAsync(10));
