@@ -1,7 +1,7 @@
 import type { Size } from '@waterspot/core/map/camera';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FirstLaunchNotice } from '@/components/trip/FirstLaunchNotice';
 import { Notice } from '@/components/ui/Notice';
@@ -58,7 +58,11 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
     >
       {!hasMap && <Notice text={t('noMapKey')} />}
       {!panel && stop !== 2 && hint}
-      {(panel || stop === 0) && <FirstLaunchNotice />}
+      {(panel || stop === 0) && (
+        <ScrollView style={[styles.notice, { maxHeight: layout.noticeRoom }]}>
+          <FirstLaunchNotice />
+        </ScrollView>
+      )}
     </FinderBar>
   );
   const inView = markers.reduce((sum, marker) => sum + marker.total, 0);
@@ -124,6 +128,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   finder: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   panel: { width: SIZE.panel, borderRightWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  notice: { flexGrow: 0 },
   whole: { width: '100%' },
   over: { position: 'absolute', left: 0, right: 0, zIndex: 2, pointerEvents: 'box-none' },
   panelHint: { top: SPACE.lg },

@@ -11,6 +11,8 @@ export interface FinderLayout {
   /** Where markers would be under the controls. */
   insets: Insets;
   sheet: [number, number, number];
+  /** The height between the chips and the SOS button, which nothing may cover. */
+  noticeRoom: number;
 }
 
 /** The search field, the chips and the line that sums them up. */
@@ -31,6 +33,7 @@ export function finderLayout(screen: Size, safeTop: number, hasMap: boolean): Fi
     low: !panel && screen.height - safeTop < COLUMN_NEEDS,
     mapSize,
     insets: { top, right: BUTTON_COLUMN, bottom: 2 * MARGIN + SPACE.lg, left: MARGIN },
+    noticeRoom: mapSize.height - safeTop - BAR_HEIGHT - SIZE.row,
     sheet: sheetHeights(screen.height, safeTop + BAR_HEIGHT + SIZE.row + SPACE.sm),
   };
 }
