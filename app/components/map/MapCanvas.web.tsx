@@ -60,6 +60,8 @@ export function MapCanvas(props: CanvasProps): ReactElement {
       maxZoom: MAX_ZOOM,
       zoomSnap: 0,
       wheelPxPerZoomLevel: 30,
+      // Tiles that fade in show the sea behind them, as if inland spots were under water.
+      fadeAnimation: false,
       zoomControl: false,
       trackResize: false,
     });
