@@ -4,6 +4,23 @@ import tseslint from 'typescript-eslint';
 
 const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
 
+/** The app's folders, lowest first. Each imports only from itself and those before it. */
+const FLOORS = [
+  'constants',
+  'locales',
+  'utils',
+  'api',
+  'catalogue',
+  'stores',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+const NOT_ON_A_PHONE = ['node:*', '**/server/**'];
+const floorsAbove = (floor) =>
+  FLOORS.slice(FLOORS.indexOf(floor) + 1).flatMap((above) => [`@/${above}`, `../**/${above}/*`]);
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', '.data']),
   expo,
@@ -35,6 +52,7 @@ export default defineConfig([
   {
     files: ['app/**'],
     ignores: ['app/test/**', 'app/plugins/**', 'app/*.config.*'],
-    rules: forbid('node:*', '**/server/**'),
+    rules: forbid(...NOT_ON_A_PHONE),
   },
+  ...FLOORS.map((floor) => ({ files: [`app/${floor}/**`], rules: forbid(...NOT_ON_A_PHONE, ...floorsAbove(floor)) })),
 ]);

@@ -9,7 +9,7 @@ import { ICON_FONTS } from '@/components/ui/Icon';
 import { Toasts } from '@/components/ui/Toasts';
 import '@/locales';
 import { Navigation } from '@/navigation/Navigation';
-import { openCatalogue } from '@/stores/catalogue';
+import { openCatalogue } from './catalogue/store';
 
 export function App(): ReactElement {
   useEffect(() => {

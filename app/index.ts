@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { keepShellOffline } from './utils/offlineShell';
+import { keepShellOffline } from './utils/device/offlineShell';
 
 registerRootComponent(App);
 keepShellOffline();

@@ -2,7 +2,7 @@ import type { ErrorReply } from '@waterspot/core/errors';
 import axios, { type AxiosResponse } from 'axios';
 
 import { API_URL } from '@/constants/server';
-import { isWebPage, noteReachable } from '@/hooks/useOnline';
+import { isWebPage, noteReachable } from './reachability';
 
 /** `code` is the server's own, or `offline`, `timeout`, `server` or `cancelled`. `status` is null without a reply. */
 export class ApiFailure extends Error {

@@ -4,7 +4,7 @@ import { HOUR_MS } from '@waterspot/core/spots/crowd';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { watchConnection } from '@/hooks/useOnline';
+import { watchConnection } from './reachability';
 
 import { ApiFailure } from './http';
 import { persistOptions } from './queryPersister';

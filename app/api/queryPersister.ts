@@ -1,8 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
-import { largeValues, warnOfStorage } from '@/utils/storage';
-import { bytesAtMost, MAX_ENTRY_BYTES, parseSaved } from '@/utils/valueStore';
+import { largeValues, warnOfStorage } from '@/utils/storage/storage';
+import { bytesAtMost, MAX_ENTRY_BYTES, parseSaved } from '@/utils/storage/valueStore';
 
 /** Raise this when a saved reply's shape changes: saved reads of another format are dropped. */
 const QUERY_FORMAT = '1';

@@ -3,7 +3,7 @@ import type { SocketNews, SocketRequests } from '@waterspot/core/chat/socketEven
 import type { ErrorReply } from '@waterspot/core/errors';
 import { io, type Socket } from 'socket.io-client';
 import { API_URL } from '@/constants/server';
-import { noteReachable } from '@/hooks/useOnline';
+import { noteReachable } from './reachability';
 import { ApiFailure } from './http';
 
 const ACK_TIMEOUT_MS = 15_000;

@@ -10,10 +10,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertBanners } from '@/components/alerts/AlertBanners';
 import { PALETTES } from '@/constants/tokens';
-import { useScheme } from '@/hooks/usePalette';
-import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
+import { useScheme } from '@/hooks/ui/usePalette';
+import { useSessionUpkeep } from '@/hooks/accounts/useSessionUpkeep';
 import { RootStack } from './RootStack';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '@/constants/routes';
 
 const config: LinkingOptions<StackRoutes>['config'] = {
   // A shared link opens over the map, so that going back has somewhere to go.

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MembersOnly } from '@/components/accounts/MembersOnly';
 import { TEXT_STYLES } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { AddSpotScreen } from '@/screens/AddSpotScreen';
 import { BlocksScreen } from '@/screens/BlocksScreen';
 import { ConsoleScreen } from '@/screens/ConsoleScreen';
@@ -25,7 +25,7 @@ import { ViewerScreen } from '@/screens/ViewerScreen';
 import { WritePostScreen } from '@/screens/WritePostScreen';
 import { WriteReviewScreen } from '@/screens/WriteReviewScreen';
 import { PLATFORM_STACK_OPTIONS, ScreenFrame } from './ScreenFrame';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '@/constants/routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

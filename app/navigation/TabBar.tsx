@@ -5,8 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
-import type { TabRoutes } from './routes';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import type { TabRoutes } from '@/constants/routes';
 
 const GLYPHS = { Map: 'map', Board: 'reader', Chat: 'chatbubbles', My: 'person' } as const;
 

@@ -7,7 +7,7 @@ import { BoardScreen } from '@/screens/BoardScreen';
 import { ChatScreen } from '@/screens/ChatScreen';
 import { MapHomeScreen } from '@/screens/MapHomeScreen';
 import { MyScreen } from '@/screens/MyScreen';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/constants/routes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 

@@ -6,8 +6,8 @@ import { SpotFactsFields } from '@/components/spotForm/SpotFactsFields';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useNewSpot } from '@/hooks/useNewSpot';
-import type { ScreenProps } from '@/navigation/routes';
+import { useNewSpot } from '@/hooks/spots/useNewSpot';
+import type { ScreenProps } from '@/constants/routes';
 
 export function AddSpotScreen({ navigation }: ScreenProps<'AddSpot'>): ReactElement {
   const { t } = useTranslation(['spotForm', 'media']);

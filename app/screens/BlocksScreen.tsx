@@ -5,7 +5,7 @@ import { BlockRow } from '@/components/moderation/BlockRow';
 import { Blank } from '@/components/ui/Blank';
 import { Page } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
-import { usePaged } from '@/hooks/usePaged';
+import { usePaged } from '@/hooks/ui/usePaged';
 
 export function BlocksScreen(): ReactElement {
   const { t } = useTranslation('moderation');

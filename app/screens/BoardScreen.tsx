@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { SPACE } from '@/constants/tokens';
-import { useOpenComposer } from '@/hooks/useOpenComposer';
-import type { TabProps } from '@/navigation/routes';
+import { useOpenComposer } from '@/hooks/board/useOpenComposer';
+import type { TabProps } from '@/constants/routes';
 
 const TABS = ['all', ...POST_CATEGORIES] as const;
 

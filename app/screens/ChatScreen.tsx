@@ -2,7 +2,7 @@ import { roomIdSchema } from '@waterspot/core/chat/rooms';
 import { useEffect, type ReactElement } from 'react';
 import { MembersOnly } from '@/components/accounts/MembersOnly';
 import { OpenRoom } from '@/components/chat/OpenRoom';
-import type { TabProps } from '@/navigation/routes';
+import type { TabProps } from '@/constants/routes';
 import { chooseRoom, useChosenRoom } from '@/stores/chatRoom';
 import { useMember } from '@/stores/session';
 

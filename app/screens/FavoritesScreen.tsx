@@ -7,10 +7,10 @@ import { Blank } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
 import { SPACE } from '@/constants/tokens';
-import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { useFavoriteList } from '@/hooks/useFavorites';
-import type { ScreenProps } from '@/navigation/routes';
-import { useSpot } from '@/stores/catalogue';
+import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
+import { useFavoriteList } from '@/hooks/visits/useFavorites';
+import type { ScreenProps } from '@/constants/routes';
+import { useSpot } from '@/catalogue/store';
 import { usePosition } from '@/stores/position';
 
 function FavoriteCard({ id }: { id: string }): ReactElement | null {

@@ -7,9 +7,9 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { SpotTitle } from '@/components/visits/SpotTitle';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import type { ScreenProps } from '@/navigation/routes';
-import { syncCatalogue } from '@/stores/catalogue';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import type { ScreenProps } from '@/constants/routes';
+import { syncCatalogue } from '@/catalogue/store';
 import { notify } from '@/utils/notify';
 
 export function HeadcountScreen({ route, navigation }: ScreenProps<'Headcount'>): ReactElement {

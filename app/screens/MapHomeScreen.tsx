@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Finder } from '@/components/map/Finder';
+import { Finder } from '@/components/finder/Finder';
 import { Measured } from '@/components/ui/Measured';
-import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { useFreshPosition } from '@/hooks/useFreshPosition';
+import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
+import { useFreshPosition } from '@/hooks/device/useFreshPosition';
 import { useFinderRestored } from '@/stores/finder';
 
 export function MapHomeScreen(): ReactElement {

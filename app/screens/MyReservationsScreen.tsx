@@ -4,9 +4,9 @@ import { Blank } from '@/components/ui/Blank';
 import { Page } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
 import { ReservationRow } from '@/components/visits/ReservationRow';
-import { useNow } from '@/hooks/useNow';
-import { useMyReservations } from '@/hooks/useReservations';
-import type { ScreenProps } from '@/navigation/routes';
+import { useNow } from '@/hooks/device/useNow';
+import { useMyReservations } from '@/hooks/visits/useReservations';
+import type { ScreenProps } from '@/constants/routes';
 
 export function MyReservationsScreen({ navigation }: ScreenProps<'MyReservations'>): ReactElement {
   const { t } = useTranslation(['visits', 'spot']);

@@ -8,9 +8,9 @@ import { Page } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/tokens';
-import { OWN_SPOTS_KEY } from '@/hooks/useNewSpot';
-import { usePaged } from '@/hooks/usePaged';
-import type { ScreenProps } from '@/navigation/routes';
+import { OWN_SPOTS_KEY } from '@/hooks/spots/useNewSpot';
+import { usePaged } from '@/hooks/ui/usePaged';
+import type { ScreenProps } from '@/constants/routes';
 import { usePosition } from '@/stores/position';
 
 export function MySpotsScreen({ navigation }: ScreenProps<'MySpots'>): ReactElement {

@@ -7,8 +7,8 @@ import { ItemMenu } from '@/components/moderation/ItemMenu';
 import { Blank } from '@/components/ui/Blank';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
-import { usePost } from '@/hooks/useBoard';
-import type { ScreenProps } from '@/navigation/routes';
+import { usePost } from '@/hooks/board/useBoard';
+import type { ScreenProps } from '@/constants/routes';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation('board');

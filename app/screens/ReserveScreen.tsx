@@ -14,11 +14,11 @@ import { DayPicker } from '@/components/visits/DayPicker';
 import { SlotBars } from '@/components/visits/SlotBars';
 import { reservationText } from '@/components/visits/slotWords';
 import { SpotTitle } from '@/components/visits/SpotTitle';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useNow } from '@/hooks/useNow';
-import { useReservationForm } from '@/hooks/useReservationForm';
-import { useDaySlots } from '@/hooks/useReservations';
-import type { ScreenProps } from '@/navigation/routes';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useNow } from '@/hooks/device/useNow';
+import { useReservationForm } from '@/hooks/visits/useReservationForm';
+import { useDaySlots } from '@/hooks/visits/useReservations';
+import type { ScreenProps } from '@/constants/routes';
 import { notify } from '@/utils/notify';
 
 export function ReserveScreen({ route }: ScreenProps<'Reserve'>): ReactElement {

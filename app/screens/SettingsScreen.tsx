@@ -8,7 +8,7 @@ import { SafetyNotice } from '@/components/trip/SafetyNotice';
 import { Band, Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { SPACE } from '@/constants/tokens';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/constants/routes';
 import { useMember } from '@/stores/session';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {

@@ -5,9 +5,9 @@ import { ProviderChoice } from '@/components/accounts/ProviderChoice';
 import { TrialForm } from '@/components/accounts/TrialForm';
 import { Blank } from '@/components/ui/Blank';
 import { Page } from '@/components/ui/Page';
-import { useWaitingAction } from '@/hooks/useAsMember';
-import { useSignIn } from '@/hooks/useSignIn';
-import type { ScreenProps } from '@/navigation/routes';
+import { useWaitingAction } from '@/hooks/accounts/useAsMember';
+import { useSignIn } from '@/hooks/accounts/useSignIn';
+import type { ScreenProps } from '@/constants/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('accounts');

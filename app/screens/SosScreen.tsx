@@ -7,7 +7,7 @@ import { SafetyNotice } from '@/components/trip/SafetyNotice';
 import { SendLocation } from '@/components/trip/SendLocation';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { usePreciseWatch } from '@/hooks/usePreciseWatch';
+import { usePreciseWatch } from '@/hooks/device/usePreciseWatch';
 import { usePosition } from '@/stores/position';
 
 /** Uses nothing that needs the network or an account. */

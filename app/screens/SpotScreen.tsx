@@ -16,9 +16,9 @@ import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Notice } from '@/components/ui/Notice';
 import { Band, Page } from '@/components/ui/Page';
 import { SPACE } from '@/constants/tokens';
-import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { useSpotDetail } from '@/hooks/useSpotDetail';
-import type { ScreenProps } from '@/navigation/routes';
+import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
+import { useSpotDetail } from '@/hooks/spots/useSpotDetail';
+import type { ScreenProps } from '@/constants/routes';
 import { focusMapOn } from '@/stores/mapFocus';
 
 export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactElement {

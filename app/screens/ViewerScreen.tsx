@@ -8,8 +8,8 @@ import { ViewerControls } from '@/components/media/ViewerControls';
 import { ViewerPage } from '@/components/media/ViewerPage';
 import { Measured } from '@/components/ui/Measured';
 import { Notice } from '@/components/ui/Notice';
-import { themedStyles } from '@/hooks/usePalette';
-import type { ScreenProps } from '@/navigation/routes';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import type { ScreenProps } from '@/constants/routes';
 
 export function ViewerScreen({ route: { params }, navigation }: ScreenProps<'Viewer'>): ReactElement {
   const { t } = useTranslation(['media', 'common']);

@@ -3,8 +3,8 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostForm } from '@/components/board/PostForm';
 import { Loaded } from '@/components/ui/Loaded';
-import { usePost } from '@/hooks/useBoard';
-import type { ScreenProps } from '@/navigation/routes';
+import { usePost } from '@/hooks/board/useBoard';
+import type { ScreenProps } from '@/constants/routes';
 
 function EditForm({ postId, onSaved }: { postId: string; onSaved: (post: Post) => void }): ReactElement {
   return <Loaded read={usePost(postId)}>{(post) => <PostForm post={post} onSaved={onSaved} />}</Loaded>;

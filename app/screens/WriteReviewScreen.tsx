@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ReviewForm } from '@/components/reviews/ReviewForm';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Page } from '@/components/ui/Page';
-import { useOwnReview } from '@/hooks/useReviews';
-import type { ScreenProps } from '@/navigation/routes';
+import { useOwnReview } from '@/hooks/spots/useReviews';
+import type { ScreenProps } from '@/constants/routes';
 
 export function WriteReviewScreen({ route, navigation }: ScreenProps<'WriteReview'>): ReactElement {
   const { spotId } = route.params;

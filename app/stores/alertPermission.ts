@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedState } from '@/utils/storage';
-import { readPermission, requestPermission } from '@/utils/systemAlerts';
+import { savedState } from '@/utils/storage/storage';
+import { readPermission, requestPermission } from '@/utils/device/systemAlerts';
 
 interface Permission {
   granted: boolean;

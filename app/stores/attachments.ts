@@ -1,6 +1,6 @@
 import { mediaKind, type MediaKind } from '@waterspot/core/media/rules';
 import { eraseDraftFile } from '@/utils/media/draftFiles';
-import { warnOfStorage } from '@/utils/storage';
+import { warnOfStorage } from '@/utils/storage/storage';
 import { dropDraft, keepDraft, readDraft, useDrafts } from './drafts';
 
 export interface Attachment {

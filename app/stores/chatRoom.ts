@@ -1,7 +1,7 @@
 import { NATIONWIDE, roomIdSchema, type RoomId } from '@waterspot/core/chat/rooms';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedState } from '@/utils/storage';
+import { savedState } from '@/utils/storage/storage';
 
 /** Null until the device's storage has been read, so that the wrong room is never joined on the way. */
 export const useChosenRoom = create<{ roomId: RoomId | null }>()(

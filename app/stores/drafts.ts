@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedState } from '@/utils/storage';
+import { savedState } from '@/utils/storage/storage';
 import { useSession } from './session';
 
 /** Whatever a member has typed or attached and not yet sent, by member and name. It outlives a restart and a sign-out. */

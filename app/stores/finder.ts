@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedState } from '@/utils/storage';
+import { savedState } from '@/utils/storage/storage';
 
 export const DEPTH_BANDS = {
   shallow: { minDepth: null, maxDepth: 1.5 },

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedState } from '@/utils/storage';
+import { savedState } from '@/utils/storage/storage';
 
 const KEPT = 8;
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedState } from '@/utils/storage';
+import { savedState } from '@/utils/storage/storage';
 
 /** `unknown` until the device's storage has been read, so that a dismissed notice never flashes. */
 type Status = 'unknown' | 'due' | 'dismissed';

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { http, setBearer } from '@/api/http';
 import { forgetPersonalQueries, queryClient } from '@/api/queryClient';
-import { keepSecret, readSecret } from '@/utils/secrets';
-import { warnOfStorage } from '@/utils/storage';
-import { parseSaved } from '@/utils/valueStore';
+import { keepSecret, readSecret } from '@/utils/storage/secrets';
+import { warnOfStorage } from '@/utils/storage/storage';
+import { parseSaved } from '@/utils/storage/valueStore';
 import { choose, useFinder } from './finder';
 
 const KEY = 'session';

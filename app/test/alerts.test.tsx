@@ -10,7 +10,7 @@ import { queryClient } from '@/api/queryClient';
 import { AlertBanners } from '@/components/alerts/AlertBanners';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
 import '@/locales';
-import type { StackRoutes } from '@/navigation/routes';
+import type { StackRoutes } from '@/constants/routes';
 import { useSystemPermission } from '@/stores/alertPermission';
 import { useSession } from '@/stores/session';
 import { serveApi } from './support/api';

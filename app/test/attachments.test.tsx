@@ -4,7 +4,7 @@ import { MEDIA_RULES, type MediaRule } from '@waterspot/core/media/rules';
 import * as Picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { MediaField } from '@/components/media/MediaField';
-import { useAttachments } from '@/hooks/useAttachments';
+import { useAttachments } from '@/hooks/forms/useAttachments';
 import { dropDraftsOf } from '@/stores/drafts';
 import { serveApi } from './support/api';
 

@@ -1,9 +1,9 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 
-import { CatalogueArchive } from '@/utils/catalogue/archive';
-import { CATALOGUE_KEYS as KEYS, type Manifest } from '@/utils/catalogue/records';
-import { applyReply, NOTHING_SYNCED, type Snapshot } from '@/utils/catalogue/snapshot';
+import { CatalogueArchive } from '@/catalogue/archive';
+import { CATALOGUE_KEYS as KEYS, type Manifest } from '@/catalogue/records';
+import { applyReply, NOTHING_SYNCED, type Snapshot } from '@/catalogue/snapshot';
 
 import { CatalogueSource, MemoryStore, testSpot, testSpots } from './support/catalogue';
 

@@ -12,7 +12,7 @@ async function launch(entries: Entries = []) {
     '@react-native-async-storage/async-storage',
   );
   await device.multiSet(entries as [string, string][]);
-  const store = jest.requireActual<typeof import('@/stores/catalogue')>('@/stores/catalogue');
+  const store = jest.requireActual<typeof import('@/catalogue/store')>('@/catalogue/store');
   const { serveApi } = jest.requireActual<typeof import('./support/api')>('./support/api');
   return {
     ...store,

@@ -3,7 +3,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import { http, onUnauthorized, setBearer } from '@/api/http';
 import { API_URL } from '@/constants/server';
-import { isOnline, noteReachable, watchConnection } from '@/hooks/useOnline';
+import { isOnline, noteReachable, watchConnection } from '@/api/reachability';
 
 import { serveApi } from './support/api';
 

@@ -16,7 +16,7 @@ jest.mock('@react-navigation/native', () => ({
 }));
 jest.mock('@/utils/notify');
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
-jest.mock('@/stores/catalogue', () => ({ syncCatalogue: jest.fn() }));
+jest.mock('@/catalogue/store', () => ({ syncCatalogue: jest.fn() }));
 
 const target = { type: 'post', id: 'p1' } as const;
 const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));

@@ -5,9 +5,9 @@ import { MINUTE_MS } from '@waterspot/core/spots/crowd';
 import { Platform } from 'react-native';
 
 import { SavedQueries } from '@/api/queryClient';
-import { Finder } from '@/components/map/Finder';
+import { Finder } from '@/components/finder/Finder';
 import '@/locales';
-import { useCatalogue } from '@/stores/catalogue';
+import { useCatalogue } from '@/catalogue/store';
 import { choose, clearChoices, useFinder } from '@/stores/finder';
 
 import { testSpot } from './support/catalogue';

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { askProvider } from '@/utils/askProvider';
+import { askProvider } from '@/api/askProvider';
 
 const call = () => jest.fn<(...args: unknown[]) => Promise<unknown>>(async () => true);
 const mockApple = { isAvailableAsync: call(), signInAsync: call() };

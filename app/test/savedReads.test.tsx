@@ -9,9 +9,9 @@ import { persist } from 'zustand/middleware';
 import { http } from '@/api/http';
 import { forgetPersonalQueries, queryClient, SavedQueries } from '@/api/queryClient';
 import { persistOptions } from '@/api/queryPersister';
-import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { noteReachable } from '@/hooks/useOnline';
-import { savedState } from '@/utils/storage';
+import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
+import { noteReachable } from '@/api/reachability';
+import { savedState } from '@/utils/storage/storage';
 
 import { serveApi } from './support/api';
 import { CatalogueSource } from './support/catalogue';

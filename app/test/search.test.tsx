@@ -4,9 +4,9 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { NO_FILTER } from '@waterspot/core/spots/filter';
 import { useState } from 'react';
 import { SpotSearch } from '@/components/search/SpotSearch';
-import { noteReachable } from '@/hooks/useOnline';
+import { noteReachable } from '@/api/reachability';
 import '@/locales';
-import { useCatalogue } from '@/stores/catalogue';
+import { useCatalogue } from '@/catalogue/store';
 import { forgetSearches, useRecentSearches } from '@/stores/recentSearches';
 import { serveApi } from './support/api';
 import { testSpot } from './support/catalogue';

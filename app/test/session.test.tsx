@@ -4,7 +4,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { http, setBearer } from '@/api/http';
 import { queryClient } from '@/api/queryClient';
-import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
+import { useSessionUpkeep } from '@/hooks/accounts/useSessionUpkeep';
 import { choose, useFinder } from '@/stores/finder';
 import { beginSession, endSession, restoreSession, useSession } from '@/stores/session';
 import { serveApi } from './support/api';

@@ -10,7 +10,7 @@ import { SosScreen } from '@/screens/SosScreen';
 import { usePosition } from '@/stores/position';
 import { useSafetyNotice } from '@/stores/safetyNotice';
 import { notify } from '@/utils/notify';
-import { shareSpot } from '@/utils/shareSpot';
+import { shareSpot } from '@/utils/device/shareSpot';
 
 jest.mock('@/utils/notify');
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));

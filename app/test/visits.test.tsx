@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { DayPicker } from '@/components/visits/DayPicker';
-import { useFavorite, useFavoriteIds } from '@/hooks/useFavorites';
+import { useFavorite, useFavoriteIds } from '@/hooks/visits/useFavorites';
 import { useSession } from '@/stores/session';
 
 import { serveApi } from './support/api';

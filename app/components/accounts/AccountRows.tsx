@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { eraseAccount, sendSignOut } from '@/api/accounts';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { chooseRoom } from '@/stores/chatRoom';
 import { dropDraftsOf } from '@/stores/drafts';
 import { forgetSearches } from '@/stores/recentSearches';
 import { endSession, useSession } from '@/stores/session';
-import { failureText } from '@/utils/failureText';
+import { failureText } from '@/utils/words/failureText';
 import { notify } from '@/utils/notify';
 
 /** Sign out and delete account. */

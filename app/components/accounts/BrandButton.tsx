@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { BRAND_COLOURS } from '@/constants/brands';
 import { CORNER, GLYPH, SIZE, SPACE } from '@/constants/tokens';
-import { useScheme } from '@/hooks/usePalette';
+import { useScheme } from '@/hooks/ui/usePalette';
 
 const MARKS = { apple: 'logo-apple', google: 'logo-google', kakao: 'chatbubble' } as const;
 

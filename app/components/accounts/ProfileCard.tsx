@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 
 /** Who is signed in, or for a guest the way in. */
 export function ProfileCard({ member }: { member: Member | null }): ReactElement {

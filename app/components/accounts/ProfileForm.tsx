@@ -10,9 +10,9 @@ import { ChoiceField } from '@/components/forms/ChoiceField';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
-import type { Progress } from '@/hooks/useSignIn';
-import { failureText } from '@/utils/failureText';
-import { issueText } from '@/utils/issueText';
+import type { Progress } from '@/hooks/accounts/useSignIn';
+import { failureText } from '@/utils/words/failureText';
+import { issueText } from '@/utils/words/issueText';
 import { StepFooter } from './StepFooter';
 
 interface Props extends Progress {

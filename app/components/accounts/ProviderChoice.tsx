@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SIZE, SPACE } from '@/constants/tokens';
-import type { Progress } from '@/hooks/useSignIn';
+import type { Progress } from '@/hooks/accounts/useSignIn';
 import { BrandButton } from './BrandButton';
 import { SignInFailure } from './SignInFailure';
 

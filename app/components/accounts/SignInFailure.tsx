@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice, type Action } from '@/components/ui/Notice';
-import { failureText } from '@/utils/failureText';
+import { failureText } from '@/utils/words/failureText';
 
 export function SignInFailure({ failure, action }: { failure: Error | null; action?: Action }): ReactElement | null {
   const { t } = useTranslation('accounts');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import type { Progress } from '@/hooks/useSignIn';
+import type { Progress } from '@/hooks/accounts/useSignIn';
 import { SignInFailure } from './SignInFailure';
 
 interface Props extends Progress {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { useServerConfig } from '@/hooks/useServerConfig';
+import { useServerConfig } from '@/hooks/accounts/useServerConfig';
 import { notify } from '@/utils/notify';
-import { openOutside } from '@/utils/outsideApps';
+import { openOutside } from '@/utils/device/outsideApps';
 
 export function SupportRow(): ReactElement {
   const { t } = useTranslation('accounts');

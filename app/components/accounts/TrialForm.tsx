@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { Txt } from '@/components/ui/Txt';
-import type { Progress } from '@/hooks/useSignIn';
-import { issueText } from '@/utils/issueText';
+import type { Progress } from '@/hooks/accounts/useSignIn';
+import { issueText } from '@/utils/words/issueText';
 import { StepFooter } from './StepFooter';
 
 const ROLES = ['member', 'operator'] as const;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Alert } from '@waterspot/core/alerts/alert';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useAlerts } from '@/hooks/useAlerts';
-import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
-import { useMemberSocket } from '@/hooks/useMemberSocket';
-import { onSystemTap } from '@/utils/systemAlerts';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useDeviceRegistration } from '@/hooks/alerts/useDeviceRegistration';
+import { useMemberSocket } from '@/hooks/chat/useMemberSocket';
+import { onSystemTap } from '@/utils/device/systemAlerts';
 import { Banner } from './Banner';
 
 /** Mounted once, inside the navigation container. It also keeps the member's socket open. */

@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import { askAlertPermission, useAlertPermission } from '@/stores/alertPermission';
 import { useMember } from '@/stores/session';
-import { failureText } from '@/utils/failureText';
+import { failureText } from '@/utils/words/failureText';
 import { notify } from '@/utils/notify';
 import { AlertToggle } from './AlertToggle';
 

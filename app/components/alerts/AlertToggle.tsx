@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Switch } from 'react-native';
 import { changeMember } from '@/api/accounts';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
 import { Row } from '@/components/ui/Row';
-import { usePalette } from '@/hooks/usePalette';
-import { useWrite } from '@/hooks/useWrite';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { keepMember } from '@/stores/session';
 
 interface Props {

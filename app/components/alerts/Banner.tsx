@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, FLOATING, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
-import { alertWords } from '@/utils/alertWords';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { alertWords } from '@/utils/words/alertWords';
 
 const GLYPHS = { comment: 'chatbox-ellipses', chat: 'chatbubbles', edit: 'create' } as const;
 

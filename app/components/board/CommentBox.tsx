@@ -9,9 +9,9 @@ import { Input } from '@/components/forms/Input';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { refreshPost } from '@/hooks/useBoard';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { failureText } from '@/utils/failureText';
+import { refreshPost } from '@/hooks/board/useBoard';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { failureText } from '@/utils/words/failureText';
 import { notify } from '@/utils/notify';
 
 interface Props {

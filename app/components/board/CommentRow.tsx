@@ -8,8 +8,8 @@ import { ItemMenu } from '@/components/moderation/ItemMenu';
 import { Tag } from '@/components/ui/Tag';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { refreshPost } from '@/hooks/useBoard';
-import { themedStyles } from '@/hooks/usePalette';
+import { refreshPost } from '@/hooks/board/useBoard';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { LikeButton } from './LikeButton';
 
 export function CommentRow({ comment, onEdit }: { comment: PostComment; onEdit: () => void }): ReactElement {

@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useAsMember } from '@/hooks/useAsMember';
-import { refreshPost } from '@/hooks/useBoard';
-import { useWrite } from '@/hooks/useWrite';
+import { useAsMember } from '@/hooks/accounts/useAsMember';
+import { refreshPost } from '@/hooks/board/useBoard';
+import { useWrite } from '@/hooks/forms/useWrite';
 
 export function LikeButton({ entry }: { entry: Post | PostComment }): ReactElement {
   const { t } = useTranslation('board');

@@ -9,10 +9,10 @@ import { Tags, type TagLook } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SIZE, SPACE } from '@/constants/tokens';
-import { keepPost } from '@/hooks/useBoard';
-import { useLanguage } from '@/hooks/useLanguage';
-import { themedStyles } from '@/hooks/usePalette';
-import { formatMoment } from '@/utils/formatTime';
+import { keepPost } from '@/hooks/board/useBoard';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { formatMoment } from '@/utils/words/formatTime';
 
 /** More than two lines can hold, and short enough for a screen reader to say. */
 const EXCERPT_LENGTH = 160;

@@ -11,9 +11,9 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
 import { MediaField } from '@/components/media/MediaField';
 import { Page } from '@/components/ui/Page';
-import { useAttachments } from '@/hooks/useAttachments';
-import { keepPost } from '@/hooks/useBoard';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { useAttachments } from '@/hooks/forms/useAttachments';
+import { keepPost } from '@/hooks/board/useBoard';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { SpotSlot } from './SpotSlot';
 
 interface Props {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/ui/Blank';
 import { PagedList } from '@/components/ui/PagedList';
 import { SPACE } from '@/constants/tokens';
-import { usePosts } from '@/hooks/useBoard';
-import { useOpenComposer } from '@/hooks/useOpenComposer';
+import { usePosts } from '@/hooks/board/useBoard';
+import { useOpenComposer } from '@/hooks/board/useOpenComposer';
 import { PostCard } from './PostCard';
 
 export function PostList({ filter, inline }: { filter: PostFilter; inline?: boolean }): ReactElement {

@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { useSpot } from '@/stores/catalogue';
+import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
+import { useSpot } from '@/catalogue/store';
 
 interface Props {
   spotId: string | null;

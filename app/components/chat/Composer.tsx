@@ -7,9 +7,9 @@ import { AttachButton } from '@/components/media/AttachButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useChatDraft } from '@/hooks/useChatDraft';
-import type { ChatRoom } from '@/hooks/useChatRoom';
-import { failureText } from '@/utils/failureText';
+import { useChatDraft } from '@/hooks/chat/useChatDraft';
+import type { ChatRoom } from '@/hooks/chat/useChatRoom';
+import { failureText } from '@/utils/words/failureText';
 
 export function Composer({ roomId, room }: { roomId: RoomId; room: ChatRoom }): ReactElement {
   const { t } = useTranslation('chat');

@@ -5,7 +5,7 @@ import { Blank, LoadFailure } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { SIZE } from '@/constants/tokens';
-import type { ChatRoom } from '@/hooks/useChatRoom';
+import type { ChatRoom } from '@/hooks/chat/useChatRoom';
 import { MessageRow } from './MessageRow';
 
 /** New messages move the list only for someone who is at its end. */

@@ -6,7 +6,7 @@ import { MediaStrip } from '@/components/media/MediaStrip';
 import { ItemMenu } from '@/components/moderation/ItemMenu';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { useMember } from '@/stores/session';
 
 interface Props {

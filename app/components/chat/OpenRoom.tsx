@@ -6,7 +6,7 @@ import { StaleNotice } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { SPACE } from '@/constants/tokens';
-import { useChatRoom } from '@/hooks/useChatRoom';
+import { useChatRoom } from '@/hooks/chat/useChatRoom';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { RoomChooser } from './RoomChooser';

@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { themedStyles } from '@/hooks/usePalette';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { chooseRoom } from '@/stores/chatRoom';
 
 export function RoomChooser({ roomId }: { roomId: RoomId }): ReactElement {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatMoment } from '@/utils/formatTime';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { formatMoment } from '@/utils/words/formatTime';
 
 /** Who wrote an item and when, with the "hidden" label that its author and operators see. */
 export function Byline({ item }: { item: Pick<Authored, 'nickname' | 'createdAt' | 'hidden'> }): ReactElement {

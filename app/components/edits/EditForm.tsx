@@ -12,7 +12,7 @@ import { TextField } from '@/components/forms/TextField';
 import { SpotFactsFields } from '@/components/spotForm/SpotFactsFields';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { notify } from '@/utils/notify';
 
 export function EditForm({ spot }: { spot: Spot }): ReactElement {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Entry } from '@/components/moderation/Entry';
 import { Notice } from '@/components/ui/Notice';
 import { Tags } from '@/components/ui/Tag';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatMoment } from '@/utils/formatTime';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { formatMoment } from '@/utils/words/formatTime';
 import { EditSummary } from './EditSummary';
 
 const STATUS_LOOKS = {

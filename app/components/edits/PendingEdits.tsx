@@ -10,8 +10,8 @@ import { refreshAfter } from '@/components/moderation/refreshShown';
 import { Blank } from '@/components/ui/Blank';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { usePaged } from '@/hooks/usePaged';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { usePaged } from '@/hooks/ui/usePaged';
 import { notify } from '@/utils/notify';
 import { EditSummary } from './EditSummary';
 

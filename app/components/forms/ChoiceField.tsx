@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/tokens';
 import { toggled } from '@/utils/toggled';
 import { Field } from './Field';

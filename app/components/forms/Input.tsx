@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { CORNER, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
-import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
 
 export interface InputProps extends TextInputProps {
   label: string;

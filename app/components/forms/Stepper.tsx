@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { CORNER, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { Field } from './Field';
 import { Input } from './Input';
 import type { Bound } from './TextField';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
-import { useOnline } from '@/hooks/useOnline';
-import { failureText } from '@/utils/failureText';
+import { useOnline } from '@/hooks/device/useOnline';
+import { failureText } from '@/utils/words/failureText';
 
 interface Props {
   label: string;

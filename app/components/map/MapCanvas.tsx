@@ -4,8 +4,8 @@ import { memo, useEffect, useImperativeHandle, useRef, useState, type ReactEleme
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
-import { useScheme } from '@/hooks/usePalette';
-import type { CanvasProps, MarkerLook } from './canvasProps';
+import { useScheme } from '@/hooks/ui/usePalette';
+import type { CanvasProps, MarkerLook } from '@/utils/map/canvasProps';
 import { FlagFace, MarkerFace } from './MarkerFace';
 
 const CENTRE = { x: 0.5, y: 0.5 };

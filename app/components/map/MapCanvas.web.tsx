@@ -4,11 +4,11 @@ import 'leaflet/dist/leaflet.css';
 import { memo, useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SIZE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useScheme } from '@/hooks/usePalette';
-import { useServerConfig } from '@/hooks/useServerConfig';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useScheme } from '@/hooks/ui/usePalette';
+import { useServerConfig } from '@/hooks/accounts/useServerConfig';
 import { addBaseMap } from './baseMap.web';
-import type { CanvasProps, MarkerLook } from './canvasProps';
+import type { CanvasProps, MarkerLook } from '@/utils/map/canvasProps';
 import { LeafletMarker } from './LeafletMarker.web';
 import { FLAG_SIZE, FlagFace, HereFace, MarkerFace } from './MarkerFace';
 

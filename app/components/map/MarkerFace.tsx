@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, FLOATING, PIN_FILL, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
-import type { MarkerLook } from './canvasProps';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import type { MarkerLook } from '@/utils/map/canvasProps';
 
 const PIN = 32;
 const NAME_WIDTH = 112;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomModal } from '@/components/ui/BottomModal';
 import { IconButton } from '@/components/ui/IconButton';
 import { SIZE } from '@/constants/tokens';
-import type { Attachments } from '@/hooks/useAttachments';
+import type { Attachments } from '@/hooks/forms/useAttachments';
 import { AttachedFile } from './AttachedFile';
 import { MediaSources } from './MediaSources';
 

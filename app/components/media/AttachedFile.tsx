@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { CORNER, SPACE } from '@/constants/tokens';
-import type { Attachments } from '@/hooks/useAttachments';
-import { themedStyles } from '@/hooks/usePalette';
+import type { Attachments } from '@/hooks/forms/useAttachments';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import type { Attachment } from '@/stores/attachments';
 import { draftFileUri } from '@/utils/media/draftFiles';
-import { warnOfStorage } from '@/utils/storage';
+import { warnOfStorage } from '@/utils/storage/storage';
 import { MediaFace } from './MediaFace';
 import { MediaThumb } from './MediaThumb';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/forms/Field';
 import { SIZE, SPACE } from '@/constants/tokens';
-import type { Attachments } from '@/hooks/useAttachments';
+import type { Attachments } from '@/hooks/forms/useAttachments';
 import { AttachedFile } from './AttachedFile';
 import { MediaSources } from './MediaSources';
 import { allowedText, ruleLabel } from './ruleWords';

@@ -4,7 +4,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
-import type { Attachments } from '@/hooks/useAttachments';
+import type { Attachments } from '@/hooks/forms/useAttachments';
 import { kindsWithRoom, type Source } from '@/utils/media/pick';
 import { problemText } from './ruleWords';
 

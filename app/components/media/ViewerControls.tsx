@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, CORNER, SPACE } from '@/constants/tokens';
-import { useLandscape } from '@/hooks/useLandscape';
-import { themedStyles } from '@/hooks/usePalette';
+import { useLandscape } from '@/hooks/device/useLandscape';
+import { themedStyles } from '@/hooks/ui/usePalette';
 
 interface Props {
   index: number;

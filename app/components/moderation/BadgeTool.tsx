@@ -8,8 +8,8 @@ import { SpotCard } from '@/components/spots/SpotCard';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useWrite } from '@/hooks/useWrite';
-import { syncCatalogue, useSpot } from '@/stores/catalogue';
+import { useWrite } from '@/hooks/forms/useWrite';
+import { syncCatalogue, useSpot } from '@/catalogue/store';
 import { notify } from '@/utils/notify';
 
 async function toggleBadge({ id, verified }: Spot): Promise<void> {

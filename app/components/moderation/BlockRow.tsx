@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { unblockMember } from '@/api/moderation';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useWrite } from '@/hooks/useWrite';
-import { formatMoment } from '@/utils/formatTime';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useWrite } from '@/hooks/forms/useWrite';
+import { formatMoment } from '@/utils/words/formatTime';
 import { notify } from '@/utils/notify';
 import { refreshAfter } from './refreshShown';
 

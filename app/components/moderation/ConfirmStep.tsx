@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { FailureLine } from './FailureLine';
 
 interface Props {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { Action } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 
 /** One request or hidden item in a list. */
 export function Entry({ children }: { children: ReactNode }): ReactElement {

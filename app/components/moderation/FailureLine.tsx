@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Txt } from '@/components/ui/Txt';
-import { failureText } from '@/utils/failureText';
+import { failureText } from '@/utils/words/failureText';
 
 /** A modal covers the toast, so a write that fails inside one says why here. */
 export function FailureLine({ failure }: { failure: Error | null }): ReactElement | null {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { blockMember } from '@/api/moderation';
 import { BottomModal } from '@/components/ui/BottomModal';
 import { Row } from '@/components/ui/Row';
-import { useAsMember } from '@/hooks/useAsMember';
+import { useAsMember } from '@/hooks/accounts/useAsMember';
 import { notify } from '@/utils/notify';
 import { ConfirmStep } from './ConfirmStep';
 import { refreshShown } from './refreshShown';

@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
-import { useWrite } from '@/hooks/useWrite';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { FailureLine } from './FailureLine';
 
 export function ReportStep({ target, onDone }: { target: Target; onDone: () => void }): ReactElement {

@@ -1,5 +1,5 @@
 import { queryClient } from '@/api/queryClient';
-import { syncCatalogue } from '@/stores/catalogue';
+import { syncCatalogue } from '@/catalogue/store';
 
 /** A report, a block or a decision can change any list that the member sees, and the map. Never rejects. */
 export async function refreshShown(): Promise<void> {

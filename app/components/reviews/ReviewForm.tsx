@@ -10,9 +10,9 @@ import { TextField } from '@/components/forms/TextField';
 import { MediaField } from '@/components/media/MediaField';
 import { Page } from '@/components/ui/Page';
 import { SpotTitle } from '@/components/visits/SpotTitle';
-import { useAttachments } from '@/hooks/useAttachments';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { noteOwnReview } from '@/hooks/useReviews';
+import { useAttachments } from '@/hooks/forms/useAttachments';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { noteOwnReview } from '@/hooks/spots/useReviews';
 import { notify } from '@/utils/notify';
 import { StarPicker } from './Stars';
 

@@ -9,8 +9,8 @@ import { MediaStrip } from '@/components/media/MediaStrip';
 import { ItemMenu } from '@/components/moderation/ItemMenu';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
-import { noteOwnReview } from '@/hooks/useReviews';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { noteOwnReview } from '@/hooks/spots/useReviews';
 import { notify } from '@/utils/notify';
 import { Stars } from './Stars';
 

@@ -7,8 +7,8 @@ import { Blank } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { SPACE } from '@/constants/tokens';
-import { useAsMember } from '@/hooks/useAsMember';
-import { useOwnReview, useReviews } from '@/hooks/useReviews';
+import { useAsMember } from '@/hooks/accounts/useAsMember';
+import { useOwnReview, useReviews } from '@/hooks/spots/useReviews';
 import { ReviewRow } from './ReviewRow';
 
 export function SpotReviews({ spot }: { spot: Spot }): ReactElement {

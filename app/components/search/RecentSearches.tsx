@@ -1,7 +1,7 @@
 import { romanName } from '@waterspot/core/search/romanName';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { forgetSearches, useRecentSearches } from '@/stores/recentSearches';
 import { CardBar, CardMessage, SuggestionCard } from './SuggestionCard';
 import { SuggestionRow } from './SuggestionRow';

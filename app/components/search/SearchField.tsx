@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { textCap } from '@/components/ui/textCap';
 import { CHROME_TEXT_SCALE, CORNER, FLOATING, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
-import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
 
 interface Props {
   text: string;

@@ -5,19 +5,15 @@ import type { SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useSuggestions } from '@/hooks/useSuggestions';
-import { showSpotNow, useCatalogue } from '@/stores/catalogue';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useSuggestions } from '@/hooks/search/useSuggestions';
+import { showSpotNow, useCatalogue } from '@/catalogue/store';
 import { rememberSearch } from '@/stores/recentSearches';
 import { suggestionTitle } from './describeSuggestion';
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
 import { SuggestionList } from './SuggestionList';
-
-export interface PickedPlace extends Position {
-  label: string;
-  kind: 'town' | 'point';
-}
+import type { PickedPlace } from '@/utils/finder/pickedPlace';
 
 interface Props {
   filter: SpotFilter;

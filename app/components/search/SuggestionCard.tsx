@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 
 const TALLEST = 320;
 /** On a small phone the keyboard leaves less than that. */

@@ -3,8 +3,8 @@ import { localityOf, provinceLabel, townLabel } from '@waterspot/core/places/loc
 import { romanName } from '@waterspot/core/search/romanName';
 import type { Suggestion } from '@waterspot/core/search/suggestions';
 import type { TFunction } from 'i18next';
-import type { Language } from '@/hooks/useLanguage';
-import { formatDistance } from '@/utils/formatDistance';
+import type { Language } from '@/hooks/ui/useLanguage';
+import { formatDistance } from '@/utils/words/formatDistance';
 import type { RowContent } from './SuggestionRow';
 
 export function suggestionKey(suggestion: Suggestion): string {

@@ -10,10 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { Measured } from '@/components/ui/Measured';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { themedStyles } from '@/hooks/usePalette';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { findPosition, usePosition } from '@/stores/position';
-import { townText } from '@/utils/spotWords';
+import { townText } from '@/utils/words/spotWords';
 import type { FactsControl } from './factsForm';
 import { PinMap } from './PinMap';
 

@@ -3,11 +3,11 @@ import { cameraFitting, clampZoom, visibleBox, type Camera, type Size } from '@w
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CanvasHandle } from '@/components/map/canvasProps';
+import type { CanvasHandle } from '@/utils/map/canvasProps';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { IconButton } from '@/components/ui/IconButton';
 import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { useFinder } from '@/stores/finder';
 
 const PIN_ZOOM = 15;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Txt } from '@/components/ui/Txt';
-import { ACTIVITY_ICONS } from '@/utils/spotWords';
+import { ACTIVITY_ICONS } from '@/utils/words/spotWords';
 import type { FactsControl, FactsInput } from './factsForm';
 import { PinField } from './PinField';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { BottomModal } from '@/components/ui/BottomModal';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { useAsMember } from '@/hooks/useAsMember';
-import { useServerConfig } from '@/hooks/useServerConfig';
-import { shareSpot } from '@/utils/shareSpot';
+import { useAsMember } from '@/hooks/accounts/useAsMember';
+import { useServerConfig } from '@/hooks/accounts/useServerConfig';
+import { shareSpot } from '@/utils/device/shareSpot';
 
 export function ShareMenu({ spot }: { spot: Spot }): ReactElement {
   const { t } = useTranslation('spot');

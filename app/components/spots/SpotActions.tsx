@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FavoriteAction } from '@/components/visits/FavoriteAction';
 import { SPACE } from '@/constants/tokens';
-import { useAsMember } from '@/hooks/useAsMember';
+import { useAsMember } from '@/hooks/accounts/useAsMember';
 import { SpotAction } from './SpotAction';
 
 export function SpotActions({ spot }: { spot: Spot }): ReactElement {

@@ -8,11 +8,11 @@ import { Tags } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/tokens';
-import { useCrowd } from '@/hooks/useCrowd';
-import { useLanguage } from '@/hooks/useLanguage';
-import { themedStyles } from '@/hooks/usePalette';
-import { formatDistance } from '@/utils/formatDistance';
-import { secondName, townText } from '@/utils/spotWords';
+import { useCrowd } from '@/hooks/spots/useCrowd';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { formatDistance } from '@/utils/words/formatDistance';
+import { secondName, townText } from '@/utils/words/spotWords';
 import { SpotPicture } from './SpotPicture';
 import { activityTags, crowdTags, riskTags, standingTags } from './spotTags';
 

@@ -7,11 +7,11 @@ import { BottomModal } from '@/components/ui/BottomModal';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { useCataloguePolling } from '@/hooks/useCataloguePolling';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useCatalogue } from '@/stores/catalogue';
-import { searchOf } from '@/utils/searchOf';
-import { townText } from '@/utils/spotWords';
+import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useCatalogue } from '@/catalogue/store';
+import { searchOf } from '@/utils/search/searchOf';
+import { townText } from '@/utils/words/spotWords';
 
 interface Props {
   /** The chooser stays open until it is unmounted. */

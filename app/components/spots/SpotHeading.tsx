@@ -3,15 +3,15 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SavedLine } from '@/components/map/SavedLine';
+import { SavedLine } from '@/components/finder/SavedLine';
 import { Tags } from '@/components/ui/Tag';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useCrowd } from '@/hooks/useCrowd';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useCrowd } from '@/hooks/spots/useCrowd';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { usePosition } from '@/stores/position';
-import { formatDistance } from '@/utils/formatDistance';
-import { secondName, townText } from '@/utils/spotWords';
+import { formatDistance } from '@/utils/words/formatDistance';
+import { secondName, townText } from '@/utils/words/spotWords';
 import { activityTags, crowdTags, standingTags, typeTag } from './spotTags';
 
 export function SpotHeading({ spot }: { spot: Spot }): ReactElement {

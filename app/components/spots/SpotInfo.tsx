@@ -4,12 +4,13 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { townText } from '@/utils/spotWords';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { townText } from '@/utils/words/spotWords';
 
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string | null }): ReactElement {
   const { t } = useTranslation('spot');

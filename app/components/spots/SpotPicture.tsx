@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaThumb } from '@/components/media/MediaThumb';
 import { Icon } from '@/components/ui/Icon';
 import { SIZE } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 /** The picture at a card's left: the spot's photo, over the type's glyph for when there is none or no signal. */
 export function SpotPicture({ spot }: { spot: Spot }): ReactElement {

@@ -2,7 +2,7 @@ import type { CrowdReading } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
 import type { TagLook } from '@/components/ui/Tag';
 import { i18n } from '@/locales';
-import { ACTIVITY_ICONS, crowdText } from '@/utils/spotWords';
+import { ACTIVITY_ICONS, crowdText } from '@/utils/words/spotWords';
 
 const when = (condition: unknown, tag: () => TagLook): TagLook[] => (condition ? [tag()] : []);
 

@@ -2,13 +2,14 @@ import { EMERGENCY_CALL_URL, EMERGENCY_NUMBER } from '@waterspot/core/links/sos'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, CORNER, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { notify } from '@/utils/notify';
-import { openOutside } from '@/utils/outsideApps';
+import { openOutside } from '@/utils/device/outsideApps';
 
 const ICONS = { fire: 'call', coastGuard: 'help-buoy' } satisfies Record<string, IconName>;
 

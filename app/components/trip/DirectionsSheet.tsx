@@ -8,9 +8,9 @@ import { BottomModal } from '@/components/ui/BottomModal';
 import { Icon } from '@/components/ui/Icon';
 import { Band } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
-import { copyText } from '@/utils/copyText';
+import { copyText } from '@/utils/device/copyText';
 import { notify } from '@/utils/notify';
-import { openOutside, thisDevice } from '@/utils/outsideApps';
+import { openOutside, thisDevice } from '@/utils/device/outsideApps';
 
 const APP_ID = Constants.expoConfig?.ios?.bundleIdentifier ?? 'waterspot';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/tokens';
-import { useNow } from '@/hooks/useNow';
-import { themedStyles } from '@/hooks/usePalette';
+import { useNow } from '@/hooks/device/useNow';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import type { Fix } from '@/stores/position';
 
 /** The user's coordinates, large enough to read out over a call. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { notify } from '@/utils/notify';
-import { openOutside, thisDevice } from '@/utils/outsideApps';
+import { openOutside, thisDevice } from '@/utils/device/outsideApps';
 
 /** Only opens the composer: the app cannot know whether the text was then sent. */
 export function SendLocation({ fix }: { fix: Position }): ReactElement {

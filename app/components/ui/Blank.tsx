@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
-import { failureText } from '@/utils/failureText';
+import { failureText } from '@/utils/words/failureText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/constants/icons';
 import type { Action } from './Notice';
 import { Txt } from './Txt';
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { CORNER, SIZE, SPACE, type Tone } from '@/constants/tokens';
-import { themedStyles, usePalette } from '@/hooks/usePalette';
-import { Icon, type IconName } from './Icon';
+import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
+import { Icon } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { CORNER, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
-import { Icon, type IconName } from './Icon';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { Icon } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 

@@ -1,23 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
+import { WATER_GLYPHS, type IconName, type WaterGlyph } from '@/constants/icons';
 import { GLYPH, type Tone } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
-
-// Ionicons has no glyphs for water or diving.
-const WATER_GLYPHS = {
-  valley: 'image-filter-hdr',
-  sea: 'waves',
-  pool: 'pool',
-  snorkel: 'diving-snorkel',
-  freedive: 'diving-flippers',
-  scuba: 'diving-scuba-tank',
-  swim: 'swim',
-  depth: 'arrow-collapse-down',
-} as const;
-
-type WaterGlyph = keyof typeof WATER_GLYPHS;
-export type IconName = keyof typeof Ionicons.glyphMap | WaterGlyph;
+import { usePalette } from '@/hooks/ui/usePalette';
 
 export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 

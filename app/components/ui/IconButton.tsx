@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/constants/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { Tap } from './Tap';
 
 interface Props {

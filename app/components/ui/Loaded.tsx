@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
-import { failureText } from '@/utils/failureText';
+import { failureText } from '@/utils/words/failureText';
 import { LoadFailure } from './Blank';
 import { LoadingCards } from './LoadingCards';
 import { Notice } from './Notice';

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import type { PagedRead } from '@/hooks/usePaged';
+import type { PagedRead } from '@/hooks/ui/usePaged';
 import { LoadFailure } from './Blank';
 import { Button } from './Button';
 import { StaleNotice } from './Loaded';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
-import { Icon, type IconName } from './Icon';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { Icon } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { Txt } from './Txt';
 
 export interface TagLook {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZE } from '@/constants/tokens';
-import { feelTap } from '@/utils/haptics';
+import { feelTap } from '@/utils/device/haptics';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. Required, so that an unlabelled control does not compile. */

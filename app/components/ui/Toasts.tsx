@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { CORNER, FLOATING, SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/ui/usePalette';
 import { useToastState, type ShownToast } from '@/stores/toast';
 import { Icon } from './Icon';
 import { Txt } from './Txt';

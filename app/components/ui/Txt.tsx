@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_STYLES, type Tone } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { textCap } from './textCap';
 
 interface Props extends TextProps {

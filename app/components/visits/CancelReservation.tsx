@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { cancelReservation } from '@/api/visits';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { refreshReservations } from '@/hooks/useReservations';
-import { useWrite } from '@/hooks/useWrite';
+import { refreshReservations } from '@/hooks/visits/useReservations';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { notify } from '@/utils/notify';
 
 export function CancelReservation({ id }: Pick<Reservation, 'id'>): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SIZE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { usePalette } from '@/hooks/usePalette';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { usePalette } from '@/hooks/ui/usePalette';
 import type { DayPickerProps } from './dayPickerProps';
 import { dayText } from './slotWords';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CORNER, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { usePalette } from '@/hooks/usePalette';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { usePalette } from '@/hooks/ui/usePalette';
 import type { DayPickerProps } from './dayPickerProps';
 import { dayText } from './slotWords';
 

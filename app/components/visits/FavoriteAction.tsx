@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SpotAction } from '@/components/spots/SpotAction';
-import { useAsMember } from '@/hooks/useAsMember';
-import { useFavorite } from '@/hooks/useFavorites';
+import { useAsMember } from '@/hooks/accounts/useAsMember';
+import { useFavorite } from '@/hooks/visits/useFavorites';
 
 export function FavoriteAction({ spotId }: { spotId: string }): ReactElement {
   const { t } = useTranslation('visits');

@@ -8,9 +8,9 @@ import { Tag } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { themedStyles } from '@/hooks/usePalette';
-import { useSpot } from '@/stores/catalogue';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { useSpot } from '@/catalogue/store';
 import { CancelReservation } from './CancelReservation';
 import { reservationText } from './slotWords';
 

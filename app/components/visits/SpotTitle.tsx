@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useSpot } from '@/stores/catalogue';
-import { townText } from '@/utils/spotWords';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useSpot } from '@/catalogue/store';
+import { townText } from '@/utils/words/spotWords';
 
 /** Says which spot a form is about. */
 export function SpotTitle({ spotId }: { spotId: string }): ReactElement | null {

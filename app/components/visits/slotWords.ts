@@ -1,7 +1,7 @@
 import type { Language } from '@waterspot/core/places/locality';
 import { seoulMoment } from '@waterspot/core/seoulTime';
 import type { Reservation } from '@waterspot/core/visits/reservation';
-import { headcountText } from '@/utils/spotWords';
+import { headcountText } from '@/utils/words/spotWords';
 
 const formats: Partial<Record<Language, Intl.DateTimeFormat>> = {};
 

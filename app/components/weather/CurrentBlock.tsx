@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatMoment } from '@/utils/formatTime';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { formatMoment } from '@/utils/words/formatTime';
 import { Figure, Footnote, WeatherBlock } from './WeatherBlock';
 import { CONDITION_ICONS, withUnit } from './weatherText';
 

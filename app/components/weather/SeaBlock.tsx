@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatDistance } from '@/utils/formatDistance';
-import { formatMoment } from '@/utils/formatTime';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { formatDistance } from '@/utils/words/formatDistance';
+import { formatMoment } from '@/utils/words/formatTime';
 import { Figure, Footnote, WeatherBlock } from './WeatherBlock';
 import { clockText, withUnit } from './weatherText';
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/useLanguage';
-import { themedStyles } from '@/hooks/usePalette';
-import { formatMoment } from '@/utils/formatTime';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { formatMoment } from '@/utils/words/formatTime';
 import { Footnote, WeatherBlock } from './WeatherBlock';
 import { CONDITION_ICONS, dayText, withUnit } from './weatherText';
 

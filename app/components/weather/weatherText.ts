@@ -1,7 +1,7 @@
 import { seoulClock, seoulMoment } from '@waterspot/core/seoulTime';
 import type { Condition } from '@waterspot/core/weather/report';
-import type { IconName } from '@/components/ui/Icon';
-import type { Language } from '@/hooks/useLanguage';
+import type { IconName } from '@/constants/icons';
+import type { Language } from '@/hooks/ui/useLanguage';
 
 export const CONDITION_ICONS: Record<Condition, IconName> = {
   clear: 'sunny-outline',

@@ -2,7 +2,7 @@ import { toRow, type CatalogueReply } from '@waterspot/core/spots/catalogue';
 import type { Crowd } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
 
-import type { ValueStore } from '@/utils/valueStore';
+import type { ValueStore } from '@/utils/storage/valueStore';
 
 export function testSpot(n: number, facts: Partial<Spot> = {}): Spot {
   return {

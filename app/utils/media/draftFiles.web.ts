@@ -1,4 +1,4 @@
-import { browserTable } from '../browserTable';
+import { browserTable } from '@/utils/storage/browserTable';
 
 // A picked file's blob: address dies with the page, so the bytes themselves are kept.
 const transact = browserTable('water-spot-map-attachments', 'files');

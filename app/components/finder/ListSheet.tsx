@@ -1,0 +1,85 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/ui/usePalette';
+import { FOLDED_HEIGHT, SHEET_STOPS, type SheetHeights, type SheetStop } from '@/utils/finder/sheet';
+
+// The sheet takes its handle as a component, and would remount one that changed with every render.
+const HandleContent = createContext<ReactNode>(null);
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+      <View style={styles.head}>{use(HandleContent)}</View>
+    </View>
+  );
+}
+
+interface Props {
+  heights: SheetHeights;
+  stop: SheetStop;
+  onStop: (stop: SheetStop) => void;
+  head: ReactNode;
+  children: ReactNode;
+}
+
+/** The head drags the sheet and the list scrolls by itself, so its last row can be reached at any height. */
+export function ListSheet({ heights, stop, onStop, head, children }: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const folded = stop === 'folded';
+  const handle = (
+    <>
+      <View style={styles.tabs}>{head}</View>
+      <IconButton
+        label={t(folded ? 'list.open' : 'list.fold')}
+        icon={folded ? 'chevron-up' : 'chevron-down'}
+        tone="muted"
+        onPress={() => onStop(folded ? 'half' : 'folded')}
+      />
+    </>
+  );
+  return (
+    <HandleContent value={handle}>
+      <BottomSheet
+        index={SHEET_STOPS.indexOf(stop)}
+        snapPoints={SHEET_STOPS.map((name) => heights[name])}
+        onChange={(index) => index >= 0 && onStop(SHEET_STOPS[index]!)}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        // Without some give, a drag that ends on the top stop settles without a move, and is never reported.
+        enableOverDrag
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={[styles.sheet, !folded && styles.raised]}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        {children}
+      </BottomSheet>
+    </HandleContent>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  sheet: { ...FLOATING, backgroundColor: palette.surface },
+  raised: { borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
+  handle: { height: FOLDED_HEIGHT, justifyContent: 'space-between' },
+  grip: {
+    width: 40,
+    height: SPACE.xs,
+    marginTop: SPACE.sm,
+    alignSelf: 'center',
+    borderRadius: CORNER.round,
+    backgroundColor: palette.line,
+  },
+  head: { flexDirection: 'row', paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  tabs: { flex: 1 },
+}));
