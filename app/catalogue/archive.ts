@@ -10,7 +10,7 @@ import {
   manifestSchema,
   type Manifest,
 } from './records';
-import { spotsOfRows } from './rows';
+import { readRows } from './rows';
 import { applyCrowds, sameCursor, type Snapshot } from './snapshot';
 
 interface Edition {
@@ -92,7 +92,7 @@ export class CatalogueArchive {
   private async readEdition(manifest: Manifest): Promise<Edition> {
     const texts = manifest.chunks.length > 0 ? await this.store.read(manifest.chunks.map(({ key }) => key)) : [];
     const chunks = manifest.chunks.flatMap(({ key, count }, i) => {
-      const spots = spotsOfRows(parseSaved(texts[i]));
+      const spots = readRows(parseSaved(texts[i]))?.spots;
       return spots?.length === count ? [{ key, spots }] : [];
     });
     return { manifest, chunks, spots: chunks.flatMap((chunk) => chunk.spots) };

@@ -1,4 +1,4 @@
-import { toRow } from '@waterspot/core/spots/catalogue';
+import { toRow } from '@waterspot/core/spots/rows';
 import type { Spot } from '@waterspot/core/spots/spot';
 
 import { bytesAtMost } from '../utils/storage/valueStore';

@@ -1,27 +1,8 @@
-import { fromRow, type SpotRow } from '@waterspot/core/spots/catalogue';
+import { fromRow } from '@waterspot/core/spots/rows';
 import type { Crowd } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
 
-// Written by hand because these run for every spot at start-up, where a schema library costs too much without a JIT.
-
-/** Checks the columns that `fromRow` passes on as they are. */
-function isRow(row: unknown): row is SpotRow {
-  return (
-    Array.isArray(row) &&
-    typeof row[2] === 'number' &&
-    typeof row[3] === 'number' &&
-    typeof row[4] === 'string' &&
-    typeof row[7] === 'string' &&
-    (row[8] === null || typeof row[8] === 'number') &&
-    typeof row[10] === 'string' &&
-    typeof row[11] === 'string' &&
-    typeof row[12] === 'string' &&
-    typeof row[15] === 'number' &&
-    typeof row[16] === 'number' &&
-    Array.isArray(row[17])
-  );
-}
-
+// Written by hand because it runs for every crowd at start-up, where a schema library costs too much without a JIT.
 function isCrowd(crowd: unknown): crowd is Crowd {
   return (
     Array.isArray(crowd) &&
@@ -37,12 +18,24 @@ export function isCrowdList(value: unknown): value is Crowd[] {
   return Array.isArray(value) && value.every(isCrowd);
 }
 
+export interface ReadRows {
+  spots: Spot[];
+  /** The ids of spots of a kind that only a newer release knows. */
+  unknown: string[];
+}
+
 /** Null unless `rows` is a list of catalogue rows. */
-export function spotsOfRows(rows: unknown): Spot[] | null {
-  if (!Array.isArray(rows) || !rows.every(isRow)) return null;
+export function readRows(rows: unknown): ReadRows | null {
+  if (!Array.isArray(rows) || !rows.every(Array.isArray)) return null;
+  const read: ReadRows = { spots: [], unknown: [] };
   try {
-    return rows.map(fromRow);
+    for (const row of rows) {
+      const spot = fromRow(row);
+      if (spot === null) read.unknown.push(row[0]);
+      else read.spots.push(spot);
+    }
   } catch {
     return null;
   }
+  return read;
 }

@@ -1,9 +1,10 @@
-import { mergeChanges, toRow } from '@waterspot/core/spots/catalogue';
+import { mergeChanges } from '@waterspot/core/spots/catalogue';
+import { toRow } from '@waterspot/core/spots/rows';
 import type { Crowd } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { z } from 'zod';
 
-import { isCrowdList, spotsOfRows } from './rows';
+import { isCrowdList, readRows } from './rows';
 
 export const cursorSchema = z.object({ epoch: z.string(), revision: z.number().int().nonnegative() });
 export type Cursor = z.infer<typeof cursorSchema>;
@@ -68,14 +69,14 @@ export function applyCrowds(known: ReadonlyMap<string, Crowd>, arrived: readonly
 /** Throws on a reply that is malformed or does not follow from `known`. Whatever is unchanged keeps its identity. */
 export function applyReply(known: Snapshot, body: unknown, now: number): Snapshot {
   const { epoch, revision, full, rows, removed, crowdTag, crowds } = replySchema.parse(body);
-  const arrived = spotsOfRows(rows);
+  const arrived = readRows(rows);
   if (arrived === null) throw new TypeError('The catalogue reply has a malformed row');
   if (!full && (known.cursor?.epoch !== epoch || revision < known.cursor.revision)) {
     throw new RangeError('The catalogue changes do not follow from the saved revision');
   }
   return {
     cursor: { epoch, revision },
-    spots: applySpots(known.spots, arrived, removed, full),
+    spots: applySpots(known.spots, arrived.spots, [...removed, ...arrived.unknown], full),
     crowdTag: crowds ? crowdTag : known.crowdTag,
     crowds: crowds ? applyCrowds(known.crowds, crowds) : known.crowds,
     syncedAt: now,

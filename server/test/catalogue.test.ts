@@ -1,6 +1,7 @@
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
-import { fromRow, mergeChanges, type CatalogueReply } from '@waterspot/core/spots/catalogue';
-import { SPOT_LIMITS } from '@waterspot/core/spots/schemas';
+import { mergeChanges, type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import { fromRow } from '@waterspot/core/spots/rows';
+import { SPOT_LIMITS } from '@waterspot/core/spots/fields';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { loadStarterSpots } from '../src/import/importSpots';

@@ -32,9 +32,9 @@ export function FilterSummary({ outcome }: { outcome: FilterOutcome<Spot> }): Re
         <Txt variant="tag" numberOfLines={2} maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
           {t('filter.summary', { total: outcome.matches.length, choices: choices.join(', ') })}
         </Txt>
-        {outcome.unknownCount > 0 && (
+        {outcome.mayMatch.length > 0 && (
           <Txt variant="caption" tone="muted" maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
-            {t(`filter.${unknown}`, { total: outcome.unknownCount })}
+            {t(`filter.${unknown}`, { total: outcome.mayMatch.length })}
           </Txt>
         )}
       </View>

@@ -1,4 +1,4 @@
-import { ACTIVITIES, PARKING_ANSWERS, SPOT_TYPES, WATER_QUALITIES } from '@waterspot/core/spots/spot';
+import { ACTIVITIES, ANSWERS, SPOT_TYPES, WATER_QUALITIES } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,9 +53,15 @@ export function SpotFactsFields<Values extends FactsInput, Checked>(props: {
         control={control}
         name="hasParking"
         label={t('spot:info.parking')}
-        options={PARKING_ANSWERS.map((value) => ({ value, text: t(`spot:parking.${value}`) }))}
+        options={ANSWERS.map((value) => ({ value, text: t(`spot:parking.${value}`) }))}
       />
       <TextField control={control} name="parking" label={t('parkingNote')} />
+      <ChoiceField
+        control={control}
+        name="hasToilet"
+        label={t('spot:info.toilet')}
+        options={ANSWERS.map((value) => ({ value, text: t(`spot:toilet.${value}`) }))}
+      />
       <TextField multiline control={control} name="hazards" label={t('spot:info.hazards')} hint={t('hazardsHint')} />
       <TextField multiline control={control} name="description" label={t('spot:info.description')} />
     </>

@@ -1,4 +1,4 @@
-import { applyFilter, type FilterOutcome, type SpotFilter } from '@waterspot/core/spots/filter';
+import { applyFilter, NO_FILTER, type FilterOutcome, type SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/catalogue/store';
@@ -15,7 +15,7 @@ export function useMatches(): { filter: SpotFilter; outcome: FilterOutcome<Spot>
   const filter = useMemo((): SpotFilter => {
     const { activities, types, depth, parking } = choices;
     const depths = depth === null ? { minDepth: null, maxDepth: null } : DEPTH_BANDS[depth];
-    return { activities, types, parking, ...depths, only };
+    return { ...NO_FILTER, activities, types, parking, ...depths, only };
   }, [choices, only]);
   const words = useFinder((state) => state.words);
   const searched = useMemo(() => (words === null ? spots : spotsFound(spots, words)), [spots, words]);

@@ -39,7 +39,14 @@ export function useNewSpot(onPublished: (spot: SpotReply) => void): NewSpotForm 
   const draft = useDraftForm({
     name: DRAFT,
     schema: spotFactsSchema,
-    defaults: { name: '', activities: [], depthM: null, waterQuality: null, hasParking: 'unknown' },
+    defaults: {
+      name: '',
+      activities: [],
+      depthM: null,
+      waterQuality: null,
+      hasParking: 'unknown',
+      hasToilet: 'unknown',
+    },
     send: async (facts, writeKey) => publishSpot({ ...facts, mediaIds: await attachments.upload() }, writeKey),
     onDone: (spot) => {
       attachments.clear();

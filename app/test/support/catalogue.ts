@@ -1,31 +1,13 @@
-import { toRow, type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import type { CatalogueReply } from '@waterspot/core/spots/catalogue';
+import { fromRow, toRow } from '@waterspot/core/spots/rows';
 import type { Crowd } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
 
 import type { ValueStore } from '@/utils/storage/valueStore';
 
 export function testSpot(n: number, facts: Partial<Spot> = {}): Spot {
-  return {
-    id: `spot-${n}`,
-    name: `시험 계곡 ${n}`,
-    lat: 35 + (n % 200) / 100,
-    lng: 127 + (n % 150) / 100,
-    address: null,
-    type: 'valley',
-    activities: ['play'],
-    source: null,
-    depthM: null,
-    hasParking: 'unknown',
-    hazards: null,
-    description: null,
-    parking: null,
-    waterQuality: null,
-    verified: false,
-    ratingAvg: 0,
-    ratingCount: 0,
-    mediaIds: [],
-    ...facts,
-  };
+  const row = [`spot-${n}`, `시험 계곡 ${n}`, 35 + (n % 200) / 100, 127 + (n % 150) / 100, '', 0, 8];
+  return { ...fromRow([...row, '', null, 0, '', '', '', -1, 0, 0, 0, []])!, ...facts };
 }
 
 export const testSpots = (count: number, facts?: Partial<Spot>) =>

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Box, Position } from '../geo/position';
 import { text } from '../text';
-import type { SpotFilter } from './filter';
-import { SPOT_LIMITS, type SpotReply } from './schemas';
+import { forEachNeed, type SpotFilter } from './filter';
+import { type SpotReply } from './schemas';
+import { SPOT_LIMITS } from './fields';
 import { ACTIVITIES, SPOT_TYPES } from './spot';
 
 export const SEARCH_LIMITS = { queryMax: 100, defaultResults: 50 } as const;
@@ -51,7 +52,7 @@ export const spotQuerySchema = z
     type: commaList(z.array(z.enum(SPOT_TYPES))),
     minDepth: depth,
     maxDepth: depth,
-    parking: queryParam(z.literal('yes')),
+    ...forEachNeed(() => queryParam(z.literal('yes'))),
   })
   .refine(({ minDepth = 0, maxDepth = Infinity }) => minDepth <= maxDepth, {
     path: ['minDepth'],
@@ -83,7 +84,7 @@ export function filterFromQuery(query: SpotQuery): SpotFilter {
     types: query.type ?? [],
     minDepth: query.minDepth ?? null,
     maxDepth: query.maxDepth ?? null,
-    parking: query.parking === 'yes',
+    ...forEachNeed((need) => query[need] === 'yes'),
     only: null,
   };
 }

@@ -1,66 +1,21 @@
 import { z } from 'zod';
-import { KOREA } from '../geo/position';
-import { optionalText, text } from '../text';
-import { ACTIVITIES, activitiesFromBits, activityBits, PARKING_ANSWERS, SPOT_TYPES, WATER_QUALITIES } from './spot';
+import { FIELD_NAMES, partsOfFields, SPOT_FIELDS, type FieldName } from './fields';
+import type { Spot } from './spot';
 
-export const SPOT_LIMITS = {
-  nameMin: 2,
-  nameMax: 40,
-  addressMax: 200,
-  descriptionMax: 1000,
-  parkingMax: 200,
-  hazardsMax: 500,
-  depthMax: 200,
-  catalogueMax: 20_000,
-} as const;
+/** The rules for a spot's facts, shared by the forms and the API. */
+export const spotFactsSchema = z.object(partsOfFields('member'));
 
-// Six decimals are 11 cm; further digits would only swell the catalogue.
-const degrees = (min: number, max: number) =>
-  z
-    .number()
-    .min(min)
-    .max(max)
-    .overwrite((value) => Math.round(value * 1e6) / 1e6);
+/** The rules for an imported row. */
+export const importedFactsSchema = spotFactsSchema.extend(partsOfFields('imported'));
 
-/** The rules for a spot's facts, shared by the forms, the API and the importer. */
-export const spotFactsSchema = z.object({
-  name: text(SPOT_LIMITS.nameMin, SPOT_LIMITS.nameMax),
-  type: z.enum(SPOT_TYPES),
-  activities: z
-    .array(z.enum(ACTIVITIES))
-    .min(1)
-    .overwrite((chosen) => [...activitiesFromBits(activityBits(chosen))]),
-  lat: degrees(KOREA.south, KOREA.north),
-  lng: degrees(KOREA.west, KOREA.east),
-  address: optionalText(SPOT_LIMITS.addressMax),
-  description: optionalText(SPOT_LIMITS.descriptionMax),
-  depthM: z.number().positive().max(SPOT_LIMITS.depthMax).nullable().default(null),
-  waterQuality: z.enum(WATER_QUALITIES).nullable().default(null),
-  hasParking: z.enum(PARKING_ANSWERS).default('unknown'),
-  parking: optionalText(SPOT_LIMITS.parkingMax),
-  hazards: optionalText(SPOT_LIMITS.hazardsMax),
-});
+/** What a member's spot has in place of the facts that only files hold. */
+export const NOTHING_IMPORTED = z.object(partsOfFields('imported')).parse({});
 
-/** A spot as `GET /spots` and `GET /spots/:id` give it. */
+const values = Object.fromEntries(FIELD_NAMES.map((name) => [name, SPOT_FIELDS[name].cell.value]));
+
+/** A spot as `GET /spots` gives it. */
 export const spotReplySchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  type: z.enum(SPOT_TYPES),
-  activities: z.array(z.enum(ACTIVITIES)).readonly(),
-  lat: z.number(),
-  lng: z.number(),
-  address: z.string().nullable(),
-  description: z.string().nullable(),
-  depthM: z.number().nullable(),
-  waterQuality: z.enum(WATER_QUALITIES).nullable(),
-  hasParking: z.enum(PARKING_ANSWERS),
-  parking: z.string().nullable(),
-  hazards: z.string().nullable(),
-  source: z.string().nullable(),
-  mediaIds: z.array(z.string()).readonly(),
-  verified: z.boolean(),
-  ratingAvg: z.number(),
-  ratingCount: z.number(),
+  ...(values as { [Name in FieldName]: z.ZodType<Spot[Name], Spot[Name]> }),
   hidden: z.boolean(),
   createdAt: z.string(),
   updatedAt: z.string(),
@@ -70,3 +25,10 @@ export const spotReplySchema = z.object({
 });
 
 export type SpotReply = z.infer<typeof spotReplySchema>;
+
+/** A copy with a spot's declared fields and nothing else, whatever more `spot` carries. */
+export function fieldsOf(spot: Spot): Spot {
+  const copy: Record<string, unknown> = {};
+  for (const name of FIELD_NAMES) copy[name] = spot[name];
+  return copy as Spot;
+}

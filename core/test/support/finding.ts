@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { KOREA } from '../../src/geo/position';
-import { ACTIVITIES, PARKING_ANSWERS, SPOT_TYPES } from '../../src/spots/spot';
+import { ACTIVITIES, ANSWERS, SPOT_TYPES } from '../../src/spots/spot';
 import { starterSpots } from './starterSpots';
 
 export const spotLike = (facts, index = 0) => ({
@@ -26,7 +26,10 @@ export const anySpots = fc
       type: fc.constantFrom(...SPOT_TYPES),
       activities: fc.subarray([...ACTIVITIES], { minLength: 1 }),
       depthM: anyDepth,
-      hasParking: fc.constantFrom(...PARKING_ANSWERS),
+      usualDepthM: anyDepth,
+      hasParking: fc.constantFrom(...ANSWERS),
+      hasToilet: fc.constantFrom(...ANSWERS),
+      managed: fc.constantFrom(...ANSWERS),
     }),
     { maxLength: 120, size: 'max' },
   )
@@ -38,6 +41,8 @@ export const anyFilter = fc.record({
   minDepth: fc.oneof(fc.constant(null), anyDepth),
   maxDepth: fc.oneof(fc.constant(null), anyDepth),
   parking: fc.boolean(),
+  toilet: fc.boolean(),
+  managed: fc.boolean(),
   only: fc.constant(null),
 });
 
@@ -52,6 +57,8 @@ export const plainScan = (spots, filter, box = KOREA) =>
       (filter.minDepth === null || (spot.depthM !== null && spot.depthM >= filter.minDepth)) &&
       (filter.maxDepth === null || (spot.depthM !== null && spot.depthM <= filter.maxDepth)) &&
       (!filter.parking || spot.hasParking === 'yes') &&
+      (!filter.toilet || spot.hasToilet === 'yes') &&
+      (!filter.managed || spot.managed === 'yes') &&
       spot.lat >= box.south &&
       spot.lat <= box.north &&
       spot.lng >= box.west &&

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { spotFactsSchema } from '../../src/spots/schemas';
+import { importedFactsSchema } from '../../src/spots/schemas';
 import type { Spot } from '../../src/spots/spot';
 
 // Relative to the repository's root, where tests and benchmarks run, so that it also holds inside a bundle.
@@ -10,7 +10,7 @@ const table = Papa.parse<Record<string, string>>(readFileSync('data/starter-spot
 });
 
 export const starterSpots: Spot[] = table.data.map((row, index) => ({
-  ...spotFactsSchema.parse({
+  ...importedFactsSchema.parse({
     ...row,
     activities: row.activities?.split('|'),
     lat: Number(row.lat),
@@ -19,7 +19,7 @@ export const starterSpots: Spot[] = table.data.map((row, index) => ({
     hasParking: row.hasParking || undefined,
   }),
   id: `starter-${index}`,
-  source: row.source || null,
+  corrected: [],
   mediaIds: [],
   verified: false,
   ratingAvg: 0,

@@ -10,7 +10,7 @@ import { createModerationTables } from '../moderation/tables';
 import { createReviewTables } from '../reviews/tables';
 import { createVisitTables } from '../visits/tables';
 import { createWeatherTables } from '../weather/tables';
-import { createSpotTables } from '../spots/tables';
+import { addFactColumns, createSpotTables } from '../spots/tables';
 import { createSystemTables } from '../system/tables';
 import type { Db } from './tables';
 
@@ -30,4 +30,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   chat: createChatTables,
   alerts: createAlertTables,
   moderation: createModerationTables,
+  spotFacts: addFactColumns,
 };

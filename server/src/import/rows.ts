@@ -1,7 +1,6 @@
 import { isInKorea, type Position } from '@waterspot/core/geo/position';
-import { spotFactsSchema } from '@waterspot/core/spots/schemas';
+import { importedFactsSchema } from '@waterspot/core/spots/schemas';
 import type { Activity, SpotType } from '@waterspot/core/spots/spot';
-import { optionalText } from '@waterspot/core/text';
 import type { NewSpot } from '../spots/writeSpots';
 import { BadValue, cleanCell, readActivities, readDegrees, readDepth, readWord } from './cells';
 import type { Field } from './columns';
@@ -13,8 +12,6 @@ export interface RowDefaults {
   type?: SpotType;
   activities?: readonly Activity[];
 }
-
-const importedSpotSchema = spotFactsSchema.extend({ source: optionalText(100) });
 
 const ADDRESS_PART = /^(시도|시군구|읍면동|이하|상세)/;
 
@@ -54,7 +51,7 @@ export function readSpot(cells: readonly string[], sheet: Sheet, defaults: RowDe
   // A lone parking column holds either an answer or a note.
   const answerInNote = meaningOf(PARKING_WORDS, cell('parking'));
 
-  const result = importedSpotSchema.safeParse({
+  const result = importedFactsSchema.safeParse({
     ...position,
     name: cell('name').replace(/\s+/g, ' '),
     type,

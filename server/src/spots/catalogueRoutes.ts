@@ -1,4 +1,5 @@
-import { toRow, type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import { type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import { toRow } from '@waterspot/core/spots/rows';
 import { queryParam, wholeNumberParam } from '@waterspot/core/spots/query';
 import { z } from 'zod';
 import type { Context } from '../context';

@@ -1,14 +1,13 @@
 import type { CatalogueReply } from '@waterspot/core/spots/catalogue';
 import type { SearchReply } from '@waterspot/core/spots/query';
 import { spotReplySchema } from '@waterspot/core/spots/schemas';
-import { ACTIVITIES, PARKING_ANSWERS, SPOT_TYPES, WATER_QUALITIES } from '@waterspot/core/spots/spot';
+import { rowSchema } from '@waterspot/core/spots/rows';
 import { z } from 'zod';
 
 // These describe the long replies in the OpenAPI document. No request pays for checking them.
 
 const text = (name: string) => z.string().describe(name);
 const number = (name: string) => z.number().describe(name);
-const indexIn = (name: string, values: readonly string[]) => number(`${name}: an index into ${values.join(', ')}`);
 
 export const spotListSchema = z.object({ spots: z.array(spotReplySchema) });
 
@@ -18,27 +17,6 @@ export const searchReplySchema = z.object({
   hiddenCount: number('How many more would match without the filters'),
   point: z.object({ lat: z.number(), lng: z.number() }).optional().describe('When the query is a pair of coordinates'),
 }) satisfies z.ZodType<SearchReply>;
-
-const rowSchema = z.tuple([
-  text('id'),
-  text('name'),
-  number('lat'),
-  number('lng'),
-  text('address'),
-  indexIn('type', SPOT_TYPES),
-  number(`activities: one bit each, from the lowest, for ${ACTIVITIES.join(', ')}`),
-  text('source'),
-  number('depthM').nullable(),
-  indexIn('hasParking', PARKING_ANSWERS),
-  text('hazards'),
-  text('description'),
-  text('parking'),
-  indexIn('waterQuality, or -1 when unknown', WATER_QUALITIES),
-  z.literal([0, 1]).describe('verified'),
-  number('ratingAvg'),
-  number('ratingCount'),
-  z.array(z.string()).describe('mediaIds'),
-]);
 
 const crowdSchema = z.tuple([
   text('The spot'),
@@ -52,7 +30,7 @@ export const catalogueReplySchema = z.object({
   epoch: text('Changes when the database is replaced or restored'),
   revision: number('Pass it as `since` next time'),
   full: z.boolean().describe('Whether `rows` is every spot, not the changes'),
-  rows: z.array(rowSchema).describe('Unknown text is empty. Later releases may append columns'),
+  rows: z.array(rowSchema).describe('Later releases may append columns and codes'),
   removed: z.array(z.string()),
   crowdTag: z.string(),
   crowds: z.array(crowdSchema).optional().describe('Left out while `crowdTag` is the one asked with'),

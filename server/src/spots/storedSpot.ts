@@ -1,4 +1,4 @@
-import { activitiesFromBits, type Spot } from '@waterspot/core/spots/spot';
+import { activitiesFromBits, CAUTION_SET, type Spot } from '@waterspot/core/spots/spot';
 import type { Selectable } from 'kysely';
 import type { SpotsTable } from './tables';
 
@@ -17,6 +17,8 @@ export function toStoredSpot(row: Selectable<SpotsTable>): StoredSpot {
     ...row,
     activities: activitiesFromBits(row.activities),
     mediaIds: JSON.parse(row.mediaIds) as string[],
+    cautions: CAUTION_SET.read(row.cautions),
+    corrected: JSON.parse(row.corrected) as string[],
     verified: row.verified === 1,
     hidden: row.hidden === 1,
     removed: row.removed === 1,

@@ -1,16 +1,19 @@
-import type { SpotFacts } from '@waterspot/core/spots/spot';
+import type { ImportedFacts } from '@waterspot/core/spots/spot';
 import type { Generated } from 'kysely';
 import { primaryKey, required, zeroAtFirst, type Flag } from '../db/columns';
 import type { Db } from '../db/tables';
 import { randomId } from '../ids';
 
-export interface SpotsTable extends Omit<SpotFacts, 'activities'> {
+export interface SpotsTable extends Omit<ImportedFacts, 'activities' | 'cautions'> {
   id: string;
   /** Creation order. */
   seq: number;
   /** As `activityBits` gives them. */
   activities: number;
-  source: string | null;
+  /** As `CAUTION_SET` writes them. */
+  cautions: number;
+  /** A JSON array. */
+  corrected: Generated<string>;
   /** A JSON array. */
   mediaIds: string;
   verified: Generated<Flag>;
@@ -76,4 +79,14 @@ export async function createSpotTables(db: Db): Promise<void> {
     .insertInto('catalogueHead')
     .values({ epoch: randomId(10), revision: 0 })
     .execute();
+}
+
+export async function addFactColumns(db: Db): Promise<void> {
+  const spots = db.schema.alterTable('spots');
+  await spots.addColumn('usualDepthM', 'double precision').execute();
+  await spots.addColumn('hasToilet', 'text', (column) => column.notNull().defaultTo('unknown')).execute();
+  await spots.addColumn('managed', 'text', (column) => column.notNull().defaultTo('unknown')).execute();
+  await spots.addColumn('pin', 'text').execute();
+  await spots.addColumn('cautions', 'integer', zeroAtFirst).execute();
+  await spots.addColumn('corrected', 'text', (column) => column.notNull().defaultTo('[]')).execute();
 }

@@ -1,5 +1,6 @@
-import { SPOT_LIMITS } from '@waterspot/core/spots/schemas';
-import { activityBits, type SpotFacts } from '@waterspot/core/spots/spot';
+import { SPOT_LIMITS } from '@waterspot/core/spots/fields';
+import { NOTHING_IMPORTED } from '@waterspot/core/spots/schemas';
+import { activityBits, CAUTION_SET, type ImportedFacts, type SpotFacts } from '@waterspot/core/spots/spot';
 import type { Insertable, Updateable } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
@@ -12,8 +13,7 @@ const ID_LENGTH = 8;
 /** Keeps one statement under both databases' limits on parameters. */
 const INSERT_BATCH = 500;
 
-export interface NewSpot extends SpotFacts {
-  source?: string | null;
+export interface NewSpot extends SpotFacts, Partial<Omit<ImportedFacts, keyof SpotFacts>> {
   mediaIds?: readonly string[];
   createdBy?: string;
   importKey?: string;
@@ -48,10 +48,12 @@ async function addSpots(trx: Db, spots: readonly NewSpot[], revision: number, ti
   await checkRoomFor(trx, spots.length);
   const last = await trx.selectFrom('spots').select('seq').orderBy('seq', 'desc').limit(1).executeTakeFirst();
   const rows = spots.map((spot, index): Insertable<SpotsTable> => ({
+    ...NOTHING_IMPORTED,
     ...spot,
     id: randomId(ID_LENGTH),
     seq: (last?.seq ?? 0) + index + 1,
     activities: activityBits(spot.activities),
+    cautions: CAUTION_SET.write(spot.cautions ?? []),
     mediaIds: JSON.stringify(spot.mediaIds ?? []),
     createdAt: time,
     updatedAt: time,
@@ -78,11 +80,14 @@ async function insertWithFreeIds(trx: Db, rows: Insertable<SpotsTable>[]): Promi
   await insertWithFreeIds(trx, clashed);
 }
 
-function toColumns({ activities, mediaIds, verified, hidden, removed, ...rest }: SpotChanges): Updateable<SpotsTable> {
+function toColumns(changes: SpotChanges): Updateable<SpotsTable> {
+  const { activities, cautions, corrected, mediaIds, verified, hidden, removed, ...rest } = changes;
   const flag = (value?: boolean) => (value === undefined ? undefined : value ? 1 : 0);
   return {
     ...rest,
     activities: activities && activityBits(activities),
+    cautions: cautions && CAUTION_SET.write(cautions),
+    corrected: corrected && JSON.stringify(corrected),
     mediaIds: mediaIds && JSON.stringify(mediaIds),
     verified: flag(verified),
     hidden: flag(hidden),
