@@ -117,6 +117,11 @@ describe('the filter', () => {
   });
 });
 
+it('lists every match without ranking, in the order of the catalogue', () => {
+  const ranked = new Set(search.find('가평', everything).hits.map((hit) => hit.spot));
+  expect(search.matches('가평')).toEqual(starterSpots.filter((spot) => ranked.has(spot)));
+});
+
 describe('towns', () => {
   const townsFor = (query: string, near = SEOUL) =>
     search.find(query, { near }).towns.map((town) => `${town.province.short} ${town.name}`);

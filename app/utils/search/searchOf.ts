@@ -12,13 +12,5 @@ export function searchOf(spots: readonly Spot[]): SpotSearch<Spot> {
 
 /** Every spot that the words find, in catalogue order. */
 export function spotsFound(spots: readonly Spot[], words: string): Spot[] {
-  const found: Spot[] = [];
-  // Turning each match away collects it without the cost of ranking it.
-  searchOf(spots).find(words, {
-    accepts: (spot) => {
-      found.push(spot);
-      return false;
-    },
-  });
-  return found;
+  return searchOf(spots).matches(words);
 }

@@ -31,6 +31,8 @@ export interface Findings<T> {
 
 export interface SpotSearch<T> {
   find(query: string, options?: FindOptions<T>): Findings<T>;
+  /** Every spot that the query finds, unranked, in the order given. */
+  matches(query: string): T[];
   /** Does one slice of the indexing that `find` would otherwise do when first needed. True once nothing is left. */
   prepare(spotCount?: number): boolean;
 }
@@ -91,11 +93,18 @@ export function createSpotSearch<T extends Spot>(spots: readonly T[]): SpotSearc
       : { hits, total, hiddenCount, towns, point };
   }
 
+  function matches(text: string): T[] {
+    const query = tidyQuery(text);
+    if (readCoordinates(query)) return [...spots];
+    const { grades } = interpret(query, null);
+    return grades === null ? [] : spots.filter((_, row) => grades[row] !== 0);
+  }
+
   function prepare(spotCount = DEFAULT_SLICE): boolean {
     if (!index.prepare(spotCount)) return false;
     prepareTowns();
     return true;
   }
 
-  return { find, prepare };
+  return { find, matches, prepare };
 }
