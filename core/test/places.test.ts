@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { isInKorea } from '../src/geo/position';
-import { localityOf, townLabel } from '../src/places/locality';
+import { localityOf, townLabel, townshipLabel } from '../src/places/locality';
 import { PROVINCES } from '../src/places/provinces';
 import { TOWNS } from '../src/places/towns';
+import { TOWNSHIPS, townshipsOf } from '../src/places/townships';
 import { romanName } from '../src/search/romanName';
 import { starterSpots } from './support/starterSpots';
 
@@ -15,6 +16,14 @@ it('has towns in Korea for each of the 16 provinces, with English labels', () =>
     expect(isInKorea(town)).toBe(true);
     expect(townLabel(town, 'en')).toMatch(/^(?:[A-Z][a-z]+-(?:si|gun|gu) ?)+$/);
   }
+});
+
+it('has townships in every town, with English labels', () => {
+  expect(TOWNSHIPS).toHaveLength(2865);
+  expect(TOWNS.filter((town) => townshipsOf(town).length === 0)).toEqual([]);
+  expect(TOWNSHIPS.filter((township) => /[가-힣]|undefined/.test(townshipLabel(township, 'en')))).toEqual([]);
+  const aewol = TOWNSHIPS.find(({ name }) => name === '애월읍')!;
+  expect([aewol.town.name, townshipLabel(aewol, 'en')]).toEqual(['제주시', 'Aewol-eup']);
 });
 
 it.each([

@@ -2,6 +2,7 @@ import type { Position } from '../geo/position';
 import { romanName } from '../search/romanName';
 import { provinceNamed, type Province } from './provinces';
 import { cityOf, nearestTown, TOWNS, type Town } from './towns';
+import type { Township } from './townships';
 
 export type Language = 'ko' | 'en';
 
@@ -11,10 +12,12 @@ export interface Locality {
   near: boolean;
 }
 
-const UNIT_IN_ENGLISH: Record<string, string> = { 시: 'si', 군: 'gun', 구: 'gu' };
+const UNIT_IN_ENGLISH: Record<string, string> = { 시: 'si', 군: 'gun', 구: 'gu', 읍: 'eup', 면: 'myeon', 동: 'dong' };
 
 function unitLabel(name: string, language: Language): string {
-  return language === 'ko' ? name : `${romanName(name.slice(0, -1))}-${UNIT_IN_ENGLISH[name.slice(-1)]}`;
+  if (language === 'ko') return name;
+  const unit = UNIT_IN_ENGLISH[name.slice(-1)];
+  return unit ? `${romanName(name.slice(0, -1))}-${unit}` : romanName(name);
 }
 
 /** `가평군` or `Gapyeong-gun`. */
@@ -23,6 +26,11 @@ export function townLabel(town: Town, language: Language): string {
     .split(' ')
     .map((name) => unitLabel(name, language))
     .join(' ');
+}
+
+/** `청평면` or `Cheongpyeong-myeon`. */
+export function townshipLabel(township: Township, language: Language): string {
+  return unitLabel(township.name, language);
 }
 
 export function provinceLabel(province: Province, language: Language): string {
