@@ -1,10 +1,13 @@
 import type { ErrorReply } from '@waterspot/core/errors';
-import axios, { type AxiosResponse } from 'axios';
+import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { API_URL } from '@/constants/server';
 import { isWebPage, noteReachable } from './reachability';
 
-/** `code` is the server's own, or `offline`, `timeout`, `server` or `cancelled`. `status` is null without a reply. */
+/**
+ * `code` is the server's own, or `offline`, `timeout`, `server`, `cancelled` or `signed_out`. `status` is null without a
+ * reply.
+ */
 export class ApiFailure extends Error {
   override readonly name = 'ApiFailure';
 
@@ -61,16 +64,30 @@ function refusal({ data, status, headers, config }: AxiosResponse<unknown>): Api
   return new ApiFailure(data.code, status, retryAfterS, data.message);
 }
 
+/** The requests that went out with the session's token, and not with one of their own. */
+const madeBySession = new WeakSet<InternalAxiosRequestConfig>();
+
 http.interceptors.request.use((config) => {
-  if (authorization !== null) config.headers.Authorization ??= authorization;
+  if (authorization === null || config.headers.has('Authorization')) return config;
+  config.headers.Authorization = authorization;
+  madeBySession.add(config);
   return config;
 });
+
+/** A member's reply never reaches the next user of the phone: a read is made again as theirs, and a write fails. */
+function forPresentUser(response: AxiosResponse): AxiosResponse | Promise<AxiosResponse> {
+  const { config } = response;
+  if (!madeBySession.has(config) || config.headers.Authorization === authorization) return response;
+  if (config.method !== 'get') throw new ApiFailure('signed_out');
+  config.headers.delete('Authorization');
+  return http.request(config);
+}
 
 http.interceptors.response.use(
   (response) => {
     if (isWebPage(response.headers['content-type'])) throw unreachable('offline');
     noteReachable(true);
-    return response;
+    return forPresentUser(response);
   },
   (error: unknown) => {
     if (axios.isCancel(error)) throw new ApiFailure('cancelled');

@@ -1,10 +1,11 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { savedState } from '@/utils/storage/storage';
+import { useSession } from './session';
 
 const KEPT = 8;
 
-/** What the user last picked from search, newest first. It stays on the device. */
+/** What the user last picked from search, newest first. It stays on the device, until its member signs out. */
 export const useRecentSearches = create<{ texts: string[] }>()(
   persist((): { texts: string[] } => ({ texts: [] }), {
     name: 'recent-searches',
@@ -25,3 +26,7 @@ export function rememberSearch(text: string): void {
 export function forgetSearches(): void {
   useRecentSearches.setState({ texts: [] });
 }
+
+useSession.subscribe((now, before) => {
+  if (before.member !== null && before.member.id !== now.member?.id) forgetSearches();
+});
