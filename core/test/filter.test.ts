@@ -9,23 +9,25 @@ const filtered = (choices) => applyFilter(starterSpots, { ...NO_FILTER, ...choic
 
 test('no choice lets every starter spot through, with the published counts', () => {
   const { matches, activityCounts } = filtered({});
-  expect(matches).toHaveLength(803);
-  expect(activityCounts).toEqual({ play: 762, scuba: 43, snorkel: 35, freedive: 26 });
+  expect(matches).toHaveLength(1186);
+  expect(activityCounts).toEqual({ play: 1088, scuba: 88, snorkel: 84, freedive: 50 });
 });
 
-test('two activities give their union once each, and sea with freediving gives no pools', () => {
+test('two activities give their union once each, and open water with freediving gives no pools', () => {
   const union = new Set([
     ...filtered({ activities: ['snorkel'] }).matches,
     ...filtered({ activities: ['scuba'] }).matches,
   ]);
   expect(idsOf(filtered({ activities: ['snorkel', 'scuba'] }).matches)).toEqual(idsOf([...union]));
-  expect(filtered({ activities: ['freedive'], types: ['sea'] }).matches).toEqual([]);
+  const inOpenWater = filtered({ activities: ['freedive'], types: ['sea', 'valley'] }).matches;
+  expect(inOpenWater).toHaveLength(13);
+  expect(inOpenWater.filter((spot) => spot.type === 'pool')).toEqual([]);
 });
 
 test('an unknown depth is never shallow, and is counted as left out', () => {
   const { matches, mayMatch } = filtered({ maxDepth: 1.5 });
   expect(matches.every((spot) => spot.depthM !== null && spot.depthM <= 1.5)).toBe(true);
-  expect(mayMatch).toHaveLength(803 - 160);
+  expect(mayMatch).toHaveLength(1186 - 521);
 });
 
 test('a set of ids narrows the other choices', () => {

@@ -98,7 +98,7 @@ test('is small, whole or unchanged', async () => {
   const whole = await sync();
   for (const [encoding, unpack] of Object.entries({ br: brotliDecompressSync, gzip: gunzipSync })) {
     const { rawPayload } = await server.api.inject({ url: '/catalogue', headers: { 'accept-encoding': encoding } });
-    expect(rawPayload.length / 803).toBeLessThanOrEqual(80);
+    expect(rawPayload.length / 1186).toBeLessThanOrEqual(80);
     expect(JSON.parse(unpack(rawPayload).toString())).toEqual(whole);
   }
   const plain = await server.api.inject({ url: '/catalogue', headers: { 'accept-encoding': 'gzip;q=0' } });

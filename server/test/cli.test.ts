@@ -9,7 +9,7 @@ import { installation } from './support/cli';
 test('try serves the starter spots on loopback, stops cleanly, and leaves a database that serve refuses', async () => {
   const { start, run } = await installation();
   const trial = await start(['try'], { HOST: '0.0.0.0' });
-  expect((await trial.get('/spots')).spots).toHaveLength(803);
+  expect((await trial.get('/spots')).spots).toHaveLength(1186);
   expect(await trial.get('/config')).toMatchObject({ trial: true });
   const ended = await trial.stop();
   expect(ended).toMatchObject({ code: 0, stderr: '' });
@@ -44,7 +44,7 @@ test('two servers can start at once on an empty database', async () => {
   const { start } = await installation();
   const servers = await Promise.all([start(['serve']), start(['serve'])]);
   const [first, second] = await Promise.all(servers.map((server) => server.get('/catalogue')));
-  expect(first.rows).toHaveLength(803);
+  expect(first.rows).toHaveLength(1186);
   expect(second).toMatchObject({ epoch: first.epoch, rows: first.rows });
 });
 

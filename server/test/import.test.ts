@@ -136,7 +136,7 @@ describe('importing', () => {
     const before = await server.context.catalogue.read();
     await loadStarterSpots(server.context);
     expect((await server.context.catalogue.read()).revision).toBe(before.revision);
-    expect(await listed()).toHaveLength(802);
+    expect(await listed()).toHaveLength(1185);
   });
 
   const samples = join(PACKAGE_ROOT, '../shared/spots/import-files');

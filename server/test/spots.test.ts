@@ -13,18 +13,20 @@ const list = async (query: string) => (await server.get<{ spots: SpotReply[] }>(
 
 describe('GET /spots', () => {
   test.each([
-    ['', 803],
-    ['bbox=&activity=&type=&minDepth=&maxDepth=&parking=', 803],
-    ['type=sea', 410],
-    ['type=valley', 366],
-    ['type=pool', 27],
-    ['type=pool&type=valley', 393],
-    ['activity=play', 762],
-    ['activity=scuba', 43],
-    ['activity=snorkel', 35],
-    ['activity=freedive', 26],
-    ['activity=freedive&type=sea', 0],
-    ['minDepth=0', 160],
+    ['', 1186],
+    ['bbox=&activity=&type=&minDepth=&maxDepth=&parking=', 1186],
+    ['type=sea', 472],
+    ['type=valley', 676],
+    ['type=pool', 38],
+    ['type=pool&type=valley', 714],
+    ['activity=play', 1088],
+    ['activity=scuba', 88],
+    ['activity=snorkel', 84],
+    ['activity=freedive', 50],
+    ['activity=freedive&type=sea,valley', 13],
+    ['minDepth=0', 521],
+    ['toilet=yes', 596],
+    ['managed=yes', 477],
   ])('?%s gives %i spots', async (query, count) => {
     expect(await list(query)).toHaveLength(count);
   });

@@ -2,10 +2,10 @@ import type { Command } from 'commander';
 import { connect, describeDatabase, openDatabase } from '../db/open';
 import { IN_MEMORY, sqliteDialect } from '../db/sqlite';
 import { OperatorError } from '../errors';
-import { quote, readActivities, readWord } from '../import/cells';
+import { quote } from '../import/cells';
 import { importSpots, previewImport } from '../import/importSpots';
 import { MAX_FILE_MB, readSpotFile, type ReadOptions } from '../import/readSpotFile';
-import { TYPE_WORDS } from '../import/words';
+import { readActivities, readType } from '../import/values';
 import { createCatalogue } from '../spots/catalogue';
 import { databaseExists, operatorSettings, trialOption } from './operatorSettings';
 
@@ -45,7 +45,7 @@ export function addImportCommand(program: Command): void {
     .command('import')
     .description('add spots from a CSV file; safe while the server runs, and safe to repeat')
     .argument('<file>', `a CSV file of up to ${MAX_FILE_MB} MB, with name, lat and lng (or …명, 위도, 경도)`)
-    .option('--type <type>', 'valley, sea or pool, for rows without one', (word) => readWord('type', TYPE_WORDS, word))
+    .option('--type <type>', 'valley, sea or pool, for rows without one', readType)
     .option('--activities <list>', 'any of snorkel,freedive,scuba,play, for rows without any', readActivities)
     .option('--encoding <name>', 'such as cp949 or utf8 (default: detected)')
     .option('--dry-run', 'report what would happen, and add nothing')

@@ -1,6 +1,5 @@
-import type { Activity } from '@waterspot/core/spots/spot';
 import { OperatorError } from '../errors';
-import { ACTIVITY_WORDS, meaningOf, type Vocabulary } from './words';
+import { meaningOf, type Vocabulary } from './words';
 
 /** A value that cannot be used. In a row it costs that row alone. */
 export class BadValue extends OperatorError {}
@@ -26,12 +25,12 @@ export function readWord<T extends string>(label: string, vocabulary: Vocabulary
   return value;
 }
 
-export function readActivities(list: string): Activity[] {
+export function readWords<T extends string>(label: string, vocabulary: Vocabulary<T>, list: string): T[] {
   return list
     .split(/[|,;/·+&\n]/)
-    .flatMap((part) => (meaningOf(ACTIVITY_WORDS, part) ? part : part.split(/\s+/)))
+    .flatMap((part) => (meaningOf(vocabulary, part) ? part : part.split(/\s+/)))
     .filter((word) => word !== '')
-    .map((word) => readWord('activity', ACTIVITY_WORDS, word));
+    .map((word) => readWord(label, vocabulary, word));
 }
 
 function readDecimal(label: string, cell: string, unit: RegExp, example: string): number {

@@ -1,3 +1,4 @@
+import type { ImportedFacts } from '@waterspot/core/spots/spot';
 import { OperatorError } from '../errors';
 import { fold } from './words';
 
@@ -10,13 +11,18 @@ const HEADERS = {
   activities: [/^(activities|activity|활동|가능활동|액티비티)$/],
   address: [/^(address|주소)$/, /(주소|소재지)$/],
   depthM: [/^(max)?depthm?$|^(최대)?(수심|깊이)m?$/],
+  usualDepthM: [/^(usual|average|avg|mean)depthm?$|^(평균|평상시)(수심|깊이)m?$/],
   waterQuality: [/^(waterquality|수질)$/],
   hasParking: [/^(hasparking|주차장?(가능)?(여부|유무)|주차가능)$/],
   parking: [/^(parking|주차|주차장|주차정보|주차안내)$/],
+  hasToilet: [/^((has)?toilets?|restrooms?|화장실(여부|유무)?)$/],
+  managed: [/^(managed|(물놀이)?관리지역(여부)?)$/],
+  pin: [/^(pin|pinkind|핀|핀종류)$/],
+  cautions: [/^(cautions?|주의코드)$/],
   hazards: [/^(hazards?|위험|위험요소|주의사항)$/],
   description: [/^(description|설명|특징|소개)$/],
   source: [/^(source|출처)$/],
-} satisfies Record<string, RegExp[]>;
+} satisfies Record<keyof ImportedFacts, RegExp[]>;
 
 /** Headers that end like a name or an address, but belong to a district, an office or a web page. */
 const ABOUT_SOMETHING_ELSE =
@@ -26,6 +32,7 @@ export type Field = keyof typeof HEADERS;
 /** Where each field is. Only an address can span several columns. */
 export type Columns = Record<Field, number[]>;
 
+export const FIELDS = Object.keys(HEADERS) as readonly Field[];
 export const ESSENTIAL_FIELDS = ['name', 'lat', 'lng'] as const;
 
 export function matchColumns(headers: readonly string[]): Columns {

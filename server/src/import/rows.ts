@@ -2,10 +2,11 @@ import { isInKorea, type Position } from '@waterspot/core/geo/position';
 import { importedFactsSchema } from '@waterspot/core/spots/schemas';
 import type { Activity, SpotType } from '@waterspot/core/spots/spot';
 import type { NewSpot } from '../spots/writeSpots';
-import { BadValue, cleanCell, readActivities, readDegrees, readDepth, readWord } from './cells';
-import type { Field } from './columns';
+import { BadValue, cleanCell, readDegrees } from './cells';
+import { FIELDS, type Field } from './columns';
 import type { Sheet } from './sheet';
-import { fold, meaningOf, PARKING_WORDS, QUALITY_WORDS, TYPE_WORDS } from './words';
+import { readValue } from './values';
+import { ANSWER_WORDS, fold, meaningOf } from './words';
 
 /** For rows that do not say. */
 export interface RowDefaults {
@@ -39,32 +40,18 @@ export function readSpot(cells: readonly string[], sheet: Sheet, defaults: RowDe
     throw new BadValue('more cells than the header has (put quotes around text that contains the separator)');
   }
   const cell = (field: Field) => cleanCell(cells[sheet.columns[field][0] ?? -1]);
-  const ifGiven = <T>(field: Field, read: (value: string) => T) => (cell(field) ? read(cell(field)) : undefined);
 
   const position = readPosition(cell('lat'), cell('lng'));
   if (cell('name') === '') throw new BadValue('no name');
-  if (/(?!\s)\p{Cc}/u.test(cell('name'))) throw new BadValue('a control character in the name');
-  const type = ifGiven('type', (word) => readWord('type', TYPE_WORDS, word)) ?? defaults.type;
-  if (!type) throw new BadValue('no type (fill it in, or give --type)');
-  const activities = ifGiven('activities', readActivities) ?? defaults.activities;
-  if (!activities) throw new BadValue('no activities (fill them in, or give --activities)');
+  const given: Partial<Record<Field, unknown>> = { type: defaults.type, activities: defaults.activities };
+  for (const field of FIELDS) if (cell(field) !== '') given[field] = readValue(field, cell(field));
+  if (!given.type) throw new BadValue('no type (fill it in, or give --type)');
+  if (!given.activities) throw new BadValue('no activities (fill them in, or give --activities)');
   // A lone parking column holds either an answer or a note.
-  const answerInNote = meaningOf(PARKING_WORDS, cell('parking'));
+  const answerInNote = meaningOf(ANSWER_WORDS, cell('parking'));
+  if (answerInNote) Object.assign(given, { hasParking: given.hasParking ?? answerInNote, parking: null });
 
-  const result = importedFactsSchema.safeParse({
-    ...position,
-    name: cell('name').replace(/\s+/g, ' '),
-    type,
-    activities,
-    address: readAddress(cells, sheet),
-    description: cell('description'),
-    depthM: ifGiven('depthM', readDepth),
-    waterQuality: ifGiven('waterQuality', (word) => readWord('water quality', QUALITY_WORDS, word)),
-    hasParking: ifGiven('hasParking', (word) => readWord('parking answer', PARKING_WORDS, word)) ?? answerInNote,
-    parking: answerInNote ? null : cell('parking'),
-    hazards: cell('hazards'),
-    source: cell('source'),
-  });
+  const result = importedFactsSchema.safeParse({ ...given, ...position, address: readAddress(cells, sheet) });
   if (result.success) return result.data;
   throw new BadValue(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('; '));
 }

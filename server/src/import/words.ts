@@ -1,4 +1,4 @@
-import type { Activity, Answer, SpotType, WaterQuality } from '@waterspot/core/spots/spot';
+import type { Activity, Answer, Caution, PinKind, SpotType, WaterQuality } from '@waterspot/core/spots/spot';
 
 /** Drops case, width, spacing and punctuation, so that "Depth (m)" and "depthM" are one word. */
 export function fold(word: string): string {
@@ -30,7 +30,17 @@ export const QUALITY_WORDS: Vocabulary<WaterQuality> = {
   murky: '탁함 흐림 나쁨',
 };
 
-export const PARKING_WORDS: Vocabulary<Answer> = {
+export const PIN_WORDS: Vocabulary<PinKind> = { offshore: '해상', port: '항구', rough: '대략' };
+
+export const CAUTION_WORDS: Vocabulary<Caution> = {
+  accidents: 'accident 사고',
+  boats: 'boat 선박',
+  current: 'currents 물살 급류',
+  tide: 'tides 물때',
+  booking: '예약',
+};
+
+export const ANSWER_WORDS: Vocabulary<Answer> = {
   yes: 'y true 1 o 예 네 유 있음 가능 주차가능',
   no: 'n false 0 x 아니오 아니요 무 없음 불가 불가능 주차불가',
   unknown: '모름 미확인',

@@ -23,7 +23,7 @@ test.runIf(TEST_DATABASE_URL && TEST_DATABASE_RESTART)(
   async () => {
     const site = await installation();
     const [one, two] = await Promise.all([site.start(['try']), site.start(['try'])]);
-    expect((await two.get('/spots')).spots).toHaveLength(803);
+    expect((await two.get('/spots')).spots).toHaveLength(1186);
     const [ann, bob] = [await signUp(one, 'ann'), await signUp(two, 'bob')];
     const [annsChat, bobsChat] = [await chatOn(one, ann), await chatOn(two, bob)];
 
