@@ -1,50 +1,28 @@
 import type { Camera } from '@waterspot/core/map/camera';
-import { ACTIVITIES, SPOT_TYPES } from '@waterspot/core/spots/spot';
+import type { Conditions } from '@waterspot/core/spots/filter';
 import { useSyncExternalStore } from 'react';
-import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import type { PickedPlace } from '@/utils/finder/pickedPlace';
+import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
 import { savedState } from '@/utils/storage/storage';
+import {
+  migrateFinder,
+  NO_CHOICES,
+  savedFinderSchema,
+  type Choices,
+  type FinderState,
+  type StandingQuery,
+} from './savedFinder';
 
-export const DEPTH_BANDS = {
-  shallow: { minDepth: null, maxDepth: 1.5 },
-  deep: { minDepth: 5, maxDepth: null },
-  veryDeep: { minDepth: 20, maxDepth: null },
-} as const;
-
-const choicesSchema = z.object({
-  activities: z.array(z.enum(ACTIVITIES)),
-  types: z.array(z.enum(SPOT_TYPES)),
-  depth: z.enum(['shallow', 'deep', 'veryDeep']).nullable(),
-  parking: z.boolean(),
-  favorites: z.boolean(),
-});
-
-/** What the user has switched on. One set of choices serves the map, the list and search. */
-export type Choices = z.infer<typeof choicesSchema>;
-
-const NO_CHOICES: Choices = { activities: [], types: [], depth: null, parking: false, favorites: false };
-
-const savedSchema = z.object({
-  choices: choicesSchema.catch(NO_CHOICES),
-  camera: z.object({ lat: z.number(), lng: z.number(), zoom: z.number() }).nullable().catch(null),
-});
-
-interface FinderState {
-  choices: Choices;
-  /** Null until the map has moved, when it opens on all of Korea. */
-  camera: Camera | null;
-  /** A search whose results the map and list are narrowed to. It is not remembered. */
-  words: string | null;
-}
-
+/** What the map screen is asked to show. All of it is remembered. */
 export const useFinder = create<FinderState>()(
-  persist((): FinderState => ({ choices: NO_CHOICES, camera: null, words: null }), {
+  persist((): FinderState => ({ choices: NO_CHOICES, camera: null, origin: null, sort: 'distance', query: null }), {
     name: 'finder',
-    version: 1,
+    version: 2,
     storage: savedState,
-    partialize: ({ choices, camera }) => ({ choices, camera }),
-    merge: (saved, current) => ({ ...current, ...savedSchema.safeParse(saved).data }),
+    migrate: migrateFinder,
+    merge: (saved, current) => ({ ...current, ...savedFinderSchema.safeParse(saved).data }),
   }),
 );
 
@@ -52,16 +30,71 @@ export function useFinderRestored(): boolean {
   return useSyncExternalStore(useFinder.persist.onFinishHydration, useFinder.persist.hasHydrated);
 }
 
+/** Once the user overrules part of a query its text is no longer true, so the field keeps only the remaining words. */
+const overruled = (query: StandingQuery, rest: Partial<StandingQuery>): StandingQuery => ({
+  ...query,
+  ...rest,
+  text: query.words ?? '',
+});
+
 export function choose(change: Partial<Choices>): void {
-  useFinder.setState(({ choices }) => ({ choices: { ...choices, ...change } }));
+  useFinder.setState(({ choices, query }) => ({
+    choices: { ...choices, ...change },
+    query: query?.groups.some((group) => group in change)
+      ? overruled(query, { groups: query.groups.filter((group) => !(group in change)) })
+      : query,
+  }));
 }
 
 export function clearChoices(): void {
-  useFinder.setState({ choices: NO_CHOICES, words: null });
+  useFinder.setState({ choices: NO_CHOICES, query: null });
 }
 
-export function narrowTo(words: string | null): void {
-  useFinder.setState({ words });
+/** Null measures from the user again. */
+export function measureFrom(origin: PickedPlace | null): void {
+  useFinder.setState(({ query }) => ({
+    origin,
+    query:
+      query?.before.origin === undefined
+        ? query
+        : overruled(query, { before: { conditions: query.before.conditions } }),
+  }));
+}
+
+export function sortBy(sort: FinderState['sort']): void {
+  useFinder.setState({ sort });
+}
+
+/** The choices as they would be without the standing query, which is what the next query builds on. */
+export function choicesBeforeQuery({ choices, query }: Pick<FinderState, 'choices' | 'query'>): Choices {
+  if (query === null || query.groups.length === 0) return choices;
+  return { ...choices, ...Object.fromEntries(query.groups.map((group) => [group, query.before.conditions[group]])) };
+}
+
+export function applyQuery({ text, conditions, origin, words }: SubmittedQuery): void {
+  useFinder.setState((state) => {
+    const choices = choicesBeforeQuery(state);
+    const groups = Object.keys(conditions) as (keyof Conditions)[];
+    const before = { conditions: choices, origin: origin === null ? undefined : state.origin };
+    return {
+      choices: { ...choices, ...conditions },
+      origin: origin === 'me' ? null : (origin ?? state.origin),
+      query: { text, words, groups, before },
+    };
+  });
+}
+
+/** Takes back whatever the standing query set, and keeps what the user has changed since. */
+export function undoQuery(): void {
+  useFinder.setState((state) => {
+    const origin = state.query?.before.origin;
+    return { choices: choicesBeforeQuery(state), origin: origin === undefined ? state.origin : origin, query: null };
+  });
+}
+
+/** Ends the standing query's words. Its conditions and place stay, as if chosen by hand. */
+export function dropQueryWords(): void {
+  useFinder.setState({ query: null });
 }
 
 export function rememberCamera(camera: Camera): void {

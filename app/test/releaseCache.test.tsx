@@ -49,7 +49,14 @@ it('keeps the member of release 0.1.0 signed in', async () => {
 
 it('keeps their filters, camera, searches, room and dismissed notice', () => {
   expect(useFinder.getState()).toMatchObject({
-    choices: { activities: ['snorkel', 'scuba'], types: ['sea'], depth: 'deep', parking: true, favorites: true },
+    choices: {
+      activities: ['snorkel', 'scuba'],
+      types: ['sea'],
+      minDepth: 5,
+      maxDepth: null,
+      parking: true,
+      favorites: true,
+    },
     camera: { lat: 33.4, lng: 126.3, zoom: 11.5 },
   });
   expect(useRecentSearches.getState().texts).toEqual(['시험 계곡', '제주']);

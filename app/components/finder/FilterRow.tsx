@@ -5,7 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useAsMember } from '@/hooks/accounts/useAsMember';
 import { themedStyles } from '@/hooks/ui/usePalette';
-import { choose, DEPTH_BANDS, useFinder } from '@/stores/finder';
+import { choose, useFinder } from '@/stores/finder';
+import { DEPTH_BANDS } from '@/stores/savedFinder';
 import { ACTIVITY_ICONS } from '@/utils/words/spotWords';
 import { toggled } from '@/utils/toggled';
 import { FilterChip } from './FilterChip';
@@ -22,7 +23,10 @@ interface Props {
 export function FilterRow({ counts, wrap }: Props): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
-  const { activities, depth, parking, favorites } = useFinder((state) => state.choices);
+  const { activities, minDepth, maxDepth, parking, favorites } = useFinder((state) => state.choices);
+  const depth = DEPTHS.find(
+    (band) => DEPTH_BANDS[band].minDepth === minDepth && DEPTH_BANDS[band].maxDepth === maxDepth,
+  );
   const asMember = useAsMember();
 
   const chips = (
@@ -50,7 +54,7 @@ export function FilterRow({ counts, wrap }: Props): ReactElement {
           note={t('filter.depth')}
           label={`${t('filter.depth')} ${t(`filter.${band}`)}`}
           on={depth === band}
-          onPress={() => choose({ depth: depth === band ? null : band })}
+          onPress={() => choose(depth === band ? { minDepth: null, maxDepth: null } : DEPTH_BANDS[band])}
         />
       ))}
       <View style={styles.divider} />

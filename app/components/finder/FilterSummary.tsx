@@ -13,13 +13,14 @@ import { clearChoices, useFinder } from '@/stores/finder';
 export function FilterSummary({ outcome }: { outcome: FilterOutcome<Spot> }): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
-  const { activities, types, depth, parking, favorites } = useFinder((state) => state.choices);
-  const words = useFinder((state) => state.words);
+  const { activities, types, minDepth, maxDepth, parking, favorites } = useFinder((state) => state.choices);
+  const words = useFinder((state) => state.query?.words ?? null);
+  const depth = minDepth !== null || maxDepth !== null;
   const choices = [
     ...(words === null ? [] : [`“${words}”`]),
     ...activities.map((activity) => t(`common:activity.${activity}`)),
     ...types.map((type) => t(`common:type.${type}`)),
-    ...(depth ? [`${t('filter.depth')} ${t(`filter.${depth}`)}`] : []),
+    ...(depth ? [`${t('filter.depth')} ${minDepth ?? 0}–${maxDepth ?? ''} m`] : []),
     ...(parking ? [t('filter.parking')] : []),
     ...(favorites ? [t('filter.favorites')] : []),
   ];

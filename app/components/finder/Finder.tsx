@@ -46,15 +46,14 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
   const hint = hasMap && markers.length === 0 && <MapHint matches={matches} centre={camera} onGo={moves.goToSpot} />;
   const bar = (
     <FinderBar
-      filter={filter}
       outcome={outcome}
-      origin={fix}
+      origin={place ?? fix}
       inPanel={panel}
       dropdown={dropdown}
       onDropdown={moves.setDropdown}
       onPickSpot={moves.pickSpot}
       onPickPlace={moves.pickPlace}
-      onShowAll={moves.showAll}
+      onAsk={moves.ask}
     >
       {!hasMap && <Notice text={t('noMapKey')} />}
       {!panel && stop !== 'full' && hint}

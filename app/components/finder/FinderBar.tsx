@@ -1,5 +1,5 @@
 import type { Position } from '@waterspot/core/geo/position';
-import type { FilterOutcome, SpotFilter } from '@waterspot/core/spots/filter';
+import type { FilterOutcome } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -8,7 +8,10 @@ import type { Dropdown } from '@/hooks/finder/useFinderMoves';
 import type { PickedPlace } from '@/utils/finder/pickedPlace';
 import { SPACE } from '@/constants/tokens';
 import { useCatalogue } from '@/catalogue/store';
-import { clearChoices } from '@/stores/finder';
+import { useFilterOf } from '@/hooks/finder/useMatches';
+import { choicesBeforeQuery, clearChoices, undoQuery, useFinder } from '@/stores/finder';
+import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
+import { useShallow } from 'zustand/react/shallow';
 import { FilterRow } from './FilterRow';
 import { FilterSummary } from './FilterSummary';
 import { SavedLine } from './SavedLine';
@@ -16,7 +19,6 @@ import { TypeMenu, TypePill } from './TypeMenu';
 
 /** What hangs open under the search field. */
 interface Props {
-  filter: SpotFilter;
   outcome: FilterOutcome<Spot>;
   origin: Position | null;
   inPanel: boolean;
@@ -24,14 +26,13 @@ interface Props {
   onDropdown: (dropdown: Dropdown) => void;
   onPickSpot: (spot: Spot) => void;
   onPickPlace: (place: PickedPlace) => void;
-  onShowAll: (words: string | null) => void;
+  onAsk: (query: SubmittedQuery) => void;
   /** Hints that follow the chips. */
   children?: ReactNode;
 }
 
 /** The search field with its type menu, the chips, and the lines that say what they are doing. */
 export function FinderBar({
-  filter,
   outcome,
   origin,
   inPanel,
@@ -39,10 +40,20 @@ export function FinderBar({
   onDropdown,
   onPickSpot,
   onPickPlace,
-  onShowAll,
+  onAsk,
   children,
 }: Props): ReactElement {
   const ready = useCatalogue((state) => state.status === 'ready');
+  const filter = useFilterOf(useFinder(useShallow(choicesBeforeQuery)));
+  const standingText = useFinder((state) => state.query?.text ?? '');
+  const handover = {
+    standingText,
+    onAsk,
+    onUndo: undoQuery,
+    onClearFilter: clearChoices,
+    onShowAll: (words: string | null) =>
+      words === null ? undoQuery() : onAsk({ text: words, conditions: {}, origin: null, words }),
+  };
   const toggleTypes = (): void => {
     Keyboard.dismiss();
     onDropdown(dropdown === 'types' ? null : 'types');
@@ -58,8 +69,7 @@ export function FinderBar({
           onOpenChange={(open) => onDropdown(open ? 'suggestions' : null)}
           onPickSpot={onPickSpot}
           onPickPlace={onPickPlace}
-          onShowAll={onShowAll}
-          onClearFilter={clearChoices}
+          {...handover}
         />
       </View>
       <View style={[styles.under, dropdown === 'types' && styles.menuRoom, dropdown === 'suggestions' && styles.away]}>

@@ -8,7 +8,8 @@ import type { FinderLayout } from '@/utils/finder/layout';
 import type { SheetStop } from '@/utils/finder/sheet';
 import type { PickedPlace } from '@/utils/finder/pickedPlace';
 import { useCatalogue } from '@/catalogue/store';
-import { narrowTo } from '@/stores/finder';
+import { applyQuery, dropQueryWords, measureFrom, useFinder } from '@/stores/finder';
+import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
 import { feelTap } from '@/utils/device/haptics';
 import { spotsFound } from '@/utils/search/searchOf';
 import type { ListScope } from './useListedSpots';
@@ -37,7 +38,7 @@ interface FinderMoves {
   goToSpot: (spot: Spot) => void;
   pickSpot: (spot: Spot) => void;
   pickPlace: (place: PickedPlace) => void;
-  showAll: (words: string | null) => void;
+  ask: (query: SubmittedQuery) => void;
   pressMarker: (id: string) => void;
 }
 
@@ -47,7 +48,7 @@ export function useFinderMoves({ layout, view, filter, clusters }: Scene): Finde
   const [dropdown, setDropdown] = useState<Dropdown>(null);
   const [scope, setScope] = useState<ListScope>('near');
   const [stop, setStop] = useState<SheetStop>('folded');
-  const [place, setPlace] = useState<PickedPlace | null>(null);
+  const place = useFinder((state) => state.origin);
 
   const closeDropdown = (): void => {
     Keyboard.dismiss();
@@ -69,26 +70,26 @@ export function useFinderMoves({ layout, view, filter, clusters }: Scene): Finde
     view.goTo(spot, SPOT_ZOOM);
   };
   const pickSpot = (spot: Spot): void => {
-    narrowTo(null);
+    dropQueryWords();
     goToSpot(spot);
     navigation.navigate('Spot', { id: spot.id });
   };
   const pickPlace = (picked: PickedPlace): void => {
-    narrowTo(null);
+    dropQueryWords();
     showMap('area');
-    setPlace(picked);
+    measureFrom(picked);
     view.goTo(
       picked,
       picked.kind === 'town' ? TOWN_ZOOM : SPOT_ZOOM,
       useCatalogue.getState().spots.filter(spotTest(filter)),
     );
   };
-  const showAll = (words: string | null): void => {
-    narrowTo(words);
-    setPlace(null);
-    if (words === null) return;
+  const ask = (query: SubmittedQuery): void => {
+    applyQuery(query);
     showMap('near');
-    view.fit(spotsFound(useCatalogue.getState().spots, words).filter(spotTest(filter)));
+    const { spots } = useCatalogue.getState();
+    const found = query.words === null ? spots : spotsFound(spots, query.words);
+    view.fit(found.filter(spotTest({ ...filter, ...useFinder.getState().choices })));
   };
   const pressMarker = useSteady((id: string) => {
     // A native map can deliver a tap on a marker that a filter has just taken away.
@@ -115,7 +116,7 @@ export function useFinderMoves({ layout, view, filter, clusters }: Scene): Finde
     goToSpot,
     pickSpot,
     pickPlace,
-    showAll,
+    ask,
     pressMarker,
   };
 }

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { publishSpot } from '@/api/memberSpots';
 import { showSpotNow, syncCatalogue, useCatalogue } from '@/catalogue/store';
-import { clearChoices, narrowTo } from '@/stores/finder';
+import { clearChoices, dropQueryWords } from '@/stores/finder';
 import { focusMapOn } from '@/stores/mapFocus';
 import { notify } from '@/utils/notify';
 import { useAttachments, type Attachments } from '@/hooks/forms/useAttachments';
@@ -53,7 +53,7 @@ export function useNewSpot(onPublished: (spot: SpotReply) => void): NewSpotForm 
       showSpotNow(spot);
       void syncCatalogue();
       void queries.invalidateQueries({ queryKey: OWN_SPOTS_KEY });
-      narrowTo(null);
+      dropQueryWords();
       if (!spotTest(filter)(spot)) clearChoices();
       focusMapOn(spot);
       notify(t('published'));
