@@ -1,3 +1,4 @@
+import { ROW_FORMAT } from '@waterspot/core/spots/rows';
 import type { Spot } from '@waterspot/core/spots/spot';
 
 import { MAX_ENTRY_BYTES, parseSaved, type ValueStore } from '../utils/storage/valueStore';
@@ -21,6 +22,8 @@ interface Edition {
 }
 
 const isWhole = ({ manifest, chunks }: Edition): boolean => chunks.length === manifest.chunks.length;
+/** Rows that another release saved may lack columns, codes and kinds of spot that this one can show. */
+const isCurrent = ({ manifest }: Edition): boolean => manifest.rowFormat === ROW_FORMAT;
 const parseManifest = (text?: string | null): Manifest | undefined => manifestSchema.safeParse(parseSaved(text)).data;
 
 /**
@@ -36,7 +39,7 @@ export class CatalogueArchive {
     private readonly chunkBytes = CHUNK_BYTES,
   ) {}
 
-  /** The newest whole revision. If none is whole, what is left of one, without a cursor. Null if nothing is left. */
+  /** The newest whole revision, or else what is left of one. Null if nothing is left. */
   load(): Promise<Snapshot | null> {
     return this.store.exclusive(async () => {
       const [manifest, fallback, confirmedText, crowdsText] = await this.store.read([
@@ -53,8 +56,9 @@ export class CatalogueArchive {
       this.savedCrowdTag = crowds?.tag ?? null;
       const { cursor, syncedAt } = edition.manifest;
       return {
-        cursor: isWhole(edition) ? cursor : null,
+        cursor: isWhole(edition) && isCurrent(edition) ? cursor : null,
         spots: edition.spots,
+        incomplete: !isWhole(edition),
         crowdTag: this.savedCrowdTag,
         crowds: applyCrowds(new Map(), crowds?.crowds ?? []),
         syncedAt: confirmed && sameCursor(confirmed.cursor, cursor) ? confirmed.syncedAt : syncedAt,
@@ -103,12 +107,13 @@ export class CatalogueArchive {
     // Another tab may have cleaned up chunks that this one wrote.
     const stored = last?.chunks.filter(({ key }) => present.has(key)) ?? [];
     const intact = last && isWhole({ ...last, chunks: stored }) ? last : null;
-    if (intact?.spots === spots && sameCursor(intact.manifest.cursor, cursor)) return;
+    if (intact?.spots === spots && isCurrent(intact) && sameCursor(intact.manifest.cursor, cursor)) return;
 
     const keyPrefix = `${KEYS.chunkPrefix}${Math.random().toString(36).slice(2)}.`;
     const { chunks, writes } = planChunks(spots, stored, keyPrefix, this.chunkBytes);
     const manifest: Manifest = {
       format: CATALOGUE_FORMAT,
+      rowFormat: ROW_FORMAT,
       cursor,
       syncedAt,
       chunks: chunks.map((chunk) => ({ key: chunk.key, count: chunk.spots.length })),

@@ -22,6 +22,8 @@ export const confirmedSchema = z.object({ cursor: cursorSchema.nullable(), synce
 
 export const manifestSchema = confirmedSchema.extend({
   format: z.literal(CATALOGUE_FORMAT),
+  /** The `ROW_FORMAT` of the release that downloaded the rows. Release 0.1.0 saved none. */
+  rowFormat: z.string().optional(),
   chunks: z.array(z.object({ key: z.string(), count: z.number() })),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

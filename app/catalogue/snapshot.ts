@@ -1,6 +1,7 @@
-import { mergeChanges } from '@waterspot/core/spots/catalogue';
+import { catalogueReplySchema, mergeChanges } from '@waterspot/core/spots/catalogue';
 import { toRow } from '@waterspot/core/spots/rows';
 import type { Crowd } from '@waterspot/core/spots/crowd';
+import { applyPatch } from '@waterspot/core/spots/crowdPatch';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { z } from 'zod';
 
@@ -11,23 +12,33 @@ export type Cursor = z.infer<typeof cursorSchema>;
 
 /** The catalogue as the server last described it. */
 export interface Snapshot {
-  /** Null when `spots` is not a whole revision, so the next sync asks for everything. */
+  /** Null when `spots` is not a whole revision with all that this release reads, so the next sync asks for everything. */
   cursor: Cursor | null;
   spots: readonly Spot[];
+  /** True when part of the saved copy was damaged, so that `spots` lacks some. */
+  incomplete: boolean;
   crowdTag: string | null;
   crowds: ReadonlyMap<string, Crowd>;
   syncedAt: number | null;
 }
 
-export const NOTHING_SYNCED: Snapshot = { cursor: null, spots: [], crowdTag: null, crowds: new Map(), syncedAt: null };
+export const NOTHING_SYNCED: Snapshot = {
+  cursor: null,
+  spots: [],
+  incomplete: false,
+  crowdTag: null,
+  crowds: new Map(),
+  syncedAt: null,
+};
 
-const replySchema = cursorSchema.extend({
-  full: z.boolean(),
+// The long lists are checked by hand, in `rows.ts`.
+const replySchema = catalogueReplySchema.extend({
   rows: z.unknown(),
-  removed: z.array(z.string()),
-  crowdTag: z.string(),
   crowds: z.custom<Crowd[]>(isCrowdList).optional(),
 });
+
+export type Reply = z.output<typeof replySchema>;
+export const readReply = (body: unknown): Reply => replySchema.parse(body);
 
 export function sameCursor(a: Cursor | null, b: Cursor | null): boolean {
   return a?.epoch === b?.epoch && a?.revision === b?.revision;
@@ -66,9 +77,16 @@ export function applyCrowds(known: ReadonlyMap<string, Crowd>, arrived: readonly
   return changed ? next : known;
 }
 
+function nextCrowds(known: Snapshot, { crowds, crowdPatch, crowdTag }: Reply): Pick<Snapshot, 'crowds' | 'crowdTag'> {
+  const arrived = crowds ?? (crowdPatch && applyPatch(known.crowds.values(), crowdPatch));
+  if (arrived) return { crowds: applyCrowds(known.crowds, arrived), crowdTag };
+  // After a patch that does not fit, having no tag brings the whole list.
+  return { crowds: known.crowds, crowdTag: crowdPatch ? null : known.crowdTag };
+}
+
 /** Throws on a reply that is malformed or does not follow from `known`. Whatever is unchanged keeps its identity. */
-export function applyReply(known: Snapshot, body: unknown, now: number): Snapshot {
-  const { epoch, revision, full, rows, removed, crowdTag, crowds } = replySchema.parse(body);
+export function applyReply(known: Snapshot, reply: Reply, now: number): Snapshot {
+  const { epoch, revision, full, rows, removed } = reply;
   const arrived = readRows(rows);
   if (arrived === null) throw new TypeError('The catalogue reply has a malformed row');
   if (!full && (known.cursor?.epoch !== epoch || revision < known.cursor.revision)) {
@@ -77,8 +95,8 @@ export function applyReply(known: Snapshot, body: unknown, now: number): Snapsho
   return {
     cursor: { epoch, revision },
     spots: applySpots(known.spots, arrived.spots, [...removed, ...arrived.unknown], full),
-    crowdTag: crowds ? crowdTag : known.crowdTag,
-    crowds: crowds ? applyCrowds(known.crowds, crowds) : known.crowds,
+    incomplete: false,
+    ...nextCrowds(known, reply),
     syncedAt: now,
   };
 }

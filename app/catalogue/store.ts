@@ -5,7 +5,8 @@ import { create } from 'zustand';
 import { fetchCatalogueChanges } from './download';
 import { ApiFailure } from '@/api/http';
 import { CatalogueArchive } from './archive';
-import { applyReply, applySpots, NOTHING_SYNCED, type Snapshot } from './snapshot';
+import { applyReply, applySpots, NOTHING_SYNCED, readReply, type Snapshot } from './snapshot';
+import { restoreZones, syncZones } from './zones';
 import { largeValues, warnOfStorage } from '@/utils/storage/storage';
 
 export interface CatalogueState {
@@ -17,6 +18,8 @@ export interface CatalogueState {
   savedAt: number | null;
   /** Whether the last sync failed. */
   stale: boolean;
+  /** Whether damage to the saved copy has cost some spots, until the next sync. */
+  incomplete: boolean;
 }
 
 export const useCatalogue = create<CatalogueState>()(() => ({
@@ -25,6 +28,7 @@ export const useCatalogue = create<CatalogueState>()(() => ({
   status: 'loading',
   savedAt: null,
   stale: false,
+  incomplete: false,
 }));
 
 const archive = new CatalogueArchive(largeValues);
@@ -43,32 +47,38 @@ function show(snapshot: Snapshot): void {
     status: 'ready',
     savedAt: snapshot.syncedAt,
     stale: false,
+    incomplete: snapshot.incomplete,
   });
 }
 
 async function restore(): Promise<void> {
   const saved = await archive.load().catch(warnOfStorage);
   if (saved) show(saved);
+  await restoreZones();
+}
+
+function noteFailure(error: unknown): void {
+  if (!(error instanceof ApiFailure)) console.warn('The catalogue reply was not usable', error);
+  useCatalogue.setState(({ status }) => ({ status: status === 'ready' ? status : 'failed', stale: true }));
 }
 
 async function syncOnce(): Promise<void> {
   await (restoring ??= restore());
   const covered = unconfirmed;
-  try {
-    const snapshot = applyReply(synced, await fetchCatalogueChanges(synced), Date.now());
-    unconfirmed = unconfirmed.filter((spot) => !covered.includes(spot));
-    show(snapshot);
-  } catch (error) {
-    if (!(error instanceof ApiFailure)) console.warn('The catalogue reply was not usable', error);
-    useCatalogue.setState(({ status }) => ({ status: status === 'ready' ? status : 'failed', stale: true }));
-    return;
-  }
+  const reply = readReply(await fetchCatalogueChanges(synced));
+  const snapshot = applyReply(synced, reply, Date.now());
+  unconfirmed = unconfirmed.filter((spot) => !covered.includes(spot));
+  show(snapshot);
   await archive.save(synced).catch(warnOfStorage);
+  await syncZones(reply.zonesTag);
 }
 
 /** Never rejects. A call during a sync is answered by one more sync after it, so a caller sees its own write. */
 export function syncCatalogue(): Promise<void> {
-  if (running === undefined) return (running = syncOnce().finally(() => (running = undefined)));
+  if (running === undefined)
+    return (running = syncOnce()
+      .catch(noteFailure)
+      .finally(() => (running = undefined)));
   return (queued ??= running.then(() => {
     queued = undefined;
     return syncCatalogue();

@@ -16,6 +16,7 @@ import { spotForm } from './spotForm';
 import { trip } from './trip';
 import { visits } from './visits';
 import { weather } from './weather';
+import { zones } from './zones';
 
 const WORDS = {
   accounts,
@@ -33,6 +34,7 @@ const WORDS = {
   trip,
   visits,
   weather,
+  zones,
 };
 
 type Subject = keyof typeof WORDS;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { CatalogueArchive } from '@/catalogue/archive';
 import { CATALOGUE_KEYS as KEYS, type Manifest } from '@/catalogue/records';
-import { applyReply, NOTHING_SYNCED, type Snapshot } from '@/catalogue/snapshot';
+import { applyReply, NOTHING_SYNCED, readReply, type Snapshot } from '@/catalogue/snapshot';
 
 import { CatalogueSource, MemoryStore, testSpot, testSpots } from './support/catalogue';
 
@@ -48,6 +48,28 @@ describe('applying a reply', () => {
     expect(third.crowds).toBe(second.crowds);
   });
 
+  it("skips a newer release's kind of spot, and keeps the rest", () => {
+    const source = new CatalogueSource(testSpots(3));
+    const known = pull(source);
+    source.put(testSpot(0));
+    source.put(testSpot(3));
+    const reply = source.reply({ epoch: source.epoch, since: known.cursor!.revision });
+    reply.rows[0] = reply.rows[0]!.map((cell, column) => (column === 5 ? 9 : cell));
+    expect(applyReply(known, reply, 2).spots.map(({ id }) => id)).toEqual(['spot-1', 'spot-2', 'spot-3']);
+  });
+
+  it('patches the crowds, and asks for them all after a patch that does not fit', () => {
+    const source = new CatalogueSource(testSpots(3));
+    source.crowds = [['spot-0', 5, 100, 0, 1]];
+    const known = pull(source);
+    const patched = (place: number) => {
+      const crowdPatch = { columns: [[[place], [7]]], gone: [], added: [] };
+      return applyReply(known, readReply({ ...source.reply(), crowds: undefined, crowdTag: 'new', crowdPatch }), 2);
+    };
+    expect(patched(0)).toMatchObject({ crowdTag: 'new', crowds: new Map([['spot-0', ['spot-0', 7, 100, 0, 1]]]) });
+    expect(patched(1)).toMatchObject({ crowdTag: null, crowds: known.crowds });
+  });
+
   it.each<[string, object]>([
     ['rows that are no list', { rows: null }],
     ['a short row', { rows: [['id', 'name', 35, 127, '', 0, 8]] }],
@@ -56,7 +78,7 @@ describe('applying a reply', () => {
     ['changes from the past', { full: false, revision: 1 }],
   ])('refuses %s', (_, fault) => {
     const source = new CatalogueSource(testSpots(3));
-    expect(() => applyReply(pull(source), { ...source.reply(), ...fault }, 2)).toThrow();
+    expect(() => applyReply(pull(source), readReply({ ...source.reply(), ...fault }), 2)).toThrow();
   });
 });
 
@@ -127,7 +149,7 @@ describe('the saved catalogue', () => {
       damage(store, chunksOf(store)[0]!);
       const archive = new CatalogueArchive(store);
       const remains = (await archive.load())!;
-      expect(remains).toMatchObject({ cursor: null, spots: snapshot.spots.slice(lost) });
+      expect(remains).toMatchObject({ cursor: null, incomplete: true, spots: snapshot.spots.slice(lost) });
       await archive.save(pull(source, remains));
       expect(await reopen(store)).toEqual(snapshot);
     });

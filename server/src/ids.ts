@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { createHash, randomInt } from 'node:crypto';
 
 // Without i, l, o and u, so that an id survives being read aloud or retyped.
 const ALPHABET = '0123456789abcdefghjkmnpqrstvwxyz';
@@ -17,4 +17,9 @@ export function orderedId(): string {
   lastTick = Math.max(lastTick + 1, Date.now() * 512);
   const time = [...lastTick.toString(32).padStart(TIME_LENGTH, '0')].map((digit) => ALPHABET[parseInt(digit, 32)]);
   return time.join('') + randomId(7);
+}
+
+/** Depends on the content alone, so that several servers agree on it. */
+export function contentTag(content: unknown): string {
+  return createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 12);
 }

@@ -1,5 +1,6 @@
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { mergeChanges, type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import { applyPatch, byId } from '@waterspot/core/spots/crowdPatch';
 import { fromRow } from '@waterspot/core/spots/rows';
 import { SPOT_LIMITS } from '@waterspot/core/spots/fields';
 import type { Spot } from '@waterspot/core/spots/spot';
@@ -7,6 +8,7 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { loadStarterSpots } from '../src/import/importSpots';
 import { createCatalogue } from '../src/spots/catalogue';
 import { writeSpots } from '../src/spots/writeSpots';
+import { addMember } from './support/members';
 import { startTestServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -54,11 +56,47 @@ test('starts again for another epoch, or a revision from the future', async () =
   await expect.poll(() => sync(first), { timeout: 10_000 }).toMatchObject({ epoch: 'restored', full: true, rows: [] });
 });
 
+test.each([1, 2, 6])('starts again after a plain copy was put back and %i other writes followed', async (writes) => {
+  const { db } = server.context;
+  await server.addSpots([{ name: '남은 곳' }]);
+  const copied = await sync();
+  for (const name of ['사라진 곳', '또 사라진 곳']) await server.addSpots([{ name }]);
+  const lost = await sync(copied);
+
+  await server.restart(async () => {
+    await db.deleteFrom('spots').where('revision', '>', copied.revision).execute();
+    await db.deleteFrom('catalogueRevisions').where('revision', '>', copied.revision).execute();
+    await db.updateTable('catalogueHead').set({ revision: copied.revision }).execute();
+  });
+  for (let n = 0; n < writes; n++) await server.addSpots([{ name: '새로운 곳' }]);
+  const after = await sync(lost);
+  expect([after.full, names(after)]).toEqual([true, ['남은 곳', ...Array(writes).fill('새로운 곳')]]);
+  expect(await sync(copied)).toMatchObject({ full: false });
+});
+
+test('sends only the headcounts that changed to a phone that asks for that, and all of them to any other', async () => {
+  const spots = await server.addSpots([{}, {}, {}]);
+  const report = async ({ id }, count) => (await addMember(server)).post(`/spots/${id}/headcount`, { count });
+  await report(spots[0], 10);
+  await report(spots[1], 20);
+  const first = (await server.get('/catalogue?crowdPatch=yes')).body;
+  await report(spots[1], 40);
+  await report(spots[2], 5);
+
+  const { crowds } = await sync(first);
+  expect(crowds.map(([, median]) => median)).toEqual([10, 30, 5]);
+  const patched = (await server.get(`${pollPath(first)}&crowdPatch=yes`)).body;
+  expect(patched.crowds).toBeUndefined();
+  expect(applyPatch(first.crowds, patched.crowdPatch).sort(byId)).toEqual([...crowds].sort(byId));
+  const stranger = await server.get(`${pollPath({ ...first, crowdTag: 'unknown' })}&crowdPatch=yes`);
+  expect(stranger.body.crowds).toEqual(crowds);
+});
+
 test("sees another process's write, at once if the phone already has it", async () => {
   const [spot] = await server.addSpots([{}]);
   const first = await sync();
   await writeSpots(elsewhere(), ({ update }) => update(spot.id, { depthM: 3 }));
-  const second = await sync({ ...first, revision: first.revision + 1 });
+  const second = await sync({ ...first, revision: (await elsewhere().catalogue.read()).revision });
   expect(second).toMatchObject({ full: false, rows: [] });
 
   await writeSpots(elsewhere(), ({ update }) => update(spot.id, { name: '바뀐 이름' }));
@@ -104,8 +142,8 @@ test('is small, whole or unchanged', async () => {
   const plain = await server.api.inject({ url: '/catalogue', headers: { 'accept-encoding': 'gzip;q=0' } });
   expect(plain.json()).toEqual(whole);
 
-  const { epoch, revision, crowdTag } = whole;
-  expect(await sync(whole)).toEqual({ epoch, revision, crowdTag, full: false, rows: [], removed: [] });
+  const { epoch, revision, crowdTag, zonesTag } = whole;
+  expect(await sync(whole)).toEqual({ epoch, revision, crowdTag, zonesTag, full: false, rows: [], removed: [] });
 });
 
 test('holds the stated number of spots and no more', async () => {

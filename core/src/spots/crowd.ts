@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 /** A report counts for this long. */
@@ -7,13 +9,16 @@ export const REPORT_LIFE_MIN = 60;
  * How busy a spot was when the server last said. Times are whole minutes and hours since 1970, so that a saved copy
  * can age on the phone and no report's exact time leaves the server.
  */
-export type Crowd = readonly [
-  spotId: string,
-  median: number | null,
-  latestReportMinute: number | null,
-  planned: number,
-  plannedHour: number,
-];
+export const crowdSchema = z
+  .tuple([
+    z.string().describe('The spot'),
+    z.number().nullable().describe('The median of recent reports'),
+    z.number().nullable().describe('The latest report, in minutes since 1970'),
+    z.number().describe('People with a reservation'),
+    z.number().describe('The hour of those reservations, in hours since 1970'),
+  ])
+  .readonly();
+export type Crowd = z.output<typeof crowdSchema>;
 
 export interface CrowdReading {
   /** The median report plus `planned`; null without a recent report. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { zoneSchema } from '../zones/zones';
 import { FIELD_NAMES, partsOfFields, SPOT_FIELDS, type FieldName } from './fields';
 import type { Spot } from './spot';
 
@@ -25,6 +26,11 @@ export const spotReplySchema = z.object({
 });
 
 export type SpotReply = z.infer<typeof spotReplySchema>;
+
+/** A spot as `GET /spots/:id` gives it. */
+export const spotDetailSchema = spotReplySchema.extend({
+  zonesNear: z.array(zoneSchema.pick({ name: true, kind: true }).extend({ distanceM: z.number() })),
+});
 
 /** A copy with a spot's declared fields and nothing else, whatever more `spot` carries. */
 export function fieldsOf(spot: Spot): Spot {

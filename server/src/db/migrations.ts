@@ -10,8 +10,9 @@ import { createModerationTables } from '../moderation/tables';
 import { createReviewTables } from '../reviews/tables';
 import { createVisitTables } from '../visits/tables';
 import { createWeatherTables } from '../weather/tables';
-import { addFactColumns, createSpotTables } from '../spots/tables';
+import { addFactColumns, createRevisionLog, createSpotTables } from '../spots/tables';
 import { createSystemTables } from '../system/tables';
+import { createZoneTables } from '../zones/tables';
 import type { Db } from './tables';
 
 /** Run in this order, each once. A released migration is never renamed or changed: add another. */
@@ -31,4 +32,6 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   alerts: createAlertTables,
   moderation: createModerationTables,
   spotFacts: addFactColumns,
+  revisionLog: createRevisionLog,
+  zones: createZoneTables,
 };

@@ -16,6 +16,7 @@ import type { Context } from '../context';
 import { catalogueRoutes } from '../spots/catalogueRoutes';
 import { spotRoutes } from '../spots/routes';
 import { systemRoutes } from '../system/routes';
+import { zoneRoutes } from '../zones/routes';
 import type { Api } from './api';
 import { describeApi } from './openApi';
 import { limitRequests } from './requestLimits';
@@ -29,6 +30,7 @@ export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<
   systemRoutes,
   spotRoutes,
   catalogueRoutes,
+  zoneRoutes,
   memberSpotRoutes,
   accountRoutes,
   mediaRoutes,

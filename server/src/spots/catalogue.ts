@@ -1,4 +1,5 @@
 import type { Db } from '../db/tables';
+import { isInHistory } from './revisions';
 import { isListed, toStoredSpot, type StoredSpot } from './storedSpot';
 
 /** How long another process's write can go unseen. */
@@ -28,7 +29,7 @@ async function catchUp(db: Db, known: Snapshot): Promise<Snapshot> {
   const head = await db.selectFrom('catalogueHead').selectAll().executeTakeFirstOrThrow();
   if (head.epoch === known.epoch && head.revision === known.revision) return known;
 
-  const base = head.epoch === known.epoch && head.revision > known.revision ? known : NOTHING;
+  const base = head.epoch === known.epoch && (await isInHistory(db, known.revision)) ? known : NOTHING;
   const rows = await db.selectFrom('spots').selectAll().where('revision', '>', base.revision).orderBy('seq').execute();
   const byId = new Map(base.byId);
   // A write may have committed between the two queries. Revisions commit in order, so the rows are whole up to it.

@@ -1,24 +1,28 @@
-import { type CatalogueReply } from '@waterspot/core/spots/catalogue';
+import { catalogueReplySchema, type CatalogueReply } from '@waterspot/core/spots/catalogue';
 import { toRow } from '@waterspot/core/spots/rows';
 import { queryParam, wholeNumberParam } from '@waterspot/core/spots/query';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { packJson } from '../http/packedJson';
-import { oncePer, type Snapshot } from './catalogue';
+import { currentZones } from '../zones/lists';
+import type { Snapshot } from './catalogue';
+import { CrowdHistory } from './crowdHistory';
 import { readCrowds, type CrowdIndex } from './crowds';
-import { catalogueReplySchema } from './listSchemas';
+import { isInHistory } from './revisions';
 import { isListed } from './storedSpot';
 
 const syncQuerySchema = z.object({
   epoch: z.string().max(64).optional(),
   since: queryParam(wholeNumberParam),
   crowdTag: z.string().max(64).optional(),
+  crowdPatch: queryParam(z.literal('yes')),
 });
 
+type SpotPart = Pick<CatalogueReply, 'epoch' | 'revision' | 'full' | 'rows' | 'removed'>;
+
 /** Without `since`, the whole catalogue. */
-function catalogueReply(snapshot: Snapshot, crowds: CrowdIndex, withCrowds: boolean, since?: number): CatalogueReply {
-  const { epoch, revision, listed, byId } = snapshot;
+function spotsSince({ epoch, revision, listed, byId }: Snapshot, since?: number): SpotPart {
   let changed = listed;
   if (since !== undefined) changed = since === revision ? [] : [...byId.values()].filter((s) => s.revision > since);
   return {
@@ -27,24 +31,25 @@ function catalogueReply(snapshot: Snapshot, crowds: CrowdIndex, withCrowds: bool
     full: since === undefined,
     rows: changed.filter(isListed).map(toRow),
     removed: changed.filter((spot) => !isListed(spot)).map(({ id }) => id),
-    crowdTag: crowds.tag,
-    crowds: withCrowds ? [...crowds.all] : undefined,
   };
 }
 
-const wholeCatalogue = oncePer((snapshot: Snapshot) =>
-  oncePer((crowds: CrowdIndex) => {
-    const bodies = new Map<boolean, ReturnType<typeof packJson>>();
-    return (withCrowds: boolean) => {
-      const body = bodies.get(withCrowds) ?? packJson(catalogueReply(snapshot, crowds, withCrowds));
-      bodies.set(withCrowds, body);
-      return body;
-    };
-  }),
-);
+/** Keeps only the latest, since each is megabytes and a busy day makes several a second. */
+function wholeCatalogue(): (snapshot: Snapshot, crowds: CrowdIndex, zonesTag: string) => ReturnType<typeof packJson> {
+  let latest: { snapshot: Snapshot; tags: string; body: ReturnType<typeof packJson> } | undefined;
+  return (snapshot, { all, tag }, zonesTag) => {
+    if (latest?.snapshot !== snapshot || latest.tags !== tag + zonesTag) {
+      const body = packJson({ ...spotsSince(snapshot), crowdTag: tag, crowds: all, zonesTag });
+      latest = { snapshot, tags: tag + zonesTag, body };
+    }
+    return latest.body;
+  };
+}
 
 export function catalogueRoutes(api: Api, context: Context): void {
-  const { catalogue } = context;
+  const { catalogue, db } = context;
+  const whole = wholeCatalogue();
+  const history = new CrowdHistory();
 
   // Helmet builds its policy anew for each request, which costs more than the rest of a poll. JSON needs only nosniff.
   api.get(
@@ -67,13 +72,19 @@ export function catalogueRoutes(api: Api, context: Context): void {
         snapshot = await catalogue.read();
       }
       const crowds = await readCrowds(context);
-      const withCrowds = crowdTag !== crowds.tag;
+      const { tag: zonesTag } = await currentZones(context);
+      const follows =
+        epoch === snapshot.epoch &&
+        since !== undefined &&
+        (since === snapshot.revision || (since < snapshot.revision && (await isInHistory(db, since))));
+      if (query.crowdPatch) history.remember(crowds);
 
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      if (epoch === snapshot.epoch && since !== undefined && since <= snapshot.revision) {
-        return catalogueReply(snapshot, crowds, withCrowds, since);
-      }
-      return wholeCatalogue(snapshot)(crowds)(withCrowds)(reply);
+      if (!follows) return whole(snapshot, crowds, zonesTag)(reply);
+      const changes: CatalogueReply = { ...spotsSince(snapshot, since), crowdTag: crowds.tag, zonesTag };
+      if (crowdTag === crowds.tag) return changes;
+      const crowdPatch = query.crowdPatch && history.patchBetween(crowdTag, crowds.tag);
+      return crowdPatch ? { ...changes, crowdPatch } : { ...changes, crowds: [...crowds.all] };
     },
   );
 }

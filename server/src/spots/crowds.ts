@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { Crowd } from '@waterspot/core/spots/crowd';
 import type { Context } from '../context';
+import { contentTag } from '../ids';
 import { crowdMirrorOf, type Tally } from '../visits/crowdMirror';
 import { oncePer, type Snapshot } from './catalogue';
 
@@ -42,14 +42,13 @@ async function currentCrowds(context: Context): Promise<readonly Crowd[]> {
 export interface CrowdIndex {
   all: readonly Crowd[];
   bySpot: ReadonlyMap<string, Crowd>;
-  /** Depends on the content alone, so that several servers agree on it. */
   tag: string;
 }
 
 const indexCrowds = oncePer((all: readonly Crowd[]): CrowdIndex => ({
   all,
   bySpot: new Map(all.map((crowd) => [crowd[0], crowd])),
-  tag: createHash('sha256').update(JSON.stringify(all)).digest('hex').slice(0, 12),
+  tag: contentTag(all),
 }));
 
 export async function readCrowds(context: Context): Promise<CrowdIndex> {

@@ -9,13 +9,15 @@ import {
   type SearchReply,
   type SpotQuery,
 } from '@waterspot/core/spots/query';
-import { spotReplySchema } from '@waterspot/core/spots/schemas';
+import { spotDetailSchema } from '@waterspot/core/spots/schemas';
 import type { Spot } from '@waterspot/core/spots/spot';
+import { zonesNear } from '@waterspot/core/zones/zones';
 import { z } from 'zod';
 import { ANYONE } from '../accounts/access';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { sendList } from '../http/streamedList';
+import { currentZones } from '../zones/lists';
 import { oncePer, type Snapshot } from './catalogue';
 import { searchReplySchema, spotListSchema } from './listSchemas';
 import { requireVisibleSpot } from './lookup';
@@ -78,13 +80,14 @@ export function spotRoutes(api: Api, context: Context): void {
         summary: 'Read a spot; a hidden one only as its author or an operator',
         tags,
         params: z.object({ id: z.string() }),
-        response: { 200: spotReplySchema },
+        response: { 200: spotDetailSchema },
       },
     },
     async ({ params, viewer }) => {
       const spot = await requireVisibleSpot(context, viewer, params.id);
       const present = await spotPresenter(context);
-      return present(spot);
+      const { zones } = await currentZones(context);
+      return { ...present(spot), zonesNear: zonesNear(spot, zones) };
     },
   );
 }

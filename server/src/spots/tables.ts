@@ -35,6 +35,8 @@ export interface SpotTables {
   spots: SpotsTable;
   /** One row. A restored database gets a new `epoch`, so that phones start again. */
   catalogueHead: { epoch: string; revision: number };
+  /** The revisions that this database issued. */
+  catalogueRevisions: { revision: number };
 }
 
 export async function createSpotTables(db: Db): Promise<void> {
@@ -89,4 +91,13 @@ export async function addFactColumns(db: Db): Promise<void> {
   await spots.addColumn('pin', 'text').execute();
   await spots.addColumn('cautions', 'integer', zeroAtFirst).execute();
   await spots.addColumn('corrected', 'text', (column) => column.notNull().defaultTo('[]')).execute();
+}
+
+export async function createRevisionLog(db: Db): Promise<void> {
+  await db.schema.createTable('catalogueRevisions').addColumn('revision', 'bigint', primaryKey).execute();
+  await db
+    .insertInto('catalogueRevisions')
+    .columns(['revision'])
+    .expression(db.selectFrom('catalogueHead').select('revision'))
+    .execute();
 }

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../errors';
 import { randomId } from '../ids';
+import { takeRevision } from './revisions';
 import type { StoredSpot } from './storedSpot';
 import type { SpotsTable } from './tables';
 
@@ -111,11 +112,7 @@ async function updateSpot(trx: Db, id: string, changes: SpotChanges, revision: n
  */
 export async function writeSpots<T>(store: SpotStore, work: (writer: SpotWriter) => Promise<T>): Promise<T> {
   const result = await store.db.transaction().execute(async (trx) => {
-    const { revision } = await trx
-      .updateTable('catalogueHead')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .returning('revision')
-      .executeTakeFirstOrThrow();
+    const revision = await takeRevision(trx);
     return work({
       trx,
       add: (spots) => addSpots(trx, spots, revision, store.now()),

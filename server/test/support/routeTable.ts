@@ -86,7 +86,8 @@ const liking = async (things: Things) => ({ targetType: 'post', targetId: await 
 export const ROUTES: Record<string, [Statuses, ((things: Things) => Call | Promise<Call>)?]> = {
   'GET /health': [anyone(200)],
   'GET /config': [anyone(200)],
-  'GET /catalogue': [anyone(200), () => ({ query: { epoch: 'a', since: '1', crowdTag: 'a' } })],
+  'GET /catalogue': [anyone(200), () => ({ query: { epoch: 'a', since: '1', crowdTag: 'a', crowdPatch: 'yes' } })],
+  'GET /zones': [anyone(200)],
   'GET /spots': [
     anyone(200),
     () => ({
