@@ -101,7 +101,7 @@ describe('GET /spots/:id', () => {
   test('gives the public fields and no others', async () => {
     const [first] = await list('');
     const { body } = await server.get(`/spots/${first.id}`);
-    expect(spotReplySchema.strict().parse(body)).toEqual(first);
+    expect(spotDetailSchema.strict().parse(body)).toEqual({ ...first, zonesNear: [] });
     expect(body).toMatchObject({ name: '가평 K26', depthM: 26, headcount: null, headcountAgeMin: null, planned: 0 });
   });
 
