@@ -147,10 +147,11 @@ test('is small, whole or unchanged', async () => {
 });
 
 test('holds the stated number of spots and no more', async () => {
-  const [first] = await server.addSpots(Array.from({ length: SPOT_LIMITS.catalogueMax }, () => ({})));
+  const [first, second] = await server.addSpots(Array.from({ length: SPOT_LIMITS.catalogueMax }, () => ({})));
   await expect(server.addSpots([{}])).rejects.toMatchObject({ status: 409, code: 'catalogue_full' });
   await server.updateSpot(first.id, { removed: true });
-  await server.addSpots([{}]);
+  await server.updateSpot(second.id, { hidden: true });
+  await server.addSpots([{}, {}]);
   expect((await sync()).rows).toHaveLength(SPOT_LIMITS.catalogueMax);
 });
 

@@ -1,5 +1,6 @@
+import { catalogueReplySchema } from '@waterspot/core/spots/catalogue';
 import { expect, it } from 'vitest';
-import { catalogueReplySchema, searchReplySchema, spotListSchema } from '../src/spots/listSchemas';
+import { searchReplySchema, spotListSchema } from '../src/spots/listSchemas';
 import { ROUTES } from './support/routeTable';
 import { valleyServer } from './support/visits';
 

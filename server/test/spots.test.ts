@@ -1,4 +1,4 @@
-import { spotReplySchema, type SpotReply } from '@waterspot/core/spots/schemas';
+import { spotDetailSchema, type SpotReply } from '@waterspot/core/spots/schemas';
 import { ACTIVITIES, SPOT_TYPES } from '@waterspot/core/spots/spot';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';

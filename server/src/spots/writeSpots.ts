@@ -38,6 +38,7 @@ export async function checkRoomFor(db: Db, added: number): Promise<void> {
     .selectFrom('spots')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('removed', '=', 0)
+    .where('hidden', '=', 0)
     .executeTakeFirstOrThrow();
   if (count + added > SPOT_LIMITS.catalogueMax) {
     const message = `The map holds at most ${SPOT_LIMITS.catalogueMax} spots. It has ${count}, so ${added} more do not fit.`;
