@@ -1,6 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
-// Ionicons has no glyphs for water or diving.
+// Ionicons has no glyphs for water, diving or toilets.
 export const WATER_GLYPHS = {
   valley: 'image-filter-hdr',
   sea: 'waves',
@@ -9,6 +9,7 @@ export const WATER_GLYPHS = {
   freedive: 'diving-flippers',
   scuba: 'diving-scuba-tank',
   swim: 'swim',
+  toilet: 'human-male-female',
   depth: 'arrow-collapse-down',
 } as const;
 

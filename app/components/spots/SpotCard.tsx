@@ -4,6 +4,8 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useZonesNear } from '@/catalogue/zones';
+import { Icon } from '@/components/ui/Icon';
 import { Tags } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -11,54 +13,73 @@ import { CORNER, SPACE } from '@/constants/tokens';
 import { useCrowd } from '@/hooks/spots/useCrowd';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { themedStyles } from '@/hooks/ui/usePalette';
+import { useFavoriteIds } from '@/hooks/visits/useFavorites';
 import { formatDistance } from '@/utils/words/formatDistance';
-import { secondName, townText } from '@/utils/words/spotWords';
+import { secondName, shownName, townText } from '@/utils/words/spotWords';
 import { SpotPicture } from './SpotPicture';
-import { activityTags, crowdTags, riskTags, standingTags } from './spotTags';
+import { activityTags, crowdTags, factTags, standingTags, warningTags } from './spotTags';
 
-export const SpotCard = memo(function SpotCard({
-  spot,
-  origin,
-}: {
+interface Props {
   spot: Spot;
+  /** Where its distance is measured from. */
   origin: Position | null;
-}): ReactElement {
-  const { t } = useTranslation();
+  /** A last line, such as what is not known of the spot. */
+  note?: string;
+}
+
+export const SpotCard = memo(function SpotCard({ spot, origin, note }: Props): ReactElement {
+  const { t } = useTranslation(['common', 'spot']);
   const styles = useStyles();
   const navigation = useNavigation();
   const language = useLanguage();
   const crowd = useCrowd(spot.id);
+  const zones = useZonesNear(spot);
+  const favorite = useFavoriteIds().has(spot.id);
 
-  const second = secondName(spot, language);
+  const name = shownName(spot, language);
+  const hangul = secondName(spot, language);
   const distance = origin && formatDistance(metresBetween(origin, spot));
   const where = `${t(`type.${spot.type}`)} · ${townText(spot, language)}`;
   const tags = [
-    ...riskTags(spot),
+    ...warningTags(spot, zones),
     ...crowdTags(crowd, { sayNoReport: false }),
     ...activityTags(spot),
+    ...factTags(spot),
     ...standingTags(spot),
   ];
-  const label = [spot.name, distance, second, where, ...tags.map((tag) => tag.text)].filter(Boolean).join(', ');
+  const said = [spot.name, distance, hangul && name, where, favorite && t('spot:favorite')];
+  const label = [...said, ...tags.map((tag) => tag.text), note].filter(Boolean).join(', ');
 
   return (
     <Tap label={label} onPress={() => navigation.navigate('Spot', { id: spot.id })} style={styles.card}>
       <SpotPicture spot={spot} />
       <View style={styles.body}>
         <View style={styles.top}>
-          <Txt variant="name" style={styles.name}>
-            {spot.name}
-          </Txt>
+          <View style={styles.named}>
+            <Txt variant="name" style={styles.shrink}>
+              {name}
+            </Txt>
+            {favorite && <Icon name="heart" size="sm" tone="accent" />}
+          </View>
           {distance !== null && (
             <Txt variant="label" tone="accent">
               {distance}
             </Txt>
           )}
         </View>
-        {second !== null && <Txt variant="caption">{second}</Txt>}
-        <Txt variant="caption" tone="muted" style={styles.where}>
-          {where}
-        </Txt>
+        {hangul !== null && <Txt variant="caption">{hangul}</Txt>}
+        <View style={styles.where}>
+          <Icon name={spot.type} size="sm" tone={spot.type} />
+          <Txt variant="caption" tone="muted" style={styles.shrink}>
+            {where}
+          </Txt>
+        </View>
         <Tags tags={tags} />
+        {note !== undefined && (
+          <Txt variant="caption" tone="muted" style={styles.note}>
+            {note}
+          </Txt>
+        )}
       </View>
     </Tap>
   );
@@ -74,14 +95,10 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.surface,
   },
-  body: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  name: { flexShrink: 1 },
-  where: { marginBottom: SPACE.xs },
+  body: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm + SPACE.hair },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  named: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  shrink: { flexShrink: 1 },
+  where: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.xs + SPACE.hair },
+  note: { marginTop: SPACE.xs },
 }));

@@ -11,7 +11,7 @@ import { useCrowd } from '@/hooks/spots/useCrowd';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { usePosition } from '@/stores/position';
 import { formatDistance } from '@/utils/words/formatDistance';
-import { secondName, townText } from '@/utils/words/spotWords';
+import { secondName, shownName, townText } from '@/utils/words/spotWords';
 import { activityTags, crowdTags, standingTags, typeTag } from './spotTags';
 
 export function SpotHeading({ spot }: { spot: Spot }): ReactElement {
@@ -25,7 +25,7 @@ export function SpotHeading({ spot }: { spot: Spot }): ReactElement {
     <View style={styles.heading}>
       <View>
         <Txt variant="title" role="heading" selectable>
-          {spot.name}
+          {shownName(spot, language)}
         </Txt>
         {second !== null && <Txt variant="name">{second}</Txt>}
         <Txt tone="muted">{[townText(spot, language), away].filter(Boolean).join(' · ')}</Txt>

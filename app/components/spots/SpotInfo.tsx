@@ -1,5 +1,4 @@
 import { formatPosition } from '@waterspot/core/geo/position';
-import { noteInEnglish } from '@waterspot/core/spots/starterNotes';
 import type { Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +35,6 @@ export function SpotInfo({ spot }: { spot: Spot }): ReactElement {
   const parking = [spot.hasParking !== 'unknown' && t(`parking.${spot.hasParking}`), spot.parking]
     .filter(Boolean)
     .join(' · ');
-  const readable = (note: string): string => (language === 'en' ? noteInEnglish(note) : note);
   const publishers = new Map(Object.entries(t('sources', { returnObjects: true })));
   const sources = spot.source?.split('|').map((source) => publishers.get(source) ?? source);
   return (
@@ -44,7 +42,7 @@ export function SpotInfo({ spot }: { spot: Spot }): ReactElement {
       {spot.hazards === null ? (
         <Notice icon="warning-outline" title={t('info.hazards')} text={t('info.noHazardText')} />
       ) : (
-        <Notice icon="warning" tone="danger" title={t('info.hazards')} text={readable(spot.hazards)} />
+        <Notice icon="warning" tone="danger" title={t('info.hazards')} text={spot.hazards} />
       )}
       <Fact
         icon="depth"
@@ -62,11 +60,7 @@ export function SpotInfo({ spot }: { spot: Spot }): ReactElement {
         label={t('info.waterQuality')}
         value={spot.waterQuality && t(`quality.${spot.waterQuality}`)}
       />
-      <Fact
-        icon="document-text-outline"
-        label={t('info.description')}
-        value={spot.description && readable(spot.description)}
-      />
+      <Fact icon="document-text-outline" label={t('info.description')} value={spot.description} />
       {spot.verified && (
         <Txt variant="caption" tone="muted">
           {t('verifiedMeaning')}

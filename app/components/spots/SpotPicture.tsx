@@ -6,13 +6,15 @@ import { Icon } from '@/components/ui/Icon';
 import { SIZE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/ui/usePalette';
 
-/** The picture at a card's left: the spot's photo, over the type's glyph for when there is none or no signal. */
-export function SpotPicture({ spot }: { spot: Spot }): ReactElement {
+/** The spot's photo at a card's left, if it has one, over the type's glyph for when there is no signal. */
+export function SpotPicture({ spot }: { spot: Spot }): ReactElement | null {
   const backgroundColor = usePalette()[`${spot.type}Tint`];
+  const [first] = spot.mediaIds;
+  if (first === undefined) return null;
   return (
     <View style={[styles.picture, { backgroundColor }]}>
       <Icon name={spot.type} size="xl" tone={spot.type} />
-      {spot.mediaIds[0] !== undefined && <MediaThumb id={spot.mediaIds[0]} />}
+      <MediaThumb id={first} />
     </View>
   );
 }

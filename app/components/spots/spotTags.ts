@@ -1,8 +1,9 @@
 import type { CrowdReading } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
+import { isGrave, type DangerZone } from '@waterspot/core/zones/zones';
 import type { TagLook } from '@/components/ui/Tag';
 import { i18n } from '@/locales';
-import { ACTIVITY_ICONS, crowdText } from '@/utils/words/spotWords';
+import { ACTIVITY_ICONS, crowdText, isDanger, YES_NO_FACTS } from '@/utils/words/spotWords';
 
 const when = (condition: unknown, tag: () => TagLook): TagLook[] => (condition ? [tag()] : []);
 
@@ -10,14 +11,35 @@ export function typeTag({ type }: Spot): TagLook {
   return { text: i18n.t(`type.${type}`), icon: type, tone: type };
 }
 
-export function activityTags({ activities }: Spot): TagLook[] {
-  return activities.map((activity) => ({ text: i18n.t(`activity.${activity}`), icon: ACTIVITY_ICONS[activity] }));
+export function activityTags({ activities, type }: Spot): TagLook[] {
+  return activities.map((each) => ({ text: i18n.t(`activity.${each}`), icon: ACTIVITY_ICONS[each], tone: type }));
 }
 
-export function riskTags({ hazards, depthM }: Spot): TagLook[] {
+/** `zones` are those near the spot, gravest first. */
+export function warningTags({ hazards, cautions, pin }: Spot, [gravest]: readonly DangerZone[]): TagLook[] {
+  const danger = (text: string): TagLook => ({ text, icon: 'warning', tone: 'danger' });
   return [
-    ...when(hazards, () => ({ text: i18n.t('spot:hazard'), icon: 'warning', tone: 'danger' })),
-    ...when(depthM !== null, () => ({ text: i18n.t('spot:depthTag', { depth: depthM }) })),
+    ...(gravest && isGrave(gravest.kind) ? [danger(i18n.t(`zones:near.${gravest.kind}`))] : []),
+    ...when(hazards, () => danger(i18n.t('spot:hazard'))),
+    ...cautions.map((caution) => {
+      const text = i18n.t(`spot:cautions.${caution}.title`);
+      return isDanger(caution) ? danger(text) : { text };
+    }),
+    ...(pin === 'offshore' || pin === 'port'
+      ? [{ text: i18n.t(`spot:pins.${pin}.title`), icon: 'boat-outline' } as const]
+      : []),
+  ];
+}
+
+export function factTags(spot: Spot): TagLook[] {
+  const { depthM, usualDepthM } = spot;
+  const depth = depthM ?? usualDepthM;
+  return [
+    ...when(depth, () => ({ text: i18n.t(depthM === null ? 'spot:usualDepthTag' : 'spot:depthTag', { depth }) })),
+    ...YES_NO_FACTS.flatMap((fact) => {
+      const answer = spot[fact];
+      return answer === 'unknown' ? [] : [{ text: i18n.t(`spot:answers.${fact}.${answer}`) }];
+    }),
   ];
 }
 

@@ -2,7 +2,8 @@ import type { Position } from '@waterspot/core/geo/position';
 import { localityOf, type Language } from '@waterspot/core/places/locality';
 import { romanName } from '@waterspot/core/search/romanName';
 import type { CrowdReading } from '@waterspot/core/spots/crowd';
-import type { Activity, Spot } from '@waterspot/core/spots/spot';
+import type { YesNoFactName } from '@waterspot/core/spots/fields';
+import type { Activity, Caution, Spot } from '@waterspot/core/spots/spot';
 import type { IconName } from '@/constants/icons';
 import { i18n } from '@/locales';
 
@@ -13,15 +14,25 @@ export const ACTIVITY_ICONS: Record<Activity, IconName> = {
   play: 'swim',
 };
 
-/** Where there is room for one name only, the one that the user can read. */
+export const ANSWER_ICONS: Record<YesNoFactName, IconName> = {
+  hasParking: 'car-outline',
+  hasToilet: 'toilet',
+  managed: 'help-buoy-outline',
+};
+
+export const YES_NO_FACTS = Object.keys(ANSWER_ICONS) as readonly YesNoFactName[];
+
+/** Red is kept for what can hurt. */
+export const isDanger = (caution: Caution): boolean => caution !== 'booking';
+
+/** The name that the user can read. */
 export function shownName(spot: Pick<Spot, 'name'>, language: Language): string {
   return language === 'ko' ? spot.name : romanName(spot.name);
 }
 
-/** The romanised name to put under the Korean one, where it adds something. */
+/** The Korean name to put under a romanised one, for showing to a driver. */
 export function secondName(spot: Pick<Spot, 'name'>, language: Language): string | null {
-  const name = shownName(spot, language);
-  return name === spot.name ? null : name;
+  return shownName(spot, language) === spot.name ? null : spot.name;
 }
 
 export function townText(place: Position & { address?: string | null }, language: Language): string {
