@@ -1,3 +1,5 @@
+import { countyAt } from './counties';
+
 export interface Position {
   lat: number;
   lng: number;
@@ -10,7 +12,7 @@ export interface Box {
   north: number;
 }
 
-/** Where a spot may lie: Marado to the east-coast border, Baengnyeongdo to Dokdo. */
+/** The box around Korea: Marado to the east-coast border, Baengnyeongdo to Dokdo. */
 export const KOREA: Box = { west: 124.5, south: 33.0, east: 132.0, north: 38.7 };
 
 const EARTH_RADIUS_M = 6_371_008.8;
@@ -21,8 +23,9 @@ export function isInBox(box: Box, { lat, lng }: Position): boolean {
   return lat >= box.south && lat <= box.north && lng >= box.west && lng <= box.east;
 }
 
+/** Where a spot may lie: on South Korea's land, or in the sea near it. */
 export function isInKorea(position: Position): boolean {
-  return isInBox(KOREA, position);
+  return isInBox(KOREA, position) && countyAt(position) !== null;
 }
 
 /** Straight-line (great-circle) distance in metres. */

@@ -1,3 +1,5 @@
+import { countyAt } from '../geo/counties';
+import { nearestOf } from '../geo/flat';
 import type { Position } from '../geo/position';
 import { PROVINCES, type Province } from './provinces';
 import { TOWN_OFFICES } from './townOffices';
@@ -17,22 +19,16 @@ export function cityOf(town: Town): string {
   return town.name.split(' ')[0]!;
 }
 
-/** A degree of longitude over one of latitude, in the middle of Korea. */
-const LONGITUDE_SCALE = 0.81;
-
-/** On a flat map, which is close enough to choose between offices and ten times quicker than a great circle. */
-export function nearestTown({ lat, lng }: Position): Town {
-  let nearest = TOWNS[0]!;
-  let least = Infinity;
-  for (let i = 0; i < TOWNS.length; i++) {
-    const town = TOWNS[i]!;
-    const northward = town.lat - lat;
-    const eastward = (town.lng - lng) * LONGITUDE_SCALE;
-    const squared = northward * northward + eastward * eastward;
-    if (squared < least) {
-      least = squared;
-      nearest = town;
-    }
-  }
-  return nearest;
+/** `경기도 가평군`, by which the other tables know a town. */
+export function fullNameOf(town: Town): string {
+  return `${town.province.name} ${town.name}`;
 }
+
+const BY_FULL_NAME = new Map(TOWNS.map((town) => [fullNameOf(town), town]));
+
+/** The town that holds the position or, at sea, the one with the nearest shore. Abroad, the nearest office. */
+export function townAt(position: Position): Town {
+  return BY_FULL_NAME.get(countyAt(position) ?? '') ?? nearestOf(position, TOWNS);
+}
+
+export { townAt as nearestTown };

@@ -1,5 +1,5 @@
 import type { Position } from '../geo/position';
-import { TOWNS, type Town } from './towns';
+import { fullNameOf, TOWNS, type Town } from './towns';
 import offices from './townshipOffices.json';
 
 /** An 읍, 면 or 동, at its office. Numbered 동 (역삼1동, 역삼2동) are one, at their mean. */
@@ -16,7 +16,7 @@ const OFFICES = offices as unknown as Record<string, Office[]>;
 const BY_TOWN = new Map<Town, Township[]>(
   TOWNS.map((town) => [
     town,
-    OFFICES[`${town.province.name} ${town.name}`]!.map((office) => ({
+    OFFICES[fullNameOf(town)]!.map((office) => ({
       town,
       name: office[0],
       lat: office[1],

@@ -1,5 +1,5 @@
 import { metresBetween, type Position } from '@waterspot/core/geo/position';
-import { nearestTown } from '@waterspot/core/places/towns';
+import { townAt } from '@waterspot/core/places/towns';
 import { seoulClock } from '@waterspot/core/seoulTime';
 import { HOUR_MS } from '@waterspot/core/spots/crowd';
 import { mergeForecasts } from '@waterspot/core/weather/days';
@@ -39,7 +39,7 @@ async function cellWeather(read: ReadFeed, position: Position, now: number) {
 async function nearbyWeather(read: ReadFeed, spot: Position, now: number) {
   const own = await cellWeather(read, spot, now);
   if (!own.isMasked) return { ...own, ashore: null };
-  const town = nearestTown(spot);
+  const town = townAt(spot);
   const ashore = { name: town.name, distanceM: Math.round(metresBetween(spot, town)) };
   return { ...(await cellWeather(read, town, now)), ashore };
 }
