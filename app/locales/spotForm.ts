@@ -20,6 +20,7 @@ export const spotForm = wording(
       coordinates: 'Coordinates',
       example: 'Such as 37.12345, 127.12345',
       unconfirmed: 'Confirm the pin, or move it to the spot.',
+      abroad: 'The pin is outside South Korea, or too far out at sea. Move it to the spot.',
       missing: 'Place the pin, or enter coordinates in South Korea.',
     },
     publish: 'Publish spot',
@@ -34,7 +35,10 @@ export const spotForm = wording(
     none: 'You have not added a spot yet',
     noneHint: 'Know a place that is not on the map? One photo is enough.',
     add: 'Add a spot',
-    errors: { catalogue_full: 'The map cannot take more spots at the moment.' },
+    errors: {
+      catalogue_full: 'The map cannot take more spots at the moment.',
+      outside_korea: 'That would put the pin outside South Korea.',
+    },
   },
   {
     name: '이름',
@@ -55,6 +59,7 @@ export const spotForm = wording(
       coordinates: '좌표',
       example: '예: 37.12345, 127.12345',
       unconfirmed: '핀 위치를 확인하거나 장소로 옮겨 주세요.',
+      abroad: '핀이 한국 밖이나 너무 먼 바다에 있어요. 장소로 옮겨 주세요.',
       missing: '핀을 놓거나 국내 좌표를 입력해 주세요.',
     },
     publish: '장소 등록',
@@ -69,6 +74,9 @@ export const spotForm = wording(
     none: '아직 등록한 장소가 없어요',
     noneHint: '지도에 없는 곳을 알고 있나요? 사진 한 장이면 충분해요.',
     add: '장소 등록',
-    errors: { catalogue_full: '지금은 지도에 장소를 더 등록할 수 없어요.' },
+    errors: {
+      catalogue_full: '지금은 지도에 장소를 더 등록할 수 없어요.',
+      outside_korea: '핀이 한국 밖에 놓이게 돼요.',
+    },
   },
 );

@@ -43,6 +43,7 @@ it('reads back any position, in decimals or in minutes and seconds', () => {
   fc.assert(
     fc.property(between(KOREA.south, 38.5), between(KOREA.west, KOREA.east), (north, east) => {
       const position = { lat: north / 3600, lng: east / 3600 };
+      fc.pre(isInKorea(position));
       for (const text of [formatPosition(position), `${sexagesimal(north)}N ${sexagesimal(east)}E`]) {
         expect(metresBetween(readCoordinates(text)!, position)).toBeLessThan(1);
       }

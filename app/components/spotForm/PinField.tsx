@@ -43,7 +43,10 @@ export function PinField({ control }: { control: FactsControl }): ReactElement {
     lng.onChange(position?.lng ?? null);
   };
 
-  const invalid = latState.invalid || lngState.invalid || (pin !== null && !isInKorea(pin));
+  const abroad = pin !== null && !isInKorea(pin);
+  // Of a pin that is there, only its being abroad can be wrong.
+  const invalid = pin === null ? latState.invalid || lngState.invalid : abroad;
+  const fault = abroad ? 'pin.abroad' : offered ? 'pin.unconfirmed' : 'pin.missing';
   const guidance = (): string => {
     if (offered) return t('pin.suggested');
     if (!canDrawMap()) return t('pin.noMap');
@@ -51,7 +54,7 @@ export function PinField({ control }: { control: FactsControl }): ReactElement {
   };
 
   return (
-    <Field label={t('pin.label')} error={invalid ? t(offered ? 'pin.unconfirmed' : 'pin.missing') : undefined}>
+    <Field label={t('pin.label')} error={invalid ? t(fault) : undefined}>
       {canDrawMap() && (
         <Measured style={styles.map}>
           {(size) => (

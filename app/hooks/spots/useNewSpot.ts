@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { MEDIA_RULES } from '@waterspot/core/media/rules';
 import { spotTest } from '@waterspot/core/spots/filter';
-import { likelyDuplicate } from '@waterspot/core/spots/newSpot';
-import { spotFactsSchema, type SpotReply } from '@waterspot/core/spots/schemas';
+import { likelyDuplicate, newSpotFormSchema } from '@waterspot/core/spots/newSpot';
+import type { spotFactsSchema, SpotReply } from '@waterspot/core/spots/schemas';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function useNewSpot(onPublished: (spot: SpotReply) => void): NewSpotForm 
 
   const draft = useDraftForm({
     name: DRAFT,
-    schema: spotFactsSchema,
+    schema: newSpotFormSchema,
     defaults: {
       name: '',
       activities: [],

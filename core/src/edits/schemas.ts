@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { IN_KOREA } from '../spots/inKorea';
 import { spotFactsSchema, spotReplySchema } from '../spots/schemas';
 import { optionalText, text } from '../text';
 import { FACT_NAMES, type FactChanges, type FactName } from './changes';
@@ -11,7 +12,7 @@ export type EditStatus = (typeof EDIT_STATUSES)[number];
 const reason = text(EDIT_LIMITS.reasonMin, EDIT_LIMITS.reasonMax);
 
 /** The Request Edit form: all of a spot's facts, and why they should change. */
-export const editFormSchema = spotFactsSchema.extend({ reason });
+export const editFormSchema = spotFactsSchema.extend({ reason }).check(IN_KOREA);
 
 export const editRequestInputSchema = z.object({
   // `partial` alone would fill a left-out field with its default, and so ask for it to be erased.

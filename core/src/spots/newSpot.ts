@@ -1,11 +1,15 @@
 import { nearestTo, type Position } from '../geo/position';
 import { MEDIA_RULES, mediaIdsSchema } from '../media/rules';
 import { pageOf } from '../paging';
+import { IN_KOREA } from './inKorea';
 import { spotFactsSchema, spotReplySchema } from './schemas';
 
 export const DUPLICATE_RADIUS_M = 50;
 
-export const newSpotSchema = spotFactsSchema.extend({ mediaIds: mediaIdsSchema(MEDIA_RULES.spot) });
+/** The Add Spot form, which keeps its photo apart. */
+export const newSpotFormSchema = spotFactsSchema.check(IN_KOREA);
+
+export const newSpotSchema = spotFactsSchema.extend({ mediaIds: mediaIdsSchema(MEDIA_RULES.spot) }).check(IN_KOREA);
 
 export const ownSpotsSchema = pageOf(spotReplySchema);
 

@@ -1,5 +1,7 @@
 import { differingNames, pickFacts, type FactChanges } from '@waterspot/core/edits/changes';
 import type { EditDecision, EditRequest } from '@waterspot/core/edits/schemas';
+import { isInKorea, type Position } from '@waterspot/core/geo/position';
+import { OUTSIDE_KOREA } from '@waterspot/core/spots/inKorea';
 import type { Viewer } from '../accounts/sessions';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
@@ -16,6 +18,12 @@ interface NewEdit {
   reason: string;
 }
 
+/** A request may hold half a position. A spot that already lies abroad can still have its other facts changed. */
+function refuseMoveAbroad(spot: Position, { lat = spot.lat, lng = spot.lng }: FactChanges): void {
+  const moves = lat !== spot.lat || lng !== spot.lng;
+  if (moves && !isInKorea({ lat, lng })) throw new Refusal(400, 'outside_korea', OUTSIDE_KOREA);
+}
+
 export async function requestEdit(
   context: Context,
   requester: Viewer,
@@ -23,6 +31,7 @@ export async function requestEdit(
   key: WriteKey,
 ): Promise<EditRequest> {
   const spot = await requireVisibleSpot(context, requester, spotId);
+  refuseMoveAbroad(spot, changes);
   const createdAt = context.now();
   const { id } = await context.db.transaction().execute((trx) =>
     writeOnce(trx, key, createdAt, async () => {
@@ -66,6 +75,8 @@ export async function decideEdit(
       .execute();
     if (status === 'approved') {
       const { spotId, changes } = request;
+      const spot = trx.selectFrom('spots').select(['lat', 'lng']).where('id', '=', spotId);
+      refuseMoveAbroad(await spot.executeTakeFirstOrThrow(), changes);
       await writer.update(spotId, { ...changes, updatedAt: reviewedAt });
       if (changes.type) await context.events.require('spotRetyped', { writer, spotId, type: changes.type });
     }
