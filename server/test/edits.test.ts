@@ -28,6 +28,13 @@ const mine = async () => (await member.get('/edit-requests')).body.items;
 const pending = async () => (await operator.get('/operator/edit-requests')).body.items;
 
 describe('asking for an edit', () => {
+  it("lists a member's requests for one spot", async () => {
+    const [other] = await server.addSpots([{}]);
+    const { id } = (await ask({ depthM: 5 })).body;
+    await member.post(`/spots/${other!.id}/edit-requests`, { changes: { depthM: 5 }, reason });
+    expect((await member.get(`/edit-requests?spotId=${spotId}`)).body.items).toMatchObject([{ id }]);
+  });
+
   it('stores only what really changes, with the old values, and leaves the spot alone', async () => {
     const { status, body } = await ask({ depthM: 5, hazards: ' Slippery rocks ', activities: ['play', 'snorkel'] });
     expect([status, body.status, body.changes, body.before]).toEqual([201, 'pending', { depthM: 5 }, { depthM: 3 }]);

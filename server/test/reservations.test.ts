@@ -101,3 +101,17 @@ test("a leaving member's reservations and favorites go, and nobody else's", asyn
     expect(await context.db.selectFrom(table).select('userId').execute()).toEqual([{ userId: bo.id }]);
   }
 });
+
+test.each([1, 2, 20])('by visit, coming ones lead, soonest first, in pages of %i', async (limit) => {
+  const { server, ana, visit } = await setUp();
+  for (const day of [22, 18, 25, 20, 19, 21]) await ana.post('/reservations', visit({ date: `2027-07-${day}` }));
+  server.clock.set('2027-07-21T18:00:00+09:00');
+  const days = [];
+  for (let cursor = ''; ;) {
+    const { items, nextCursor } = (await ana.get(`/reservations?order=visit&limit=${limit}${cursor}`)).body;
+    days.push(...items.map(({ date }: any) => Number(date.slice(-2))));
+    if (nextCursor === null) break;
+    cursor = `&cursor=${nextCursor}`;
+  }
+  expect(days).toEqual([21, 22, 25, 20, 19, 18]);
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { authoredSchema } from '../content/authored';
+import { writeKeySchema } from '../content/receipt';
 import { mediaIdSchema, mediaKind } from '../media/rules';
 import { PAGE_LIMITS } from '../paging';
 import { text } from '../text';
@@ -21,7 +22,9 @@ export const newMessageSchema = typedMessageSchema.extend({
   roomId: roomIdSchema,
   mediaId: mediaIdSchema.refine((id) => mediaKind(id) === 'photo', 'Must be a photo').nullish(),
   /** Sent again unchanged after a lost acknowledgement, it gives the first message back. */
-  key: z.string().max(100).optional(),
+  key: writeKeySchema.optional(),
+  /** As `key`, but it makes one message whatever is changed, and `GET /receipts/:key` says whether it arrived. */
+  draftKey: writeKeySchema.optional(),
 });
 
 export const chatMessageSchema = authoredSchema.extend({

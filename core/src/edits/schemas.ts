@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { IN_KOREA } from '../spots/inKorea';
+import { idSchema, pageQuerySchema } from '../paging';
 import { spotFactsSchema, spotReplySchema } from '../spots/schemas';
 import { optionalText, text } from '../text';
 import { FACT_NAMES, type FactChanges, type FactName } from './changes';
@@ -19,6 +20,10 @@ export const editRequestInputSchema = z.object({
   changes: spotFactsSchema.required().partial().strict(),
   reason,
 });
+
+export const myEditsQuerySchema = pageQuerySchema.extend({ spotId: idSchema.optional() });
+
+export type MyEditsQuery = z.output<typeof myEditsQuerySchema>;
 
 export const editDecisionSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('approved'), note: optionalText(EDIT_LIMITS.noteMax) }),

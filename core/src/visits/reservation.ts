@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageOf, idSchema } from '../paging';
+import { idSchema, pageOf, pageQuerySchema } from '../paging';
 import { SLOT_LIMITS } from './slots';
 
 export const PARTY_LIMITS = { least: 1, most: 20 } as const;
@@ -18,6 +18,11 @@ export const reservationSchema = z.object({
   ...newReservationSchema.shape,
   status: z.enum(['active', 'cancelled']),
   createdAt: z.string(),
+});
+
+export const reservationQuerySchema = pageQuerySchema.extend({
+  /** `visit`: from today on, soonest first, and then the past ones, latest first. */
+  order: z.enum(['newest', 'visit']).default('newest'),
 });
 
 export const reservationPageSchema = pageOf(reservationSchema);

@@ -38,13 +38,13 @@ async function nextSeq(trx: Db, roomId: RoomId): Promise<number> {
 export function storeMessage(
   { db, now }: Context,
   author: Viewer,
-  { roomId, text, mediaId = null, key }: NewMessage,
+  { roomId, text, mediaId = null, key, draftKey }: NewMessage,
 ): Promise<{ message: ChatMessage; repeated: boolean }> {
   const createdAt = now();
   return db.transaction().execute(async (trx) => {
     const { id, repeated } = await writeOnce(
       trx,
-      writeKey(author.id, key, ['chat', roomId, text, mediaId]),
+      writeKey(author.id, { key, draftKey }, ['chat', roomId, text, mediaId]),
       createdAt,
       async () => {
         await checkMaySend(trx, author.id, createdAt);

@@ -1,5 +1,5 @@
 import { differingNames, pickFacts, type FactChanges } from '@waterspot/core/edits/changes';
-import type { EditRequest, PendingEdit } from '@waterspot/core/edits/schemas';
+import type { EditRequest, MyEditsQuery, PendingEdit } from '@waterspot/core/edits/schemas';
 import type { Paged, PageQuery } from '@waterspot/core/paging';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
@@ -35,8 +35,9 @@ export async function readEdit(db: Db, id: string): Promise<EditRequest> {
   return present(row);
 }
 
-export function editsBy(db: Db, requesterId: string, page: PageQuery): Promise<Paged<EditRequest>> {
-  return readPage(requests(db).where('requesterId', '=', requesterId), 'editRequests.id', page, present);
+export function editsBy(db: Db, requesterId: string, { spotId, ...page }: MyEditsQuery): Promise<Paged<EditRequest>> {
+  const own = requests(db).where('requesterId', '=', requesterId);
+  return readPage(spotId === undefined ? own : own.where('spotId', '=', spotId), 'editRequests.id', page, present);
 }
 
 /** Oldest first. */

@@ -2,6 +2,7 @@ import {
   editDecisionSchema,
   editRequestInputSchema,
   editRequestSchema,
+  myEditsQuerySchema,
   pendingEditSchema,
 } from '@waterspot/core/edits/schemas';
 import { idSchema, pageOf, pageQuerySchema } from '@waterspot/core/paging';
@@ -43,7 +44,7 @@ export function editRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'List my edit requests, newest first',
         tags: ['edit requests'],
-        querystring: pageQuerySchema,
+        querystring: myEditsQuerySchema,
         response: { 200: pageOf(editRequestSchema) },
       },
     },

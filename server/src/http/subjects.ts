@@ -10,7 +10,7 @@ import { moderationRoutes } from '../moderation/routes';
 import { reviewRoutes } from '../reviews/routes';
 import { visitRoutes } from '../visits/routes';
 import { weatherRoutes } from '../weather/routes';
-import { expireReceipts } from '../content/receipts';
+import { receiptRoutes } from '../content/receipts';
 import { memberSpotRoutes } from '../spots/memberRoutes';
 import type { Context } from '../context';
 import { catalogueRoutes } from '../spots/catalogueRoutes';
@@ -26,7 +26,7 @@ export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<
   describeApi,
   guardAccess,
   limitRequests,
-  expireReceipts,
+  receiptRoutes,
   systemRoutes,
   spotRoutes,
   catalogueRoutes,

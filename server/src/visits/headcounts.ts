@@ -42,7 +42,7 @@ export async function reportHeadcount(
   key: WriteKey,
 ): Promise<HeadcountReport> {
   await requireListedSpot(context, spotId);
-  const report = { id: key ?? randomId(), spotId, count };
+  const report = { id: key?.draftId ?? key?.tryId ?? randomId(), spotId, count };
   await writeVisits(context, spotId, async (trx) => {
     const time = context.now();
     const added = await trx

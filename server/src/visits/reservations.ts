@@ -81,6 +81,34 @@ export function reservationsOf(db: Db, userId: string, page: PageQuery): Promise
   return readPage(heldBy(db, userId), 'id', page, present);
 }
 
+/** From today on, soonest first, and then the past ones, latest first. */
+export async function reservationsByVisit(
+  { db, now }: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Paged<Reservation>> {
+  const today = seoulClock(now()).date;
+  const last = cursor === undefined ? undefined : await heldBy(db, userId).where('id', '=', cursor).executeTakeFirst();
+  const part = (past: boolean) => {
+    const direction = past ? 'desc' : 'asc';
+    return heldBy(db, userId)
+      .where('date', past ? '<' : '>=', today)
+      .$if(last !== undefined, (query) =>
+        query.where(({ eb, refTuple, tuple }) =>
+          eb(refTuple('date', 'hour', 'id'), past ? '<' : '>', tuple(last!.date, last!.hour, last!.id)),
+        ),
+      )
+      .orderBy('date', direction)
+      .orderBy('hour', direction)
+      .orderBy('id', direction)
+      .limit(limit + 1)
+      .execute();
+  };
+  const rows = [...(last && last.date < today ? [] : await part(false)), ...(await part(true))];
+  const items = rows.slice(0, limit).map(present);
+  return { items, nextCursor: rows.length > limit ? items.at(-1)!.id : null };
+}
+
 export async function daySlots(context: Context, spotId: string, date: string, userId?: string): Promise<DaySlots> {
   requireValley(await requireListedSpot(context, spotId));
   const thatDay = context.db.selectFrom('reservations').where((eb) => eb.and({ spotId, date, status: 'active' }));

@@ -1,10 +1,11 @@
-import { idSchema, pageQuerySchema } from '@waterspot/core/paging';
+import { idSchema } from '@waterspot/core/paging';
 import { headcountReportSchema, headcountSchema } from '@waterspot/core/visits/headcount';
 import {
   daySchema,
   daySlotsSchema,
   newReservationSchema,
   reservationPageSchema,
+  reservationQuerySchema,
   reservationSchema,
 } from '@waterspot/core/visits/reservation';
 import { z } from 'zod';
@@ -19,6 +20,7 @@ import {
   cancelReservation,
   daySlots,
   eraseReservationsOf,
+  reservationsByVisit,
   reservationsOf,
   reserve,
 } from './reservations';
@@ -74,13 +76,16 @@ export function visitRoutes(api: Api, context: Context): void {
     {
       config: MEMBERS,
       schema: {
-        summary: 'Your reservations, newest first',
+        summary: 'Your reservations, newest first or by the date of the visit',
         tags,
-        querystring: pageQuerySchema,
+        querystring: reservationQuerySchema,
         response: { 200: reservationPageSchema },
       },
     },
-    (request) => reservationsOf(context.db, memberOf(request).id, request.query),
+    (request) =>
+      request.query.order === 'visit'
+        ? reservationsByVisit(context, memberOf(request).id, request.query)
+        : reservationsOf(context.db, memberOf(request).id, request.query),
   );
 
   api.post(

@@ -86,6 +86,7 @@ const liking = async (things: Things) => ({ targetType: 'post', targetId: await 
 export const ROUTES: Record<string, [Statuses, ((things: Things) => Call | Promise<Call>)?]> = {
   'GET /health': [anyone(200)],
   'GET /config': [anyone(200)],
+  'GET /receipts/{key}': [members(200), () => ({ ids: ['a'] })],
   'GET /catalogue': [anyone(200), () => ({ query: { epoch: 'a', since: '1', crowdTag: 'a', crowdPatch: 'yes' } })],
   'GET /zones': [anyone(200)],
   'GET /spots': [
