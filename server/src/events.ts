@@ -1,13 +1,15 @@
 import type { Target } from '@waterspot/core/content/authored';
-import type { SpotFacts } from '@waterspot/core/spots/spot';
+import type { Spot, SpotFacts } from '@waterspot/core/spots/spot';
 import type { SpotWriter } from './spots/writeSpots';
 
 /** What one subject tells the others, so that it need not import them. */
 interface Happenings {
   /** Inside the transaction that deletes an account: each subject erases or withdraws what it holds of the member. */
   memberLeaving: { writer: SpotWriter; userId: string };
-  /** Inside the transaction that approves the edit. */
+  /** Inside the transaction that approves an edit or updates from a file. */
   spotRetyped: { writer: SpotWriter; spotId: string; type: SpotFacts['type'] };
+  /** Inside the transaction that loads a starter list: each subject hands what it holds of the spot to the twin. */
+  spotRetired: { writer: SpotWriter; spotId: string; twin: Pick<Spot, 'id' | 'type'> | null };
   // The rest are told after their transaction has committed.
   sessionEnded: { sessionId: string };
   memberLeft: { userId: string };

@@ -8,5 +8,4 @@ const STARTER_SPOTS = 'data/starter-spots.csv';
 const here = dirname(fileURLToPath(import.meta.url));
 export const PACKAGE_ROOT = join(here, existsSync(join(here, '..', STARTER_SPOTS)) ? '..' : '../..');
 
-export const STARTER_SPOTS_FILE = join(PACKAGE_ROOT, STARTER_SPOTS);
 export const WEB_DIR = join(PACKAGE_ROOT, 'dist/web');

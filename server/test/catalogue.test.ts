@@ -5,7 +5,7 @@ import { fromRow } from '@waterspot/core/spots/rows';
 import { SPOT_LIMITS } from '@waterspot/core/spots/fields';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { loadStarterSpots } from '../src/import/importSpots';
+import { loadStarterSpots } from '../src/starter/loadStarterSpots';
 import { createCatalogue } from '../src/spots/catalogue';
 import { writeSpots } from '../src/spots/writeSpots';
 import { addMember } from './support/members';

@@ -1,14 +1,16 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { randomBytes } from 'node:crypto';
 import iconv from 'iconv-lite';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { importSpots, loadStarterSpots, previewImport } from '../src/import/importSpots';
-import { MAX_FILE_MB, parseSpotFile, readSpotFile, type ReadOptions } from '../src/import/readSpotFile';
-import { PACKAGE_ROOT } from '../src/paths';
-import { startTestServer, type TestServer } from './support/server';
+import { describe, expect, test } from 'vitest';
+import { parseSpotFile, type ReadOptions } from '../src/import/readSpotFile';
+import { MAX_FILE_MB } from '../src/import/sheet';
+import { MAX_UNPACKED_MB } from '../src/import/workbook';
+import { workbookOf } from './support/workbook';
 
 const AS_VALLEYS: ReadOptions = { type: 'valley', activities: ['play'] };
-const parse = (text: string, options = AS_VALLEYS) => parseSpotFile(Buffer.from(text), options);
+async function parse(content: string | Buffer, options = AS_VALLEYS) {
+  const file = await parseSpotFile(Buffer.from(content), options);
+  return { ...file, spots: file.spots.map(({ facts }) => facts) };
+}
 
 describe('reading a file', () => {
   const CSV = 'name,type,activities,lat,lng,depthM,hasParking\n똠방 계곡,valley,snorkel|play,37.5,127.25,1.5,yes\n';
@@ -28,6 +30,11 @@ describe('reading a file', () => {
     ['CP949', iconv.encode(CSV.replace('name', '계곡명').replace('lat,lng', '위도,경도'), 'cp949')],
     ['UTF-16 with tabs', iconv.encode(CSV.replaceAll(',', '\t'), 'utf16')],
     ['decomposed Hangul', CSV.normalize('NFD')],
+    ['a kind of place over the names', `번호,${CSV.replace('name', '계곡').replace('똠', '1,똠')}`],
+    [
+      'a workbook',
+      workbookOf({ Sheet1: CSV.split('\n').map((line) => line.split(',').map((cell) => Number(cell) || cell)) }),
+    ],
     ['capitals', CSV.toUpperCase()],
     ['semicolons and decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],
     ['a title and empty rows', `Valleys, 2026\n\n${CSV},,,,,,\n\n`],
@@ -35,12 +42,12 @@ describe('reading a file', () => {
       'Korean headers and words',
       '시군명,계곡명,관리기관명,유형,활동,위도(WGS84),경도(WGS84),수심(m),주차\n가평군,똠방 계곡,군청,계곡,"물놀이, 스노클링",37.5,127.25,1.5 m,가능',
     ],
-  ])('with %s', (_, content) => {
-    expect(parseSpotFile(Buffer.from(content))).toMatchObject({ spots: [SPOT], problems: [] });
+  ])('with %s', async (_, content) => {
+    expect(await parse(content, {})).toMatchObject({ spots: [SPOT], problems: [] });
   });
 
-  test('reports each bad row at the line where it starts', () => {
-    const { spots, problems } = parse(
+  test('reports each bad row at the line where it starts', async () => {
+    const { spots, problems } = await parse(
       [
         'A title',
         'name,lat,lng,depth,type,description',
@@ -76,15 +83,32 @@ describe('reading a file', () => {
     );
   });
 
-  test('takes the road address or else the lot address, and joins one given in parts', () => {
-    const either = parse('명칭,도로명주소,지번주소,위도,경도\n가나,큰길 1,아랫마을 2,37,127\n다라,,윗마을 3,37,127');
+  test('takes the road address or else the lot address, and joins one given in parts', async () => {
+    const either = await parse(
+      '명칭,도로명주소,지번주소,위도,경도\n가나,큰길 1,아랫마을 2,37,127\n다라,,윗마을 3,37,127',
+    );
     expect(either.spots.map(({ address }) => address)).toEqual(['큰길 1', '윗마을 3']);
-    const parts = parse('명칭,시도 주소,시군구 주소,이하 주소,위도,경도\n가나,경기도,가평군,-,37,127');
+    const parts = await parse('명칭,시도 주소,시군구 주소,이하 주소,위도,경도\n가나,경기도,가평군,-,37,127');
     expect(parts.spots[0].address).toBe('경기도 가평군');
   });
 
-  test('does not take centimetres for metres', () => {
-    expect(parse('name,lat,lng,수심(cm)\nShallow,37,127,80')).toMatchObject({
+  test('reads the official facts, in either language', async () => {
+    const facts = { usualDepthM: 0.8, hasToilet: 'yes', managed: 'no', pin: 'port', cautions: ['boats', 'tide'] };
+    const english = 'name,lat,lng,usualDepthM,hasToilet,managed,pin,cautions\nOne,37,127,0.8,yes,no,port,tide|boats';
+    const korean = '이름,위도,경도,평균수심(m),화장실,관리지역,핀,주의코드\n가나,37,127,0.8m,있음,N,항구,선박/물때';
+    for (const text of [english, korean]) expect((await parse(text)).spots).toMatchObject([facts]);
+  });
+
+  test('takes a chosen column for that field alone, whatever its header looks like', async () => {
+    const column = ['name=설명', 'latitude=y', 'LNG=X', 'depth=바닥까지'];
+    expect(await parse('마을명,설명,X,Y,바닥 까지\n윗마을,가나,127,37,2', { ...AS_VALLEYS, column })).toMatchObject({
+      spots: [{ name: '가나', description: null, lat: 37, lng: 127, depthM: 2 }],
+      unusedColumns: ['마을명'],
+    });
+  });
+
+  test('does not take centimetres for metres', async () => {
+    expect(await parse('name,lat,lng,수심(cm)\nShallow,37,127,80')).toMatchObject({
       spots: [{ depthM: null }],
       unusedColumns: ['수심(cm)'],
     });
@@ -97,56 +121,48 @@ describe('reading a file', () => {
     ['name,lat,lng\nOne,37,127', {}, '--type valley --activities'],
     ['계곡명,마을명,위도,경도\n가나,다라,37,127', AS_VALLEYS, 'Several columns could be the name'],
     ['name,lat,lng\n"Open,37,127\nNext,37,127', AS_VALLEYS, 'Line 2 has a quotation mark'],
+    ['번호,곳,경도,위도\n1,가나,127,37', AS_VALLEYS, '--column name=HEADER'],
+    ['name,lat,lng\nOne,37,127', { ...AS_VALLEYS, column: ['depthM=Deep'] }, 'no "Deep" column'],
+    ['name,lat,lng', { column: ['colour=Hue'] }, 'FIELD is one of name, lat'],
+    ['name,lat,lng', { column: ['name'] }, '--column FIELD=HEADER'],
     ['name,lat,lng', { encoding: 'klingon' }, 'Unknown --encoding'],
-  ])('refuses %j with %j', (text, options, message) => {
-    expect(() => parse(text, options)).toThrow(message);
+  ])('refuses %j with %j', async (text, options, message) => {
+    await expect(parse(text, options)).rejects.toThrow(message);
   });
 
-  test('refuses text that would come out garbled', () => {
+  test('refuses text that would come out garbled', async () => {
     const bytes = iconv.encode('name,lat,lng\n가나,37,127', 'cp949');
-    expect(() => parseSpotFile(bytes, { encoding: 'utf8' })).toThrow('Line 2 is not utf8 text');
+    await expect(parse(bytes, { encoding: 'utf8' })).rejects.toThrow('Line 2 is not utf8 text');
   });
 
-  test('refuses a file past the size limit', () => {
-    expect(() => parseSpotFile(Buffer.alloc(MAX_FILE_MB * 1024 * 1024 + 1))).toThrow(`larger than ${MAX_FILE_MB} MB`);
+  test('refuses a file past the size limit', async () => {
+    await expect(parse(Buffer.alloc(MAX_FILE_MB * 1024 * 1024 + 1))).rejects.toThrow(`larger than ${MAX_FILE_MB} MB`);
   });
 });
 
-describe('importing', () => {
-  let server: TestServer;
-  beforeEach(async () => void (server = await startTestServer()));
-  afterEach(() => server.close());
-  const listed = async () => (await server.context.catalogue.read()).listed;
-
-  test('adds nothing the second time, even after an edit and a removal', async () => {
-    const { spots } = parse('name,lat,lng\nOne,37,127\nTwo,37,127\nOne,37,127\nOne,36,127');
-    expect(await previewImport(server.context.db, spots)).toEqual({ added: 3, repeats: 1, known: 0 });
-    expect(await importSpots(server.context, spots)).toEqual({ added: 3, repeats: 1, known: 0 });
-
-    const [one, two] = await listed();
-    await server.updateSpot(one.id, { name: 'Renamed', lat: 37.1 });
-    await server.updateSpot(two.id, { removed: true });
-    expect(await importSpots(server.context, spots)).toEqual({ added: 0, repeats: 1, known: 3 });
-    expect((await listed()).map(({ name }) => name)).toEqual(['Renamed', 'One']);
+describe('reading a workbook', () => {
+  test('finds the sheet with the spots, numbers its rows as a spreadsheet does, and names the others', async () => {
+    const spots = [['Valleys'], [], [null, '계곡', '경도', '위도'], [null, '가나', 127.25, 37.5], [], [null, '다라']];
+    expect(await parse(workbookOf({ Notes: [['Read me']], Spots: spots, Blank: [] }))).toMatchObject({
+      spots: [{ name: '가나', lat: 37.5, lng: 127.25 }],
+      problems: [{ line: 6, name: '다라', cause: 'no position' }],
+      unusedSheets: ['Notes'],
+    });
   });
 
-  test('loads the starter spots once', async () => {
-    await loadStarterSpots(server.context);
-    await server.updateSpot((await listed())[0].id, { removed: true });
-    const before = await server.context.catalogue.read();
-    await loadStarterSpots(server.context);
-    expect((await server.context.catalogue.read()).revision).toBe(before.revision);
-    expect(await listed()).toHaveLength(1185);
-  });
+  function claimingTooMuch() {
+    const bytes = workbookOf({ Spots: [[randomBytes(150_000).toString('hex')]] });
+    bytes.writeUInt32LE((MAX_UNPACKED_MB + 1) * 1024 * 1024, bytes.lastIndexOf('PK\x01\x02') + 24);
+    return bytes;
+  }
 
-  const samples = join(PACKAGE_ROOT, '../shared/spots/import-files');
-
-  test.runIf(existsSync(samples))('takes public files as their publishers saved them', async () => {
-    const { spots, problems } = await readSpotFile(join(samples, 'gyeonggi_nature_sites.cp949.csv'), AS_VALLEYS);
-    expect(problems.map(({ cause }) => cause)).toEqual(Array(149).fill('no position'));
-    expect(await importSpots(server.context, spots)).toEqual({ added: 307, repeats: 25, known: 0 });
-    await expect(readSpotFile(join(samples, 'mof_beach_openings_2019.cp949.csv'), AS_VALLEYS)).rejects.toThrow(
-      'no latitude and longitude columns',
-    );
+  test.each([
+    ['is empty', workbookOf({ Spots: [] })],
+    ['not a readable .xlsx workbook', workbookOf({ Spots: [['name']] }).subarray(0, 200)],
+    ['unpacks to more than', claimingTooMuch()],
+    ['spans more than', workbookOf({ Spots: '<row r="900000"><c r="XFD900000"><v>1</v></c></row>' })],
+    ['spans more than', workbookOf({ Spots: '<row r="4000000000"></row>' })],
+  ])('refuses one with "%s"', async (message, bytes) => {
+    await expect(parse(bytes)).rejects.toThrow(message);
   });
 });

@@ -25,7 +25,7 @@ import { addLike, readLike, withdrawLikes } from './likes';
 import { listComments, readComment } from './readComments';
 import { listPosts, readPost } from './readPosts';
 import { publishComment, removeComment, reviseComment } from './writeComments';
-import { publishPost, removePost, revisePost } from './writePosts';
+import { publishPost, removePost, retagPosts, revisePost } from './writePosts';
 
 const tags = ['board'];
 const params = z.object({ id: idSchema });
@@ -185,4 +185,5 @@ export function boardRoutes(api: Api, context: Context): void {
   commentRoutes(api, context);
   likeRoutes(api, context);
   context.events.on('memberLeaving', ({ writer, userId }) => withdrawLikes(writer.trx, userId));
+  context.events.on('spotRetired', ({ writer, spotId, twin }) => twin && retagPosts(writer.trx, spotId, twin.id));
 }

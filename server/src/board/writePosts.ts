@@ -3,6 +3,7 @@ import type { Viewer } from '../accounts/sessions';
 import { eraseContent } from '../content/erase';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
+import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../errors';
 import { orderedId } from '../ids';
 import { attachMedia } from '../media/attach';
@@ -55,4 +56,8 @@ export async function revisePost(context: Context, author: Viewer, id: string, c
 export async function removePost({ db }: Context, author: Viewer, id: string): Promise<void> {
   await requireOwn(db, author, 'post', id);
   await db.transaction().execute((trx) => eraseContent(trx, { type: 'post', id }));
+}
+
+export async function retagPosts(trx: Db, spotId: string, twinId: string): Promise<void> {
+  await trx.updateTable('posts').set({ spotId: twinId }).where('spotId', '=', spotId).execute();
 }

@@ -5,9 +5,9 @@ import { OperatorError } from '../errors';
 import type { Api } from '../http/api';
 import { buildServer } from '../http/server';
 import { hasWebApp } from '../http/webApp';
-import { loadStarterSpots } from '../import/importSpots';
 import { WEB_DIR } from '../paths';
 import type { Settings } from '../settings';
+import { loadStarterSpots } from '../starter/loadStarterSpots';
 
 /** How long requests under way get to finish once the server is told to stop. */
 const SHUTDOWN_GRACE_MS = 10_000;

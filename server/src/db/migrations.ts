@@ -3,14 +3,15 @@ import { createAlertTables } from '../alerts/tables';
 import { createBoardTables } from '../board/tables';
 import { createChatTables } from '../chat/tables';
 import { createContentTables } from '../content/tables';
-import { createEditTables } from '../edits/tables';
+import { createEditTables, markEarlierCorrections } from '../edits/tables';
 import { createFavoriteTables } from '../favorites/tables';
 import { createMediaTables } from '../media/tables';
 import { createModerationTables } from '../moderation/tables';
-import { createReviewTables } from '../reviews/tables';
+import { allowSpareReviews, createReviewTables } from '../reviews/tables';
 import { createVisitTables } from '../visits/tables';
 import { createWeatherTables } from '../weather/tables';
 import { addFactColumns, createRevisionLog, createSpotTables } from '../spots/tables';
+import { createStarterTables } from '../starter/tables';
 import { createSystemTables } from '../system/tables';
 import { createZoneTables } from '../zones/tables';
 import type { Db } from './tables';
@@ -34,4 +35,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   spotFacts: addFactColumns,
   revisionLog: createRevisionLog,
   zones: createZoneTables,
+  starterLists: createStarterTables,
+  spareReviews: allowSpareReviews,
+  earlierCorrections: markEarlierCorrections,
 };

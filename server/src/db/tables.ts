@@ -12,12 +12,14 @@ import type { ReviewTables } from '../reviews/tables';
 import type { VisitTables } from '../visits/tables';
 import type { WeatherTables } from '../weather/tables';
 import type { SpotTables } from '../spots/tables';
+import type { StarterTables } from '../starter/tables';
 import type { SystemTables } from '../system/tables';
 import type { ZoneTables } from '../zones/tables';
 
 /** Every subject's tables. Times are epoch milliseconds in `bigint` columns, and booleans are 0 or 1. */
 export type Tables = SystemTables &
   SpotTables &
+  StarterTables &
   ZoneTables &
   AccountTables &
   ContentTables &

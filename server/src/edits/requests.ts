@@ -1,15 +1,17 @@
-import { differingNames, pickFacts, type FactChanges } from '@waterspot/core/edits/changes';
+import { differingNames, namesIn, pickFacts, type FactChanges } from '@waterspot/core/edits/changes';
 import type { EditDecision, EditRequest } from '@waterspot/core/edits/schemas';
 import { isInKorea, type Position } from '@waterspot/core/geo/position';
 import { OUTSIDE_KOREA } from '@waterspot/core/spots/inKorea';
 import type { Viewer } from '../accounts/sessions';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
+import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { orderedId } from '../ids';
 import { alreadyDecided } from '../moderation/verdicts';
 import { requireVisibleSpot } from '../spots/lookup';
 import { writeSpots } from '../spots/writeSpots';
+import { correctedWith } from './corrected';
 import { readEdit } from './queries';
 
 interface NewEdit {
@@ -77,7 +79,8 @@ export async function decideEdit(
       const { spotId, changes } = request;
       const spot = trx.selectFrom('spots').select(['lat', 'lng']).where('id', '=', spotId);
       refuseMoveAbroad(await spot.executeTakeFirstOrThrow(), changes);
-      await writer.update(spotId, { ...changes, updatedAt: reviewedAt });
+      const corrected = await correctedWith(trx, spotId, namesIn(changes));
+      await writer.update(spotId, { ...changes, corrected, updatedAt: reviewedAt });
       if (changes.type) await context.events.require('spotRetyped', { writer, spotId, type: changes.type });
     }
     return readEdit(trx, id);
@@ -87,11 +90,19 @@ export async function decideEdit(
 }
 
 /** Nothing can be applied to a removed spot, so its requests do not wait for an operator. */
-export async function rejectIfRemoved({ db, now }: Context, spotId: string): Promise<void> {
+export async function rejectIfRemoved({ db, now }: Pick<Context, 'db' | 'now'>, spotId: string): Promise<void> {
   await db
     .updateTable('editRequests')
     .set({ status: 'rejected', reviewedAt: now() })
     .where('status', '=', 'pending')
     .where('spotId', 'in', db.selectFrom('spots').select('id').where('id', '=', spotId).where('removed', '=', 1))
+    .execute();
+}
+
+export async function handOverRequests(trx: Db, spotId: string, twinId: string): Promise<void> {
+  await trx
+    .updateTable('editRequests')
+    .set({ spotId: twinId })
+    .where((eb) => eb.and({ spotId, status: 'pending' }))
     .execute();
 }

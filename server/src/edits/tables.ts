@@ -1,6 +1,8 @@
 import type { EditStatus } from '@waterspot/core/edits/schemas';
 import { primaryKey, required, spotColumn, userColumn } from '../db/columns';
 import type { Db } from '../db/tables';
+import { takeRevision } from '../spots/revisions';
+import { correctedWith } from './corrected';
 
 export interface EditRequestsTable {
   /** From `orderedId`. */
@@ -40,4 +42,25 @@ export async function createEditTables(db: Db): Promise<void> {
     .execute();
   await db.schema.createIndex('editRequestsByRequester').on('editRequests').columns(['requesterId', 'id']).execute();
   await db.schema.createIndex('editRequestsByStatus').on('editRequests').columns(['status', 'id']).execute();
+}
+
+/** Release 0.1.0 did not note on a spot which facts its approved edits had changed. */
+export async function markEarlierCorrections(db: Db): Promise<void> {
+  const edits = await db
+    .selectFrom('editRequests')
+    .innerJoin('spots', 'spots.id', 'editRequests.spotId')
+    .select(['spotId', 'changes', 'source'])
+    .where('status', '=', 'approved')
+    .orderBy('editRequests.id')
+    .execute();
+  // Phones use the names only beside a source, so only such a spot is sent again.
+  const revision = edits.some(({ source }) => source !== null) ? await takeRevision(db) : undefined;
+  for (const { spotId, changes, source } of edits) {
+    const corrected = JSON.stringify(await correctedWith(db, spotId, Object.keys(JSON.parse(changes) as object)));
+    await db
+      .updateTable('spots')
+      .set({ corrected, revision: source === null ? undefined : revision })
+      .where('id', '=', spotId)
+      .execute();
+  }
 }

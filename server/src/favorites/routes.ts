@@ -5,6 +5,7 @@ import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
 import { NO_CONTENT, type Api } from '../http/api';
 import { requireListedSpot } from '../spots/lookup';
+import { handOverFavorites } from './handOver';
 
 const tags = ['favorites'];
 const params = z.object({ id: idSchema });
@@ -14,6 +15,7 @@ export function favoriteRoutes(api: Api, context: Context): void {
   events.on('memberLeaving', ({ writer, userId }) =>
     writer.trx.deleteFrom('favorites').where('userId', '=', userId).execute(),
   );
+  events.on('spotRetired', ({ writer, spotId, twin }) => twin && handOverFavorites(writer.trx, spotId, twin.id));
 
   api.get(
     '/favorites',

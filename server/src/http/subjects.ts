@@ -15,6 +15,7 @@ import { memberSpotRoutes } from '../spots/memberRoutes';
 import type { Context } from '../context';
 import { catalogueRoutes } from '../spots/catalogueRoutes';
 import { spotRoutes } from '../spots/routes';
+import { followOldLinks } from '../starter/oldLinks';
 import { systemRoutes } from '../system/routes';
 import { zoneRoutes } from '../zones/routes';
 import type { Api } from './api';
@@ -27,6 +28,7 @@ export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<
   guardAccess,
   limitRequests,
   receiptRoutes,
+  followOldLinks,
   systemRoutes,
   spotRoutes,
   catalogueRoutes,

@@ -19,7 +19,7 @@ export function decodeText(bytes: Buffer, chosen?: string): string {
   if (garbled >= 0) {
     const line = text.slice(0, garbled).split('\n').length;
     throw new OperatorError(
-      `Line ${line} is not ${label} text. If the file is a workbook, save it as CSV; otherwise ${ENCODING_HINT}.`,
+      `Line ${line} is not ${label} text. If the file is a workbook, save it as .xlsx or CSV; otherwise ${ENCODING_HINT}.`,
     );
   }
   return text;

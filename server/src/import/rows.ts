@@ -1,10 +1,10 @@
 import { isInKorea, type Position } from '@waterspot/core/geo/position';
 import { importedFactsSchema } from '@waterspot/core/spots/schemas';
-import type { Activity, SpotType } from '@waterspot/core/spots/spot';
-import type { NewSpot } from '../spots/writeSpots';
+import type { Activity, ImportedFacts, SpotType } from '@waterspot/core/spots/spot';
 import { BadValue, cleanCell, readDegrees } from './cells';
-import { FIELDS, type Field } from './columns';
+import type { SheetRow } from './grid';
 import type { Sheet } from './sheet';
+import { FIELDS, type Field } from './spotSheet';
 import { readValue } from './values';
 import { ANSWER_WORDS, fold, meaningOf } from './words';
 
@@ -14,9 +14,16 @@ export interface RowDefaults {
   activities?: readonly Activity[];
 }
 
+export interface FileSpot {
+  line: number;
+  facts: ImportedFacts;
+  /** The fields that the row speaks of, if only to say that they are unknown. An update changes no other. */
+  stated: readonly Field[];
+}
+
 const ADDRESS_PART = /^(시도|시군구|읍면동|이하|상세)/;
 
-function readPosition(latCell: string, lngCell: string): Position {
+export function readPosition(latCell: string, lngCell: string): Position {
   if (latCell === '' || lngCell === '') throw new BadValue('no position');
   const lat = readDegrees('latitude', latCell);
   const lng = readDegrees('longitude', lngCell);
@@ -27,7 +34,7 @@ function readPosition(latCell: string, lngCell: string): Position {
 }
 
 /** Province, town and street columns are joined. Of a road address and a lot address, the first one filled in is used. */
-function readAddress(cells: readonly string[], { columns, headers }: Sheet): string {
+function readAddress(cells: readonly string[], { columns, headers }: Sheet<Field>): string {
   const filled = columns.address.filter((index) => cleanCell(cells[index]) !== '');
   const isPart = (index: number) => ADDRESS_PART.test(fold(headers[index] ?? ''));
   const whole = filled.find((index) => !isPart(index));
@@ -35,7 +42,7 @@ function readAddress(cells: readonly string[], { columns, headers }: Sheet): str
 }
 
 /** Throws `BadValue` with the first thing that is wrong. */
-export function readSpot(cells: readonly string[], sheet: Sheet, defaults: RowDefaults): NewSpot {
+export function readSpot({ line, cells }: SheetRow, sheet: Sheet<Field>, defaults: RowDefaults): FileSpot {
   if (cells.slice(sheet.headers.length).some((extra) => extra.trim() !== '')) {
     throw new BadValue('more cells than the header has (put quotes around text that contains the separator)');
   }
@@ -52,6 +59,8 @@ export function readSpot(cells: readonly string[], sheet: Sheet, defaults: RowDe
   if (answerInNote) Object.assign(given, { hasParking: given.hasParking ?? answerInNote, parking: null });
 
   const result = importedFactsSchema.safeParse({ ...given, ...position, address: readAddress(cells, sheet) });
-  if (result.success) return result.data;
+  const isStated = (field: Field) =>
+    field === 'type' || field === 'activities' ? cell(field) !== '' : sheet.columns[field].length > 0 || field in given;
+  if (result.success) return { line, facts: result.data, stated: FIELDS.filter(isStated) };
   throw new BadValue(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('; '));
 }

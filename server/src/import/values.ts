@@ -1,7 +1,7 @@
 import { partsOfFields } from '@waterspot/core/spots/fields';
 import type { Activity, SpotType } from '@waterspot/core/spots/spot';
 import { BadValue, readDepth, readWord, readWords } from './cells';
-import type { Field } from './columns';
+import type { Field } from './spotSheet';
 import { ACTIVITY_WORDS, ANSWER_WORDS, CAUTION_WORDS, PIN_WORDS, QUALITY_WORDS, TYPE_WORDS } from './words';
 
 type Reader = (cell: string) => unknown;

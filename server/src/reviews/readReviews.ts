@@ -25,6 +25,9 @@ export function reviewsOf(db: Db, viewer: Viewer | null, spotId: string, page: P
 }
 
 export async function ownReview(db: Db, author: Viewer, spotId: string): Promise<Review | null> {
-  const row = await visibleReviews(db, author, spotId).where('authorId', '=', author.id).executeTakeFirst();
+  const row = await visibleReviews(db, author, spotId)
+    .where('authorId', '=', author.id)
+    .orderBy('spare')
+    .executeTakeFirst();
   return row ? present(row) : null;
 }

@@ -5,6 +5,7 @@ import { ANYONE, memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
 import { NO_CONTENT, type Api } from '../http/api';
 import { requireVisibleSpot } from '../spots/lookup';
+import { handOverReviews } from './handOver';
 import { ownReview, reviewsOf } from './readReviews';
 import { deleteReview, saveReview } from './writeReviews';
 
@@ -12,6 +13,8 @@ const tags = ['reviews'];
 const params = z.object({ id: idSchema });
 
 export function reviewRoutes(api: Api, context: Context): void {
+  context.events.on('spotRetired', ({ writer, spotId, twin }) => twin && handOverReviews(writer, spotId, twin.id));
+
   api.get(
     '/spots/:id/reviews',
     {

@@ -1,11 +1,18 @@
-import { sql } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import { contentTable, type ContentColumns } from '../content/tables';
-import { required, spotColumn } from '../db/columns';
+import { required, spotColumn, zeroAtFirst, type Flag } from '../db/columns';
 import type { Db } from '../db/tables';
 
 export interface ReviewTables {
-  /** `mediaIds` is a JSON array. */
-  reviews: ContentColumns & { spotId: string; stars: number; text: string; mediaIds: string };
+  reviews: ContentColumns & {
+    spotId: string;
+    stars: number;
+    text: string;
+    /** A JSON array. */
+    mediaIds: string;
+    /** It came from a retired spot to one that its author had reviewed too. */
+    spare: Generated<Flag>;
+  };
 }
 
 export async function createReviewTables(db: Db): Promise<void> {
@@ -22,5 +29,17 @@ export async function createReviewTables(db: Db): Promise<void> {
     .unique()
     .columns(['authorId', 'spotId'])
     .where(sql.ref('removed'), '=', 0)
+    .execute();
+}
+
+export async function allowSpareReviews(db: Db): Promise<void> {
+  await db.schema.alterTable('reviews').addColumn('spare', 'integer', zeroAtFirst).execute();
+  await db.schema.dropIndex('oneReviewEach').execute();
+  await db.schema
+    .createIndex('oneReviewEach')
+    .on('reviews')
+    .unique()
+    .columns(['authorId', 'spotId'])
+    .where(sql<boolean>`"removed" = 0 and "spare" = 0`)
     .execute();
 }

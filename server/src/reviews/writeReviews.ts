@@ -26,6 +26,7 @@ export async function saveReview(
       .select(['id', 'removed'])
       .where((eb) => eb.and({ authorId: author.id, spotId }).and(eb.or({ removed: 0, hidden: 1 })))
       .orderBy('removed')
+      .orderBy('spare')
       .executeTakeFirst();
     const id = earlier?.id ?? orderedId();
     const content = { stars, text, mediaIds: JSON.stringify(mediaIds), removed: 0 as const };

@@ -6,6 +6,7 @@ import type { SpotsTable } from './tables';
 export interface StoredSpot extends Spot {
   hidden: boolean;
   removed: boolean;
+  sameAs: string | null;
   createdBy: string | null;
   createdAt: number;
   updatedAt: number;

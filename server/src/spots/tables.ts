@@ -24,6 +24,8 @@ export interface SpotsTable extends Omit<ImportedFacts, 'activities' | 'cautions
   removed: Generated<Flag>;
   /** The name and position that an imported spot arrived with. */
   importKey: string | null;
+  /** For a retired spot, the twin that took its place. */
+  sameAs: string | null;
   createdBy: string | null;
   createdAt: number;
   updatedAt: number;

@@ -33,15 +33,21 @@ export interface SpotWriter {
 
 export type SpotStore = Pick<Context, 'db' | 'now' | 'catalogue'>;
 
-export async function checkRoomFor(db: Db, added: number): Promise<void> {
+/** How many more spots fit. */
+export async function roomOnMap(db: Db): Promise<number> {
   const { count } = await db
     .selectFrom('spots')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('removed', '=', 0)
     .where('hidden', '=', 0)
     .executeTakeFirstOrThrow();
-  if (count + added > SPOT_LIMITS.catalogueMax) {
-    const message = `The map holds at most ${SPOT_LIMITS.catalogueMax} spots. It has ${count}, so ${added} more do not fit.`;
+  return Math.max(0, SPOT_LIMITS.catalogueMax - count);
+}
+
+export async function checkRoomFor(db: Db, added: number): Promise<void> {
+  const room = await roomOnMap(db);
+  if (added > room) {
+    const message = `The map holds at most ${SPOT_LIMITS.catalogueMax} spots. It has room for ${room}, so ${added} more do not fit.`;
     throw new Refusal(409, 'catalogue_full', message);
   }
 }

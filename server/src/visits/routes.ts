@@ -16,7 +16,6 @@ import { NO_CONTENT, type Api } from '../http/api';
 import { crowdMirrorOf } from './crowdMirror';
 import { eraseSpentReports, reportHeadcount } from './headcounts';
 import {
-  cancelComingAt,
   cancelReservation,
   daySlots,
   eraseReservationsOf,
@@ -24,6 +23,7 @@ import {
   reservationsOf,
   reserve,
 } from './reservations';
+import { followSpotChanges } from './spotChanges';
 
 const tags = ['visits'];
 const params = z.object({ id: idSchema });
@@ -31,10 +31,7 @@ const params = z.object({ id: idSchema });
 export function visitRoutes(api: Api, context: Context): void {
   context.chores.add('spent headcount reports', () => eraseSpentReports(context));
   context.events.on('memberLeaving', ({ writer, userId }) => eraseReservationsOf(writer.trx, userId));
-  context.events.on(
-    'spotRetyped',
-    ({ writer, spotId, type }) => type !== 'valley' && cancelComingAt(writer.trx, spotId, context.now()),
-  );
+  followSpotChanges(context);
   for (const name of ['memberLeft', 'editDecided'] as const)
     context.events.on(name, () => crowdMirrorOf(context).invalidate());
 

@@ -6,7 +6,7 @@ import { connect } from '../../src/db/open';
 import { postgresDialect } from '../../src/db/postgres';
 import { IN_MEMORY, sqliteDialect } from '../../src/db/sqlite';
 import { buildServer } from '../../src/http/server';
-import { loadStarterSpots } from '../../src/import/importSpots';
+import { loadStarterSpots } from '../../src/starter/loadStarterSpots';
 import { readSettings } from '../../src/settings';
 import { writeSpots, type NewSpot, type SpotChanges } from '../../src/spots/writeSpots';
 import { freshDatabase } from './database';
