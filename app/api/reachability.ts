@@ -19,13 +19,19 @@ export function noteReachable(reachable: boolean): void {
   onlineManager.setOnline(reachable);
 }
 
+/** A server whose disk is full is unhealthy, but still answers reads. */
+async function isOurServer(health: Response): Promise<boolean> {
+  if (health.ok) return !isWebPage(health.headers.get('content-type'));
+  return (await health.text()).includes('"storage_unavailable"');
+}
+
 // Left alone, NetInfo asks a Google host, and on Android trusts the system's check, which knows nothing of our server.
 NetInfo.configure({
   reachabilityUrl: `${API_URL}/health`,
   reachabilityMethod: 'GET',
   useNativeReachability: false,
   reachabilityTest: async (response) => {
-    const reachable = response.ok && !isWebPage(response.headers.get('content-type'));
+    const reachable = await isOurServer(response);
     noteReachable(reachable);
     return reachable;
   },

@@ -1,10 +1,11 @@
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { openDatabase } from '../src/db/open';
 import { readSettings } from '../src/settings';
 import { installation } from './support/cli';
+import { scratchFolder } from './support/scratch';
 
 test('try serves the starter spots on loopback, stops cleanly, and leaves a database that serve refuses', async () => {
   const { start, run } = await installation();
@@ -38,6 +39,21 @@ test('import reaches a running server, once, and try refuses its database', asyn
   expect(await run(['try'])).toMatchObject({ code: 1, stderr: expect.stringContaining('This is a real database') });
   const clash = await run(['serve', '--no-starter-spots'], { PORT: new URL(server.url).port });
   expect(clash).toMatchObject({ code: 1, stderr: expect.stringContaining('is in use') });
+});
+
+test('without DATA_DIR, no command makes a stray database or takes the trial in silence', async () => {
+  const cwd = await scratchFolder();
+  const { start, run } = await installation(cwd);
+  const unset = { DATA_DIR: '', DATABASE_URL: '' };
+  const saysSo = expect.stringContaining('DATA_DIR is not set');
+  await writeFile(join(cwd, 'spots.csv'), 'name,lat,lng,type,activities\n용소 계곡,37.5,127.5,valley,play\n');
+  expect(await run(['import', 'spots.csv'], unset)).toMatchObject({ code: 1, stderr: saysSo });
+  expect(await readdir(cwd)).toEqual(['spots.csv']);
+
+  await (await start(['try'], unset)).stop();
+  expect(await run(['import', 'spots.csv'], unset)).toMatchObject({ code: 0, stderr: saysSo });
+  expect(await run(['backup', 'copy'], unset)).toMatchObject({ code: 1, stderr: saysSo });
+  expect(await run(['backup', 'copy', '--trial'], unset)).toMatchObject({ code: 0, stderr: '' });
 });
 
 test('two servers can start at once on an empty database', async () => {

@@ -1,12 +1,12 @@
-import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync, symlinkSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MEDIA_LIMITS } from '@waterspot/core/media/rules';
 import { DAY_MS } from '@waterspot/core/seoulTime';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { attachMedia, releaseMedia } from '../src/media/attach';
-import { incomingDir, mediaDir } from '../src/media/folder';
+import { incomingDir, mediaDir, setAsideDir } from '../src/media/folder';
 import { takingTurns } from '../src/media/turns';
 import { UPLOAD_LIMITS } from '../src/media/upload';
 import { writeSpots } from '../src/spots/writeSpots';
@@ -24,7 +24,7 @@ afterEach(() => server.close());
 
 const download = async (path: string) => Buffer.from(await (await fetch(`${server.url}/media/${path}`)).arrayBuffer());
 const statusOf = async (path: string) => (await clientOf(server).get(`/media/${path}`)).status;
-const storedFiles = () => readdirSync(mediaDir(server.context.settings));
+const storedFiles = () => readdirSync(mediaDir(server.context.settings)).filter((name) => name !== 'incoming');
 const post = (id: string) => ({ type: 'post', id }) as const;
 const attach = (itemId: string, ids: string[], ownerId = member.id) =>
   server.context.db.transaction().execute((trx) => attachMedia(trx, { ownerId, item: post(itemId), ids }));
@@ -166,15 +166,32 @@ describe('attaching', () => {
   });
 });
 
+describe('the media folder', () => {
+  test.runIf(existsSync('/dev/shm'))('may be on a disk of its own', async () => {
+    const elsewhere = mkdtempSync('/dev/shm/spots-test-');
+    onTestFinished(() => rmSync(elsewhere, { recursive: true }));
+    symlinkSync(elsewhere, mediaDir(server.context.settings));
+    expect(await statusOf(await uploadPhoto(member))).toBe(200);
+  });
+
+  test('fails the health check while it cannot be written', async () => {
+    const path = mediaDir(server.context.settings);
+    writeFileSync(path, '');
+    expect(await server.get('/health')).toMatchObject({ status: 503, body: { code: 'storage_unavailable' } });
+    rmSync(path);
+    server.clock.advance(1000);
+    expect((await server.get('/health')).status).toBe(200);
+  });
+});
+
 describe('clean-up', () => {
-  test('erases unattached uploads and stray files after a day, and nothing else', async () => {
+  test('erases unattached and half-received uploads after a day, and nothing else', async () => {
     const [attached, unattached] = [await uploadVideo(member), await uploadPhoto(member)];
     await attach('a', [attached]);
     const { settings, chores } = server.context;
     const inMedia = (name: string) => join(mediaDir(settings), name);
-    const [stray, arriving] = [`p${'0'.repeat(25)}.jpg`, `p${'1'.repeat(25)}.jpg`];
-    for (const name of [stray, arriving, 'notes.txt']) writeFileSync(inMedia(name), '');
-    writeFileSync(join(incomingDir(settings), 'half'), '');
+    const arriving = `p${'1'.repeat(25)}.jpg`;
+    for (const name of [arriving, 'notes.txt', 'incoming/half']) writeFileSync(inMedia(name), '');
     await chores.run();
     expect(await statusOf(unattached)).toBe(200);
 
@@ -183,6 +200,38 @@ describe('clean-up', () => {
     await chores.run();
     expect(storedFiles().sort()).toEqual(['notes.txt', arriving, `${attached}.mp4`]);
     expect(readdirSync(incomingDir(settings))).toEqual([]);
+  });
+
+  test('sets files without a row aside for 30 days, says so, and brings back those whose rows return', async () => {
+    const [returning, lost] = [await uploadPhoto(member), await uploadVideo(member)];
+    const { db, settings, chores } = server.context;
+    const rows = await db.deleteFrom('media').returningAll().execute();
+    const after = async (days: number) => {
+      server.clock.advance(days * DAY_MS);
+      await chores.run();
+      return readdirSync(setAsideDir(settings));
+    };
+    expect(await after(2)).toHaveLength(3);
+    expect(server.logs.map((line) => JSON.parse(line))).toContainEqual(expect.objectContaining({ files: 3 }));
+    expect(await after(29)).toHaveLength(3);
+
+    const row = rows.find(({ id }) => id === returning)!;
+    await db
+      .insertInto('media')
+      .values({ ...row, status: 'attached' })
+      .execute();
+    expect(await after(0)).toEqual([`${lost}.mp4`]);
+    expect(await Promise.all([returning, `${returning}/thumbnail`].map(statusOf))).toEqual([200, 200]);
+    expect(await after(2)).toEqual([]);
+  });
+
+  test('sets aside an unattached upload from before the start, which a newer database may have attached', async () => {
+    const id = await uploadVideo(member);
+    server.clock.advance(2 * DAY_MS);
+    await server.restart();
+    await server.context.chores.run();
+    expect(await statusOf(id)).toBe(404);
+    expect(readdirSync(setAsideDir(server.context.settings))).toEqual([`${id}.mp4`]);
   });
 
   test("drops a leaving member's unattached uploads", async () => {

@@ -1,5 +1,5 @@
-import { sql, type Kysely } from 'kysely';
-import type { Db } from '../db/tables';
+import { PostgresAdapter, sql, type Kysely } from 'kysely';
+import type { Db, Tables } from '../db/tables';
 
 type Row = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Row>>;
@@ -9,12 +9,23 @@ const BATCH = 500;
 
 export type RowReader = (table: string) => AsyncGenerator<Row[]>;
 
-/** In the order they were created, which puts each table after those that it refers to. */
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Every table of data, each after those that it refers to. */
 export async function sqliteTables(db: Db): Promise<string[]> {
-  const { rows } = await sql<{ name: string }>`
-    select name from sqlite_master where type = 'table' and name not like 'sqlite_%' and name <> 'migrations' order by rowid
+  const { rows } = await sql<{ name: string; parent: string | null }>`
+    select t.name, k."table" as parent from sqlite_master t left join pragma_foreign_key_list(t.name) k
+    where t.type = 'table' and t.name not like 'sqlite_%' and t.name <> 'migrations'
   `.execute(db);
-  return rows.map(({ name }) => name);
+  const [seen, ordered] = [new Set<string>(), [] as string[]];
+  const visit = (table: string): void => {
+    if (seen.has(table)) return;
+    seen.add(table);
+    for (const { name, parent } of rows) if (name === table && parent !== null) visit(parent);
+    ordered.push(table);
+  };
+  for (const { name } of rows) visit(name);
+  return ordered;
 }
 
 export function sqliteRows(trx: Db): RowReader {
@@ -41,18 +52,21 @@ export function postgresRows(trx: Db): RowReader {
   };
 }
 
-/** Who has a room on screen is true only of the running servers' sockets. */
-const LEFT_BEHIND: readonly string[] = ['openRooms'];
+/** Who has a room on screen is true only of running servers, and who reported a headcount must not outlast its wait. */
+const LEFT_BEHIND: readonly string[] = ['openRooms', 'headcountWaits'] satisfies (keyof Tables)[];
 
-/** For a copy that was made of the whole file. */
+/** For a SQLite copy that was made of the whole file. */
 export async function emptyLeftBehind(copy: Db): Promise<void> {
+  // Otherwise the rows stay readable in the file's free pages.
+  await sql`pragma secure_delete = on`.execute(copy);
   for (const table of LEFT_BEHIND) await (copy as unknown as AnyDb).deleteFrom(table).execute();
 }
 
-/** Replaces the rows of these tables in a freshly migrated database, a batch at a time. Gives how many it wrote. */
+/** Replaces the rows of these tables in a migrated database, a batch at a time. Gives how many it wrote. */
 export async function copyTables(tables: readonly string[], read: RowReader, trx: Db): Promise<number> {
   const target = trx as unknown as AnyDb;
-  for (const table of [...tables].reverse()) await target.deleteFrom(table).execute();
+  if (isPostgres(trx)) await sql`truncate ${sql.join(tables.map((table) => sql.table(table)))}`.execute(trx);
+  else for (const table of [...tables].reverse()) await target.deleteFrom(table).execute();
   let count = 0;
   for (const table of tables.filter((name) => !LEFT_BEHIND.includes(name))) {
     for await (const rows of read(table)) {

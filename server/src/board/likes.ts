@@ -19,14 +19,20 @@ export async function readLike(db: Db, viewer: Viewer | null, target: LikeTarget
   return { ...target, likeCount, liked: Boolean(liked) };
 }
 
+/** Keeps one statement under both databases' limits on parameters. */
+const BATCH = 5_000;
+
 /** Counts move only by the rows that a statement really added or deleted, which keeps simultaneous likes exact. */
 async function shiftCounts(trx: Db, targets: LikeTarget[], step: 1 | -1): Promise<void> {
-  for (const { targetType, targetId } of targets) {
-    await trx
-      .updateTable(ENTRY_TABLES[targetType])
-      .set((eb) => ({ likeCount: eb('likeCount', '+', step) }))
-      .where('id', '=', targetId)
-      .execute();
+  for (const [type, table] of Object.entries(ENTRY_TABLES)) {
+    const ids = targets.filter(({ targetType }) => targetType === type).map(({ targetId }) => targetId);
+    for (let start = 0; start < ids.length; start += BATCH) {
+      await trx
+        .updateTable(table)
+        .set((eb) => ({ likeCount: eb('likeCount', '+', step) }))
+        .where('id', 'in', ids.slice(start, start + BATCH))
+        .execute();
+    }
   }
 }
 

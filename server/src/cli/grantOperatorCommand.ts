@@ -5,7 +5,7 @@ import { OperatorError } from '../errors';
 import { databaseExists, operatorSettings, trialOption } from './operatorSettings';
 
 async function runGrant(nickname: string, { trial }: { trial?: boolean }): Promise<void> {
-  const settings = operatorSettings(trial);
+  const settings = operatorSettings({ trial, mayTakeTrial: true });
   const database = describeDatabase(settings);
   if (!databaseExists(settings)) throw new OperatorError(`There is no database at ${database}. Check DATA_DIR.`);
   const name = JSON.stringify(nickname);

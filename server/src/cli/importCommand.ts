@@ -20,7 +20,7 @@ interface ImportOptions extends ReadOptions {
 
 async function runImport(path: string, options: ImportOptions): Promise<void> {
   const { dryRun, trial } = options;
-  const settings = operatorSettings(trial);
+  const settings = operatorSettings({ trial, mayTakeTrial: true, mayFindNone: dryRun });
   const file = await readSpotFile(path, options);
   const { spots } = file;
   for (const line of fileReport(file)) console.log(line);

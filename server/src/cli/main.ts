@@ -14,6 +14,9 @@ for (const addTo of COMMANDS) addTo(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError || error instanceof Refusal ? error.message : error);
+  // A system call's failure, such as a full disk, names its cause and its path.
+  const isPlain =
+    error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'syscall' in error);
+  console.error(isPlain ? error.message : error);
   process.exitCode = 1;
 }

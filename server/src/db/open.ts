@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import { Kysely, type Dialect } from 'kysely';
 import { OperatorError } from '../errors';
+import { keysIn, mediaDir } from '../media/folder';
 import type { DatabaseKind, Settings } from '../settings';
 import { beginEpochIfRestored } from '../spots/epoch';
 import { claimAs } from '../system/marks';
@@ -28,14 +30,34 @@ export function describeDatabase({ DATABASE_URL, DATA_DIR }: Settings): string {
   return DATABASE_URL ? 'the database in DATABASE_URL' : sqliteFileIn(DATA_DIR);
 }
 
-export async function openDatabase(settings: Settings, kind?: DatabaseKind): Promise<Db> {
-  const { DATABASE_URL, DATA_DIR } = settings;
-  try {
-    return await connect(DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(sqliteFileIn(DATA_DIR)), kind);
-  } catch (error) {
+/** Such a folder's database is elsewhere or lost, and a new one beside it would be a stray. */
+async function refuseIfOrphaned(settings: Settings): Promise<void> {
+  const file = sqliteFileIn(settings.DATA_DIR);
+  if (existsSync(file)) return;
+  if (!existsSync(`${file}.moved`) && (await keysIn(mediaDir(settings))).length === 0) return;
+  throw new OperatorError(
+    `${settings.DATA_DIR} has been used, but holds no database. Set DATABASE_URL, restore a backup, or choose an empty DATA_DIR.`,
+  );
+}
+
+/** For `catch`: words a failure to reach the database for the operator. */
+export const blameSettings =
+  (settings: Settings) =>
+  (error: unknown): never => {
     if (error instanceof OperatorError || !(error instanceof Error)) throw error;
     const cause = error instanceof AggregateError ? String(error.errors[0]) : error.message;
-    const setting = DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
     throw new OperatorError(`Cannot open ${describeDatabase(settings)}: ${cause}. Check ${setting}.`, { cause: error });
-  }
+  };
+
+async function dialectFor(settings: Settings): Promise<Dialect> {
+  if (settings.DATABASE_URL) return postgresDialect(settings.DATABASE_URL);
+  await refuseIfOrphaned(settings);
+  return sqliteDialect(sqliteFileIn(settings.DATA_DIR));
+}
+
+export function openDatabase(settings: Settings, kind?: DatabaseKind): Promise<Db> {
+  return dialectFor(settings)
+    .then((dialect) => connect(dialect, kind))
+    .catch(blameSettings(settings));
 }

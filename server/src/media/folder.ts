@@ -1,27 +1,36 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { mediaIdSchema, type MediaKind } from '@waterspot/core/media/rules';
+import { ifMissing, syncFile, syncFolder } from '../files';
 import { randomId } from '../ids';
 import type { Settings } from '../settings';
 
-export const mediaDir = ({ DATA_DIR }: Pick<Settings, 'DATA_DIR'>): string => join(DATA_DIR, 'media');
+export type DataFolder = Pick<Settings, 'DATA_DIR'>;
 
-/** Unfinished files lie beside the media folder: on the same disk for the rename, but out of any backup. */
-export const incomingDir = ({ DATA_DIR }: Pick<Settings, 'DATA_DIR'>): string => join(DATA_DIR, 'incoming');
+export const mediaDir = ({ DATA_DIR }: DataFolder): string => join(DATA_DIR, 'media');
+
+// These two lie inside the media folder, which may be a disk of its own: a rename works only within one.
+export const incomingDir = (folder: DataFolder): string => join(mediaDir(folder), 'incoming');
+export const setAsideDir = (folder: DataFolder): string => join(mediaDir(folder), 'set-aside');
 
 export const thumbnailKey = (id: string): string => `${id}.thumb.jpg`;
 
-async function syncToDisk(path: string, flags: string): Promise<void> {
-  const handle = await open(path, flags);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
+/** The names of all the files of one upload. */
+export function keysOf({ id, kind, storageKey }: { id: string; kind: MediaKind; storageKey: string }): string[] {
+  return kind === 'photo' ? [storageKey, thumbnailKey(id)] : [storageKey];
+}
+
+export const idOfKey = (key: string): string => key.split('.')[0]!;
+
+/** The names in a folder that are those of uploads. Anything else there is not ours to touch. */
+export async function keysIn(dir: string): Promise<string[]> {
+  return (await readdir(dir).catch(ifMissing([]))).filter((name) => mediaIdSchema.safeParse(idOfKey(name)).success);
 }
 
 /** Gives `work` a folder of its own, and erases what it leaves there. */
-export async function withWorkDir<T>(settings: Settings, work: (dir: string) => Promise<T>): Promise<T> {
-  const dir = join(incomingDir(settings), randomId());
+export async function withWorkDir<T>(folder: DataFolder, work: (dir: string) => Promise<T>): Promise<T> {
+  const dir = join(incomingDir(folder), randomId());
+  if ((await mkdir(mediaDir(folder), { recursive: true })) !== undefined) await syncFolder(folder.DATA_DIR);
   await mkdir(dir, { recursive: true, mode: 0o700 });
   try {
     return await work(dir);
@@ -30,16 +39,11 @@ export async function withWorkDir<T>(settings: Settings, work: (dir: string) => 
   }
 }
 
-/** Moves finished files, given by storage key, into the media folder. Once it returns they survive a power cut. */
-export async function keepFiles(settings: Settings, paths: Record<string, string>): Promise<void> {
-  const dir = mediaDir(settings);
-  const isNew = (await mkdir(dir, { recursive: true })) !== undefined;
+/** Moves finished files, given by storage key, out of a work folder. Once it returns they survive a power cut. */
+export async function keepFiles(folder: DataFolder, paths: Record<string, string>): Promise<void> {
   for (const [key, path] of Object.entries(paths)) {
-    await syncToDisk(path, 'r+');
-    await rename(path, join(dir, key));
+    await syncFile(path);
+    await rename(path, join(mediaDir(folder), key));
   }
-  // Windows cannot open a folder.
-  if (process.platform === 'win32') return;
-  await syncToDisk(dir, 'r');
-  if (isNew) await syncToDisk(settings.DATA_DIR, 'r');
+  await syncFolder(mediaDir(folder));
 }

@@ -97,7 +97,7 @@ async function downloadRoutes(api: Api, { db, settings }: Context): Promise<void
 }
 
 export function mediaRoutes(api: Api, context: Context): void {
-  cleanUpMedia(context);
+  cleanUpMedia(api, context);
   // Scopes of their own: no other route takes multipart bodies, and the web app has another `sendFile`.
   api.register((scope: Api) => uploadRoute(scope, context));
   api.register((scope: Api) => downloadRoutes(scope, context));

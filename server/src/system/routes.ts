@@ -4,20 +4,31 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
 import type { Api } from '../http/api';
+import { storageCheck } from './storage';
 
 const tags = ['system'];
 
-export function systemRoutes(api: Api, { db, settings, log }: Context): void {
+export function systemRoutes(api: Api, context: Context): void {
+  const { db, settings, log } = context;
+  const canStore = storageCheck(context);
+
   api.get(
     '/health',
-    { schema: { summary: 'Whether the database answers', tags, response: { 200: z.object({ status: z.string() }) } } },
+    {
+      schema: {
+        summary: 'Whether the database answers and files can be stored',
+        tags,
+        response: { 200: z.object({ status: z.string() }) },
+      },
+    },
     async () => {
       try {
-        await sql`select 1`.execute(db);
+        await db.selectNoFrom(sql`1`.as('one')).execute();
       } catch (error) {
         log.error({ err: error }, 'Health check failed');
         throw new Refusal(503, 'database_unavailable', 'The database does not answer');
       }
+      if (!(await canStore())) throw new Refusal(503, 'storage_unavailable', 'The disk is full or cannot be written');
       return { status: 'ok' };
     },
   );

@@ -1,59 +1,22 @@
 import { existsSync } from 'node:fs';
-import { cp } from 'node:fs/promises';
+import { cp, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 import { installation } from '../support/cli';
-import { uploadPhoto, uploadVideo } from '../support/media';
+import { fill } from '../support/filledSite';
+import { uploadPhoto } from '../support/media';
 import { clientOf } from '../support/members';
 import { scratchFolder } from '../support/scratch';
-import { signUp } from '../support/signUp';
-import { openRoom } from '../support/sockets';
 
 const SQLITE = { DATABASE_URL: '' };
 const ENV = { RATE_LIMIT_FACTOR: '1000' };
 
-async function fill(server) {
-  const member = await signUp(server, '물개');
-  const mediaIds = [await uploadPhoto(member), await uploadVideo(member)];
-  const [spot] = (await server.get('/spots?type=valley')).spots;
-  const { body: post } = await member.post('/posts', {
-    category: 'review',
-    title: '맑아요',
-    body: "'; -- 🌊",
-    spotId: spot.id,
-    mediaIds,
-  });
-  await member.post('/comments', { postId: post.id, body: 'first' });
-  await member.put(`/spots/${spot.id}/reviews/mine`, { stars: 4 });
-  await member.put(`/favorites/${spot.id}`);
-  await (await openRoom(server, member)).say('hello');
-
-  /** What the member can see of all that, on any server. */
-  const view = async (of) => {
-    const paths = [
-      '/me',
-      '/spots',
-      '/favorites',
-      '/rooms/nationwide/messages',
-      `/posts/${post.id}`,
-      `/comments?postId=${post.id}`,
-      `/spots/${spot.id}/reviews`,
-    ];
-    const replies = await Promise.all(
-      [...paths, ...mediaIds.map((id) => `/media/${id}`)].map((path) => clientOf(of, member.token).get(path)),
-    );
-    expect(replies.map(({ status }) => status)).toEqual(replies.map(() => 200));
-    return replies.map(({ text }) => text);
-  };
-  return { member, view };
-}
-
 test('a backup of a server that is being written to restores whole, media included', async () => {
   const site = await installation();
   const server = await site.start(['try'], ENV);
-  const { member, view } = await fill(server);
+  const { member, view, counted } = await fill(server);
   const folder = join(await scratchFolder(), 'backup');
 
   let ended = false;
@@ -69,7 +32,12 @@ test('a backup of a server that is being written to restores whole, media includ
 
   const saved = new Database(join(folder, 'water-spot-map.db'));
   expect(saved.prepare('select * from openRooms').all()).toEqual([]);
+  expect(saved.prepare('select * from headcountWaits').all()).toEqual([]);
   saved.close();
+  const { id: reporterId } = (await member.get('/me')).body;
+  const bytes = await readFile(join(folder, 'water-spot-map.db'));
+  // A deleted row can stay readable in the file. A wait's row holds the two ids side by side.
+  expect(bytes.includes(reporterId + counted.id)).toBe(false);
 
   const epochs = [(await server.get('/catalogue')).epoch];
   for (const copy of [await scratchFolder(), await scratchFolder()]) {
@@ -90,6 +58,19 @@ test('a backup of a folder with no database says so', async () => {
   expect([code, stderr]).toEqual([1, expect.stringContaining('Check DATA_DIR')]);
 });
 
+test('a backup fails when files that rows name are missing, unless the loss is accepted', async () => {
+  const site = await installation();
+  const { mediaIds } = await fill(await site.start(['try']));
+  await rm(join(site.dataDir, 'media', `${mediaIds[0]}.thumb.jpg`));
+  const folder = await scratchFolder();
+  expect(await site.run(['backup', folder])).toMatchObject({ code: 1, stderr: expect.stringContaining(mediaIds[0]) });
+  expect(existsSync(join(folder, 'water-spot-map.db'))).toBe(false);
+  expect(await site.run(['backup', folder, '--allow-missing-media'])).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining(' 2 media files'),
+  });
+});
+
 describe.runIf(process.env.TEST_DATABASE_URL)('move-to-postgres', () => {
   test('waits for the server to stop, then moves everything and keeps members signed in', async () => {
     const site = await installation();
@@ -106,6 +87,8 @@ describe.runIf(process.env.TEST_DATABASE_URL)('move-to-postgres', () => {
     await before.stop('SIGKILL');
     expect(await site.run(['move-to-postgres'])).toMatchObject({ code: 0, stderr: '' });
     expect(existsSync(join(site.dataDir, 'water-spot-map.db'))).toBe(false);
+
+    expect(await site.run(['try'], SQLITE)).toMatchObject({ code: 1, stderr: expect.stringContaining('DATABASE_URL') });
 
     const moved = new pg.Client(site.env.DATABASE_URL);
     await moved.connect();

@@ -1,20 +1,26 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { PACKAGE_ROOT } from '../../src/paths';
 import { freshDatabase } from './database';
 import { scratchFolder } from './scratch';
 
+const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const MAIN = join(PACKAGE_ROOT, 'server/src/cli/main.ts');
+
 /** The command line, run from source against a data folder and database that last for the current test. */
-export async function installation() {
+export async function installation(cwd = PACKAGE_ROOT) {
   const dataDir = await scratchFolder();
   const database = await freshDatabase();
   onTestFinished(database.drop);
   const env = { DATA_DIR: dataDir, DATABASE_URL: database.url, PORT: '0' };
 
   function launch(args: string[], extraEnv: Record<string, string> = {}) {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', ...args], {
-      cwd: PACKAGE_ROOT,
+    const child = spawn(process.execPath, ['--import', TSX, MAIN, ...args], {
+      cwd,
       env: { PATH: process.env.PATH, ...env, ...extraEnv },
     });
     const output = { stdout: '', stderr: '' };

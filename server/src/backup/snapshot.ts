@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { connect } from '../db/open';
+import { sqliteDialect } from '../db/sqlite';
+import type { Db } from '../db/tables';
+import { syncFile } from '../files';
+import { AWAITING_EPOCH } from '../spots/epoch';
+import { copyTables, emptyLeftBehind, isPostgres, postgresRows, sqliteTables } from './copyTables';
+
+/** Opens a SQLite file, brought up to date, for as long as `work` takes. */
+export async function withSqlite<T>(file: string, work: (db: Db) => Promise<T>): Promise<T> {
+  const db = await connect(sqliteDialect(file));
+  return work(db).finally(() => db.destroy());
+}
+
+/** Whether no server has run on the database, and nothing was imported. */
+export async function isBlank(db: Db): Promise<boolean> {
+  for (const table of ['marks', 'spots', 'users'] as const) {
+    if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) return false;
+  }
+  return true;
+}
+
+/** Makes a copy fit to be served in place of its original. */
+export async function detach(copy: Db): Promise<void> {
+  await emptyLeftBehind(copy);
+  await copy.updateTable('catalogueHead').set({ epoch: AWAITING_EPOCH }).execute();
+}
+
+/** Writes one moment of the database to a new SQLite file, without holding up its writers. `read` gets that moment. */
+export async function snapshot<T>(source: Db, file: string, read: (copy: Db) => Promise<T>): Promise<T> {
+  if (!isPostgres(source)) await sql`vacuum into ${file}`.execute(source);
+  const result = await withSqlite(file, async (copy) => {
+    if (isPostgres(source)) {
+      const tables = await sqliteTables(copy);
+      await source
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((from) => copy.transaction().execute((to) => copyTables(tables, postgresRows(from), to)));
+    }
+    await detach(copy);
+    return read(copy);
+  });
+  await syncFile(file);
+  return result;
+}
