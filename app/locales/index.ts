@@ -7,6 +7,7 @@ import { board } from './board';
 import { chat } from './chat';
 import { common } from './common';
 import { map } from './map';
+import { markers } from './markers';
 import { media } from './media';
 import { moderation } from './moderation';
 import { reviews } from './reviews';
@@ -25,6 +26,7 @@ const WORDS = {
   chat,
   common,
   map,
+  markers,
   media,
   moderation,
   reviews,

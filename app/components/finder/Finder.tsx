@@ -39,7 +39,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
   const { matches } = outcome;
   const view = useMapCamera(canvas, mapSize, insets);
   const { camera, box, zoomBy, locate } = view;
-  const { clusters, markers } = useMarkers(matches, box, camera.zoom, mapSize);
+  const { clusters, markers } = useMarkers({ matches, box, zoom: camera.zoom, size: mapSize });
   const moves = useFinderMoves({ layout, view, filter, clusters });
   const { dropdown, scope, stop, place } = moves;
 

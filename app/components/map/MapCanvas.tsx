@@ -1,98 +1,71 @@
-import { cameraOf, MAX_ZOOM, regionOf } from '@waterspot/core/map/camera';
 import type { Position } from '@waterspot/core/geo/position';
-import { memo, useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import MapView, { Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
-import { useScheme } from '@/hooks/ui/usePalette';
-import type { CanvasProps, MarkerLook } from '@/utils/map/canvasProps';
-import { FlagFace, MarkerFace } from './MarkerFace';
+import type { DangerZone } from '@waterspot/core/zones/zones';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useZones } from '@/catalogue/zones';
+import { useSteady } from '@/hooks/ui/useSteady';
+import type { CanvasProps } from '@/utils/map/canvasProps';
+import { calloutPlace } from '@/utils/map/calloutPlace';
+import { arrangeScene } from '@/utils/map/scene';
+import { tapTarget } from '@/utils/map/taps';
+import { FlagLayer } from './layers/FlagLayer';
+import { HereLayer } from './layers/HereLayer';
+import { NameLayer } from './layers/NameLayer';
+import { SpotLayer } from './layers/SpotLayer';
+import { ZoneLayer } from './layers/ZoneLayer';
+import { Surface } from './surface/Surface';
+import { ZoneCallout } from './ZoneCallout';
 
-const CENTRE = { x: 0.5, y: 0.5 };
-const MOVE_MS = 300;
-/** Long enough for a face, with its icon font, to be laid out and copied. */
-const DRAW_MS = 500;
+const NO_MARKERS = [] as const;
 
-const toLatLng = ({ lat, lng }: Position): LatLng => ({ latitude: lat, longitude: lng });
-const toPosition = ({ latitude, longitude }: LatLng): Position => ({ lat: latitude, lng: longitude });
-
-/** Android copies a marker into a bitmap on every frame while it tracks changes, so it tracks only just after one. */
-function BitmapMarker({ look, ...marker }: MapMarkerProps & { look: string }): ReactElement {
-  const [drawn, setDrawn] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(look), DRAW_MS);
-    return () => clearTimeout(timer);
-  }, [look]);
-  return <Marker {...marker} anchor={CENTRE} tracksViewChanges={drawn !== look} />;
-}
-
-const SpotMarker = memo(function SpotMarker({ onPress, ...look }: MarkerLook & { onPress: (id: string) => void }) {
-  const scheme = useScheme();
-  return (
-    <BitmapMarker
-      look={JSON.stringify([scheme, look])}
-      identifier={look.id}
-      coordinate={toLatLng(look)}
-      accessibilityLabel={look.label}
-      accessibilityRole="button"
-      zIndex={look.headcount === null ? 1 : 2}
-      stopPropagation
-      onPress={() => onPress(look.id)}
-    >
-      <MarkerFace {...look} />
-    </BitmapMarker>
-  );
-});
-
+/** The platform's map with the app's layers on it. A layer is written once, for the phone and the browser. */
 export function MapCanvas(props: CanvasProps): ReactElement {
-  const { ref, size, firstCamera, markers, here, flag, onCameraChange, onMarkerPress, onMapPress, onFlagMove } = props;
-  const { t } = useTranslation('map');
-  const map = useRef<MapView>(null);
-  const [firstRegion] = useState(() => regionOf(firstCamera, size));
-  useImperativeHandle(
-    ref,
-    () => ({ moveTo: (camera) => map.current?.animateToRegion(regionOf(camera, size), MOVE_MS) }),
-    [size],
+  const { markers = NO_MARKERS, here = null, flag = null, onMarkerPress, onFlagMove, ...surface } = props;
+  const { size, firstCamera, covered, onCameraChange, onMapPress } = surface;
+  const [camera, setCamera] = useState(firstCamera);
+  const zones = useZones();
+  const scene = useMemo(
+    () => arrangeScene({ markers, zones, here, flag }, camera, size),
+    [markers, zones, here, flag, camera, size],
   );
 
+  const [asked, setAsked] = useState<{ zone: DangerZone; at: Position } | null>(null);
+  const pressMarker = useSteady((id: string) => {
+    setAsked(null);
+    onMarkerPress?.(id);
+  });
+  const pressMap = (at: Position): void => {
+    const { markerId, zone } = tapTarget(scene, at);
+    if (markerId !== undefined) return pressMarker(markerId);
+    setAsked(zone ? { zone, at } : null);
+    onMapPress?.(at);
+  };
+
   return (
-    <MapView
-      ref={map}
-      style={StyleSheet.absoluteFill}
-      accessibilityLabel={t('map')}
-      initialRegion={firstRegion}
-      userInterfaceStyle={useScheme()}
-      // Apple Maps enforces this limit by jumping back after the gesture, so there the user may zoom further.
-      maxZoomLevel={Platform.OS === 'android' ? MAX_ZOOM : undefined}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsUserLocation={here !== null}
-      showsMyLocationButton={false}
-      onPress={({ nativeEvent }) =>
-        nativeEvent.action !== 'marker-press' && onMapPress?.(toPosition(nativeEvent.coordinate))
-      }
-      onRegionChangeComplete={(region) => {
-        const camera = cameraOf(region, size);
-        if (camera) onCameraChange(camera);
-      }}
-    >
-      {markers.map((look) => (
-        <SpotMarker key={look.id} {...look} onPress={onMarkerPress} />
-      ))}
-      {flag && (
-        <BitmapMarker
-          look="flag"
-          identifier="flag"
-          coordinate={toLatLng(flag)}
-          zIndex={onFlagMove ? 3 : 0}
-          draggable={onFlagMove !== undefined}
-          onDragEnd={({ nativeEvent }) => onFlagMove?.(toPosition(nativeEvent.coordinate))}
-        >
-          <FlagFace />
-        </BitmapMarker>
+    <>
+      <Surface
+        {...surface}
+        camera={camera}
+        taken={scene.taken}
+        onMapPress={pressMap}
+        onCameraChange={(moved) => {
+          setCamera(moved);
+          setAsked(null);
+          onCameraChange?.(moved);
+        }}
+      >
+        <ZoneLayer scene={scene} all={zones} />
+        <NameLayer names={scene.names} />
+        <SpotLayer markers={markers} onPress={onMarkerPress && pressMarker} />
+        {flag && <FlagLayer lat={flag.lat} lng={flag.lng} onMove={onFlagMove} />}
+        {here && <HereLayer lat={here.lat} lng={here.lng} />}
+      </Surface>
+      {asked && (
+        <ZoneCallout
+          zone={asked.zone}
+          style={calloutPlace(asked.at, camera, size, covered)}
+          onClose={() => setAsked(null)}
+        />
       )}
-    </MapView>
+    </>
   );
 }

@@ -12,8 +12,6 @@ import { useFinder } from '@/stores/finder';
 
 const PIN_ZOOM = 15;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-const NO_MARKERS = [] as const;
-const ignore = (): void => undefined;
 
 interface Props {
   size: Size;
@@ -49,11 +47,8 @@ export function PinMap({ size, pin, follow, onPlace }: Props): ReactElement {
         ref={canvas}
         size={size}
         firstCamera={camera}
-        markers={NO_MARKERS}
-        here={null}
         flag={pin}
         onCameraChange={setCamera}
-        onMarkerPress={ignore}
         onMapPress={onPlace}
         onFlagMove={onPlace}
       />

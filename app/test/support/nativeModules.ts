@@ -19,6 +19,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-maps', () => jest.requireActual('./nativeMap'));
 
 // jest-expo has no stand-in for the video player, and importing it without one throws.
 jest.mock('expo-video', () => ({}));

@@ -1,5 +1,5 @@
 import type { Position } from '@waterspot/core/geo/position';
-import type { Camera, Size } from '@waterspot/core/map/camera';
+import type { Camera, Insets, Size } from '@waterspot/core/map/camera';
 import type { SpotType } from '@waterspot/core/spots/spot';
 import type { Ref } from 'react';
 
@@ -8,9 +8,15 @@ export interface MarkerLook extends Position {
   /** The id of the spot that it stands on, which stays the same while the map pans. */
   id: string;
   kind: 'pin' | 'cluster';
+  /** What the filter says of its spots. Only a highlighted spot is drawn though it is excluded. */
+  standing: 'match' | 'mayMatch' | 'excluded';
+  highlighted: boolean;
   total: number;
-  /** Null for a cluster of mixed types. */
-  type: SpotType | null;
+  /** The type that most of its spots have, then the two others, or null for one that it does not hold. */
+  type: SpotType;
+  secondType: SpotType | null;
+  thirdType: SpotType | null;
+  /** A pin's name, which is written beside it where there is room. */
   name: string | null;
   headcount: number | null;
   label: string;
@@ -20,21 +26,29 @@ export interface CanvasHandle {
   moveTo: (camera: Camera) => void;
 }
 
-/** The one set of props behind which the phone's map and the browser's both stand. Neither holds any logic. */
-export interface CanvasProps {
+/** What the phone's map and the browser's both offer. A camera always means the middle of the whole map. */
+export interface SurfaceProps {
   ref?: Ref<CanvasHandle>;
   size: Size;
-  /** Where it opens. After that the canvas owns the camera and reports it. */
+  /** Where it opens. After that the map owns the camera and reports it. */
   firstCamera: Camera;
-  markers: readonly MarkerLook[];
-  /** The user's own position. */
-  here: Position | null;
-  /** A place picked in search, or the pin of a spot being added. */
-  flag: Position | null;
-  onCameraChange: (camera: Camera) => void;
-  /** Must keep its identity, or every marker is redrawn. */
-  onMarkerPress: (id: string) => void;
+  /** How much of the map other things hide. Its credits and scale keep clear of that. */
+  covered?: Pick<Insets, 'top' | 'bottom'>;
+  /** A picture, which takes no gesture. */
+  still?: boolean;
+  /** Hears where `moveTo` is going at once, and where any move ends. */
+  onCameraChange?: (camera: Camera) => void;
   onMapPress?: (position: Position) => void;
+  onLongPress?: (position: Position) => void;
+}
+
+export interface CanvasProps extends SurfaceProps {
+  markers?: readonly MarkerLook[];
+  /** The user's own position. */
+  here?: Position | null;
+  /** A place picked in search, or the pin of a spot being added. */
+  flag?: Position | null;
+  onMarkerPress?: (id: string) => void;
   /** Makes the flag draggable. */
   onFlagMove?: (position: Position) => void;
 }

@@ -1,0 +1,6 @@
+import { wording } from './wording';
+
+export const markers = wording(
+  { mayMatch: 'may match', excluded: 'outside your filter' },
+  { mayMatch: '조건에 맞을 수 있음', excluded: '필터 조건 밖' },
+);
