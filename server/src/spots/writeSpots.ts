@@ -63,6 +63,7 @@ async function addSpots(trx: Db, spots: readonly NewSpot[], revision: number, ti
     activities: activityBits(spot.activities),
     cautions: CAUTION_SET.write(spot.cautions ?? []),
     mediaIds: JSON.stringify(spot.mediaIds ?? []),
+    corrected: '[]',
     createdAt: time,
     updatedAt: time,
     revision,
