@@ -1,11 +1,12 @@
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { constants, createBrotliCompress, createGzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 
 // On a busy day the catalogue changes between most downloads, so packing it must be quick rather than tight.
 const PACKERS = {
-  br: (bytes: Buffer) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } }),
-  gzip: (bytes: Buffer) => promisify(gzip)(bytes),
+  br: () => createBrotliCompress({ params: { [constants.BROTLI_PARAM_QUALITY]: 4 } }),
+  gzip: () => createGzip(),
 };
 
 type Encoding = keyof typeof PACKERS;
@@ -18,15 +19,17 @@ function chooseEncoding(header = ''): Encoding | undefined {
   return (['br', 'gzip'] as const).find((encoding) => accepted.includes(encoding));
 }
 
-/** A large body that many clients ask for: serialised once, and compressed once for each encoding. */
-export function packJson(body: unknown): (reply: FastifyReply) => Promise<Buffer> {
-  const plain = Buffer.from(JSON.stringify(body));
+export type PackedJson = (reply: FastifyReply) => Promise<Buffer>;
+
+/** A large body that many clients ask for, in parts that bodies can share. It is packed once for each encoding. */
+export function packJson(...parts: Buffer[]): PackedJson {
   const packed: Partial<Record<Encoding, Promise<Buffer>>> = {};
   return async (reply) => {
     const encoding = chooseEncoding(reply.request.headers['accept-encoding']);
-    const bytes = encoding ? await (packed[encoding] ??= PACKERS[encoding](plain)) : plain;
     reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-    if (encoding) reply.header('content-encoding', encoding);
+    if (encoding === undefined) return Buffer.concat(parts);
+    const bytes = await (packed[encoding] ??= buffer(Readable.from(parts).pipe(PACKERS[encoding]())));
+    reply.header('content-encoding', encoding);
     return bytes;
   };
 }

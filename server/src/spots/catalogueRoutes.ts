@@ -4,9 +4,9 @@ import { queryParam, wholeNumberParam } from '@waterspot/core/spots/query';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { packJson } from '../http/packedJson';
+import { packJson, type PackedJson } from '../http/packedJson';
 import { currentZones } from '../zones/lists';
-import type { Snapshot } from './catalogue';
+import { oncePer, type Snapshot } from './catalogue';
 import { CrowdHistory } from './crowdHistory';
 import { readCrowds, type CrowdIndex } from './crowds';
 import { isInHistory } from './revisions';
@@ -34,13 +34,16 @@ function spotsSince({ epoch, revision, listed, byId }: Snapshot, since?: number)
   };
 }
 
-/** Keeps only the latest, since each is megabytes and a busy day makes several a second. */
-function wholeCatalogue(): (snapshot: Snapshot, crowds: CrowdIndex, zonesTag: string) => ReturnType<typeof packJson> {
-  let latest: { snapshot: Snapshot; tags: string; body: ReturnType<typeof packJson> } | undefined;
+/** The whole reply's JSON up to the crowds, which change far more often than the spots. */
+const spotsJson = oncePer((snapshot: Snapshot) => Buffer.from(`${JSON.stringify(spotsSince(snapshot)).slice(0, -1)},`));
+
+/** Keeps only the latest, since a busy day makes several a second. */
+function wholeCatalogue(): (snapshot: Snapshot, crowds: CrowdIndex, zonesTag: string) => PackedJson {
+  let latest: { snapshot: Snapshot; tags: string; body: PackedJson } | undefined;
   return (snapshot, { all, tag }, zonesTag) => {
     if (latest?.snapshot !== snapshot || latest.tags !== tag + zonesTag) {
-      const body = packJson({ ...spotsSince(snapshot), crowdTag: tag, crowds: all, zonesTag });
-      latest = { snapshot, tags: tag + zonesTag, body };
+      const rest = Buffer.from(JSON.stringify({ crowdTag: tag, crowds: all, zonesTag }).slice(1));
+      latest = { snapshot, tags: tag + zonesTag, body: packJson(spotsJson(snapshot), rest) };
     }
     return latest.body;
   };

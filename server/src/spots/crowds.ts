@@ -11,7 +11,7 @@ function publicCrowds({ listed }: Snapshot, { bySpot }: Tally): Crowd[] {
     const crowd = bySpot.get(id);
     if (crowd === undefined) continue;
     // An edit can turn a valley that has reservations into something else.
-    if (type === 'valley') crowds.push(crowd);
+    if (type === 'valley' || crowd[3] === 0) crowds.push(crowd);
     else if (crowd[1] !== null) crowds.push([id, crowd[1], crowd[2], 0, 0]);
   }
   return crowds;

@@ -5,7 +5,7 @@ import { packJson } from '../http/packedJson';
 import { oncePer } from '../spots/catalogue';
 import { currentZones } from './lists';
 
-const packed = oncePer((list: ZoneList) => packJson(list));
+const packed = oncePer((list: ZoneList) => packJson(Buffer.from(JSON.stringify(list))));
 
 export function zoneRoutes(api: Api, context: Context): void {
   api.get(
