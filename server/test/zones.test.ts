@@ -1,6 +1,9 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createCatalogue } from '../src/spots/catalogue';
 import { loadZones } from '../src/zones/lists';
+import { installation } from './support/cli';
 import { startTestServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -41,4 +44,24 @@ test('an older list, or one too long for a phone, changes nothing', async () => 
   await expect(loadZones(server.context, [other, { ...zone, year: 2024, source: 'MOIS' }])).rejects.toThrow(/of 2024/);
   await expect(loadZones(server.context, Array(3000).fill(other))).rejects.toThrow(/at most 4000/);
   expect(await zones()).toHaveLength(1128);
+});
+
+test('import-zones takes a file as a spreadsheet saves it, and nothing of one with a bad row', async () => {
+  const site = await installation();
+  const file = join(site.dataDir, 'zones.csv');
+  const rows = [
+    '2026년 목록',
+    '',
+    'Name;Kind;Lat;Lng;RadiusM;Year;Source',
+    '시험 구역;NO ENTRY;36,5;128;;2026;행정안전부',
+  ];
+  await writeFile(file, [...rows, '다른 구역;safe;36;128;;2026;MOIS'].join('\r\n'));
+  expect(await site.run(['import-zones', file])).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^Line 5: unknown kind "safe".*\n1 of 2 rows cannot be used/),
+  });
+
+  await writeFile(file, rows.join('\r\n'));
+  const { code, stdout } = await site.run(['import-zones', file]);
+  expect([code, stdout]).toEqual([0, expect.stringContaining('"MOIS", 2026: 1\n"KCG", 2023: 859')]);
 });

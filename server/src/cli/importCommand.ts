@@ -11,6 +11,7 @@ import { readActivities, readType } from '../import/values';
 import { createCatalogue } from '../spots/catalogue';
 import { followSpotChanges } from '../visits/spotChanges';
 import { databaseExists, operatorSettings, trialOption } from './operatorSettings';
+import { withSheetOptions } from './sheetOptions';
 
 interface ImportOptions extends ReadOptions {
   dryRun?: boolean;
@@ -39,19 +40,12 @@ async function runImport(path: string, options: ImportOptions): Promise<void> {
 }
 
 export function addImportCommand(program: Command): void {
-  program
-    .command('import')
+  withSheetOptions(program.command('import'))
     .description('add spots from a CSV or .xlsx file; safe while the server runs, and safe to repeat')
     .argument('<file>', `a CSV or .xlsx file of up to ${MAX_FILE_MB} MB, with name, lat and lng (or …명, 위도, 경도)`)
     .option('--type <type>', 'valley, sea or pool, for rows without one', readType)
     .option('--activities <list>', 'any of snorkel,freedive,scuba,play, for rows without any', readActivities)
-    .option(
-      '--column <field=header>',
-      'which column holds a field, such as name=계곡; can be repeated',
-      (option, earlier: string[] = []) => [...earlier, option],
-    )
     .option('--update', "also correct imported spots from the file; members' edits stay")
-    .option('--encoding <name>', 'such as cp949 or utf8 (default: detected)')
     .option('--dry-run', 'report what would happen, and change nothing')
     .addOption(trialOption())
     .action(runImport);

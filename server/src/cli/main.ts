@@ -5,8 +5,9 @@ import { addBackupCommands } from './backupCommands';
 import { addGrantOperatorCommand } from './grantOperatorCommand';
 import { addImportCommand } from './importCommand';
 import { addServerCommands } from './serverCommands';
+import { addZonesCommand } from './zonesCommand';
 
-const COMMANDS = [addServerCommands, addImportCommand, addGrantOperatorCommand, addBackupCommands];
+const COMMANDS = [addServerCommands, addImportCommand, addZonesCommand, addGrantOperatorCommand, addBackupCommands];
 
 const program = new Command('water-spot-map').description(description).version(version).showHelpAfterError();
 for (const addTo of COMMANDS) addTo(program);

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { OperatorError } from '../errors';
 import { meaningOf, type Vocabulary } from './words';
 
@@ -48,9 +49,24 @@ export function readDegrees(label: 'latitude' | 'longitude', cell: string): numb
     : readDecimal(label, cell, /°? ?E?$/i, '127.51631');
 }
 
-export function readDepth(cell: string): number {
+export function readMetres(label: string, cell: string): number {
   if (/^[1-9]\d*,\d{3}(?!\d)/.test(cell)) {
-    throw new BadValue(`depth ${quote(cell)} is ambiguous (write metres with a decimal point, like 1.5)`);
+    throw new BadValue(`${label} ${quote(cell)} is ambiguous (write metres with a decimal point, like 1.5)`);
   }
-  return readDecimal('depth', cell, /(m|미터)$/i, '1.5, in metres');
+  return readDecimal(label, cell, /(m|미터)$/i, '1.5, in metres');
+}
+
+export const readDepth = (cell: string): number => readMetres('depth', cell);
+
+export function refuseExtraCells(cells: readonly string[], headers: readonly string[]): void {
+  if (cells.slice(headers.length).some((extra) => extra.trim() !== '')) {
+    throw new BadValue('more cells than the header has (put quotes around text that contains the separator)');
+  }
+}
+
+/** The row's values as `schema` gives them. */
+export function checkRow<T>(schema: z.ZodType<T>, values: object): T {
+  const result = schema.safeParse(values);
+  if (result.success) return result.data;
+  throw new BadValue(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('; '));
 }

@@ -1,7 +1,7 @@
 import { isInKorea, type Position } from '@waterspot/core/geo/position';
 import { importedFactsSchema } from '@waterspot/core/spots/schemas';
 import type { Activity, ImportedFacts, SpotType } from '@waterspot/core/spots/spot';
-import { BadValue, cleanCell, readDegrees } from './cells';
+import { BadValue, checkRow, cleanCell, readDegrees, refuseExtraCells } from './cells';
 import type { SheetRow } from './grid';
 import type { Sheet } from './sheet';
 import { FIELDS, type Field } from './spotSheet';
@@ -43,9 +43,7 @@ function readAddress(cells: readonly string[], { columns, headers }: Sheet<Field
 
 /** Throws `BadValue` with the first thing that is wrong. */
 export function readSpot({ line, cells }: SheetRow, sheet: Sheet<Field>, defaults: RowDefaults): FileSpot {
-  if (cells.slice(sheet.headers.length).some((extra) => extra.trim() !== '')) {
-    throw new BadValue('more cells than the header has (put quotes around text that contains the separator)');
-  }
+  refuseExtraCells(cells, sheet.headers);
   const cell = (field: Field) => cleanCell(cells[sheet.columns[field][0] ?? -1]);
 
   const position = readPosition(cell('lat'), cell('lng'));
@@ -58,9 +56,8 @@ export function readSpot({ line, cells }: SheetRow, sheet: Sheet<Field>, default
   const answerInNote = meaningOf(ANSWER_WORDS, cell('parking'));
   if (answerInNote) Object.assign(given, { hasParking: given.hasParking ?? answerInNote, parking: null });
 
-  const result = importedFactsSchema.safeParse({ ...given, ...position, address: readAddress(cells, sheet) });
+  const facts = checkRow(importedFactsSchema, { ...given, ...position, address: readAddress(cells, sheet) });
   const isStated = (field: Field) =>
     field === 'type' || field === 'activities' ? cell(field) !== '' : sheet.columns[field].length > 0 || field in given;
-  if (result.success) return { line, facts: result.data, stated: FIELDS.filter(isStated) };
-  throw new BadValue(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('; '));
+  return { line, facts, stated: FIELDS.filter(isStated) };
 }
