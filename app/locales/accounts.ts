@@ -33,7 +33,7 @@ export const accounts = wording(
       answer: 'Choose an answer.',
       nickname: 'Nickname',
       nicknameHint: '{{min}} to {{max}} characters. It shows on your posts, reviews and messages.',
-      unseen: 'Use only letters, digits, plain spaces and simple symbols.',
+      unseen: 'Use only visible characters, on one line.',
       send: 'Sign up',
     },
     my: {
@@ -146,7 +146,7 @@ export const accounts = wording(
       answer: '하나를 골라 주세요.',
       nickname: '닉네임',
       nicknameHint: '{{min}}~{{max}}자. 게시글, 후기, 채팅에 표시돼요.',
-      unseen: '글자, 숫자, 띄어쓰기와 간단한 기호만 쓸 수 있어요.',
+      unseen: '눈에 보이는 글자만 한 줄로 적어 주세요.',
       send: '가입하기',
     },
     my: {

@@ -14,5 +14,9 @@ export function notFound(what: string): Refusal {
   return new Refusal(404, 'not_found', `No such ${what}`);
 }
 
+export function alreadyDecided(): Refusal {
+  return new Refusal(409, 'already_decided', 'This has already been decided');
+}
+
 /** Something that the operator can put right. The command line prints the message without a stack. */
 export class OperatorError extends Error {}

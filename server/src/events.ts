@@ -10,10 +10,14 @@ interface Happenings {
   spotRetyped: { writer: SpotWriter; spotId: string; type: SpotFacts['type'] };
   /** Inside the transaction that loads a starter list: each subject hands what it holds of the spot to the twin. */
   spotRetired: { writer: SpotWriter; spotId: string; twin: Pick<Spot, 'id' | 'type'> | null };
+  /** Inside the transaction in which moderation hid, restored or removed some of a spot's reviews. */
+  reviewsModerated: { writer: SpotWriter; spotId: string };
   // The rest are told after their transaction has committed.
   sessionEnded: { sessionId: string };
   memberLeft: { userId: string };
   muteChanged: { userId: string; muted: boolean };
+  /** The account was suspended and its items hidden, or that was undone. */
+  suspensionChanged: { userId: string };
   blocksChanged: { blockerId: string };
   /** An item was hidden, restored or removed. */
   standingChanged: { target: Target };

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@waterspot/core/seoulTime';
 import { describe, expect, it } from 'vitest';
-import { formerIdsOf } from '../src/accounts/returning';
+import { accountsOf } from '../src/accounts/returning';
 import { buildServer } from '../src/http/server';
 import { clientOf } from './support/members';
 import { APPLE_KEY } from './support/providers';
@@ -82,8 +82,12 @@ describe('deleting an account', () => {
     server.clock.advance(29 * DAY_MS);
     await chores.run();
     const [third, stranger] = [await register('otter'), await register('seal')];
-    expect((await formerIdsOf(db, third.id)).sort()).toEqual([first.id, second.id].sort());
-    expect([await muted(third), await muted(stranger), await formerIdsOf(db, stranger.id)]).toEqual([1, 0, []]);
+    expect((await accountsOf(db, third.id)).sort()).toEqual([first.id, second.id, third.id].sort());
+    expect([await muted(third), await muted(stranger), await accountsOf(db, stranger.id)]).toEqual([
+      1,
+      0,
+      [stranger.id],
+    ]);
 
     await third.delete('/me');
     server.clock.advance(30 * DAY_MS);

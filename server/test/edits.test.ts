@@ -13,6 +13,7 @@ let spotId: string;
 
 beforeEach(async () => {
   server = await startTestServer();
+  server.clock.set('2027-07-16');
   member = await addMember(server);
   operator = await addMember(server, { role: 'operator' });
   spotId = (await server.addSpots([{ ...facts, activities: ['snorkel', 'play'] }]))[0]!.id;
@@ -85,9 +86,9 @@ describe('deciding', () => {
   it('applies an approved edit and nothing else, and sets updatedAt', async () => {
     const text = `<b>Deep</b>'); drop table spots; --`;
     const { body } = await ask({ depthM: 5, description: text, activities: ['scuba'] });
-    server.clock.set('2031-05-05T00:00:00Z');
+    server.clock.set('2027-07-20T00:00:00Z');
     expect((await answer(body.id, 'approved')).status).toBe(200);
-    const updatedAt = '2031-05-05T00:00:00.000Z';
+    const updatedAt = '2027-07-20T00:00:00.000Z';
     expect(await spot()).toMatchObject({ ...facts, depthM: 5, description: text, activities: ['scuba'], updatedAt });
     expect(await mine()).toMatchObject([{ status: 'approved', reviewedAt: updatedAt }]);
     expect(await pending()).toEqual([]);

@@ -55,11 +55,12 @@ afterEach(() => server.close());
 const queue = async () => (await operator.get('/operator/queue')).body.items;
 
 describe.each(TARGET_TYPES)('reporting a %s', (type) => {
-  it('queues it at the fifth person, however often one of them reports', async () => {
+  it('queues it at once and hides it at the fifth person, however often one of them reports', async () => {
     const replies = await Promise.all([1, 2, 3, 4, 5].map(() => report(reader, targets[type], 'danger')));
     expect(new Set(replies.map(({ body }) => body.id)).size).toBe(1);
+    expect(await queue()).toMatchObject([{ hidden: false, nickname: author.nickname }]);
     const others = await reportByMany(server, targets[type], 3);
-    expect(await queue()).toEqual([]);
+    expect(await queue()).toMatchObject([{ hidden: false }]);
     others.push(...(await reportByMany(server, targets[type], 1)));
 
     const { body, text } = await operator.get('/operator/queue');
@@ -70,6 +71,7 @@ describe.each(TARGET_TYPES)('reporting a %s', (type) => {
     expect(body.items).toMatchObject([
       { targetType: type, targetId: targets[type].id, text: type === 'user' ? null : 'Words', mediaIds: [], reasons },
     ]);
+    expect(body.items[0].hidden).toBe(true);
     for (const { id, nickname } of [reader, ...others]) expect(text).not.toMatch(new RegExp(`${id}|${nickname}`));
     expect((await reader.get('/reports')).body.items).toEqual([replies[0]!.body]);
     expect((await author.get('/reports')).body.items).toEqual([]);
@@ -85,16 +87,32 @@ describe.each(TARGET_TYPES)('reporting a %s', (type) => {
     expect(told).toEqual([type === 'user' ? { userId: author.id, muted: true } : { target: targets[type] }]);
   });
 
-  it('starts the count again after a restore', async () => {
-    const [first] = await reportByMany(server, targets[type]);
+  it('starts the count again after a restore, without those whose reports were dismissed', async () => {
+    const dismissed = await reportByMany(server, targets[type]);
     expect((await decide(operator, targets[type], 'restore')).status).toBe(204);
     expect(told.at(-1)).toEqual(type === 'user' ? { userId: author.id, muted: false } : { target: targets[type] });
-    await report(first!, targets[type]);
-    expect((await first!.get('/reports')).body.items).toMatchObject([{ status: 'open' }, { status: 'closed' }]);
-    await reportByMany(server, targets[type], 3);
-    expect(await queue()).toEqual([]);
+    for (const member of dismissed) expect((await report(member, targets[type])).status).toBe(201);
+    expect((await dismissed[0].get('/reports')).body.items).toMatchObject([{ status: 'open' }, { status: 'closed' }]);
+    await reportByMany(server, targets[type], 4);
+    expect(await queue()).toMatchObject([{ hidden: false }]);
     await reportByMany(server, targets[type], 1);
-    expect(await queue()).toHaveLength(1);
+    expect(await queue()).toMatchObject([{ hidden: true }]);
+  });
+
+  it('can be dismissed before it hides anything', async () => {
+    await report(reader, targets[type]);
+    expect((await decide(operator, targets[type], 'restore')).status).toBe(204);
+    expect([await queue(), told]).toEqual([[], []]);
+    expect((await decide(operator, targets[type], 'restore')).status).toBe(409);
+  });
+
+  it('is not needed for an operator to see its author and remove it', async () => {
+    const path = `${type}/${targets[type].id}`;
+    expect((await operator.get(`/operator/items/${path}`)).body).toMatchObject({ nickname: author.nickname });
+    expect((await operator.post(`/operator/queue/${path}`, { verdict: 'remove', ifWaiting: true })).status).toBe(409);
+    expect((await decide(operator, targets[type], 'remove')).status).toBe(204);
+    if (type === 'user') expect(await queue()).toMatchObject([{ hidden: true }]);
+    else expect((await report(reader, targets[type])).status).toBe(404);
   });
 
   it('refuses its owner, a guest, and an id that does not exist', async () => {
@@ -121,7 +139,7 @@ describe('reports', () => {
       server.context.events.require('memberLeaving', { writer, userId: leaver!.id }),
     );
     await reportByMany(server, targets.post, 1);
-    expect(await queue()).toEqual([]);
+    expect(await queue()).toMatchObject([{ hidden: false, reasons: [{ count: 4 }] }]);
   });
 
   it('leave a hidden spot to its author and operators', async () => {
@@ -145,7 +163,12 @@ describe('operators', () => {
     async (type) => {
       await reportByMany(server, targets[type]);
       const replies = await Promise.all(
-        Array.from({ length: 10 }, (_, index) => decide(operator, targets[type], index % 2 ? 'restore' : 'remove')),
+        Array.from({ length: 10 }, (_, index) =>
+          operator.post(`/operator/queue/${type}/${targets[type].id}`, {
+            verdict: index % 2 ? 'restore' : 'remove',
+            ifWaiting: true,
+          }),
+        ),
       );
       expect(replies.map(({ status }) => status).sort()).toEqual([204, ...Array(9).fill(409)]);
       expect(await queue()).toEqual([]);

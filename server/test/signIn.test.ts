@@ -101,7 +101,7 @@ describe('providers', () => {
 describe('the profile', () => {
   it.each([
     [2014, true, '403 under_age'],
-    [2030, true, '403 under_age'],
+    [2030, true, '400 invalid'],
     [2013, undefined, '403 under_age'],
     [2013, false, '403 under_age'],
     [2013, true, '200 ok'],

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { birthdayDecides } from '@waterspot/core/accounts/age';
-import { NICKNAME_LENGTH, nicknameSchema } from '@waterspot/core/accounts/nickname';
+import { NICKNAME_LENGTH } from '@waterspot/core/accounts/nickname';
 import { profileSchema, type Profile } from '@waterspot/core/accounts/signIn';
+import { seoulClock } from '@waterspot/core/seoulTime';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ export function ProfileForm({ busy, failure, onSend, onStartOver }: Props): Reac
   const { t } = useTranslation('accounts');
   const [openedAt] = useState(Date.now);
   const schema = profileSchema
-    .extend({ nickname: nicknameSchema(t('profile.unseen')) })
+    .extend({ birthYear: profileSchema.shape.birthYear.max(seoulClock(openedAt).year) })
     .refine(({ birthYear, birthdayPassed }) => birthdayPassed !== undefined || !birthdayDecides(birthYear, openedAt), {
       path: ['birthdayPassed'],
       message: t('profile.answer'),

@@ -1,8 +1,10 @@
+import { NAME_FORMAT } from '@waterspot/core/names';
 import type { z } from 'zod';
 import { i18n } from '@/locales';
 
 /** Words a broken input rule for the field that it belongs to. */
 export function issueText(issue: z.core.$ZodRawIssue): string {
+  if (issue.code === 'invalid_format' && issue.format === NAME_FORMAT) return i18n.t('accounts:profile.unseen');
   if (issue.code === 'too_big') {
     return i18n.t(issue.origin === 'string' ? 'form.tooLong' : 'form.tooHigh', { limit: Number(issue.maximum) });
   }

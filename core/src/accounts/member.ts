@@ -12,6 +12,8 @@ export const memberSchema = z.object({
   role: z.enum(['member', 'operator']),
   notifyComments: z.boolean(),
   notifyChat: z.boolean(),
+  /** There only while an operator has suspended them. */
+  suspended: z.boolean().optional(),
 });
 
 /** The signed-in person, as only they see it. The reply to `GET /me` and `PATCH /me`. */

@@ -18,7 +18,7 @@ export const loginReplySchema = z.object({ token: z.string(), needsProfile: z.bo
 
 export const profileSchema = z.object({
   birthYear: z.number().int().min(1900).max(9999),
-  nickname: nicknameSchema(),
+  nickname: nicknameSchema,
   birthdayPassed: z.boolean().optional(),
 });
 

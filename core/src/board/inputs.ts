@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MEDIA_RULES, mediaIdSchema, mediaIdsSchema } from '../media/rules';
+import { nameText } from '../names';
 import { idSchema, pageQuerySchema } from '../paging';
 import { text } from '../text';
 
@@ -11,7 +12,7 @@ export type PostCategory = (typeof POST_CATEGORIES)[number];
 /** What the composer holds apart from its files, which have no ids until they are uploaded. */
 export const postFormSchema = z.object({
   category: z.enum(POST_CATEGORIES),
-  title: text(1, BOARD_LIMITS.titleMax),
+  title: nameText(1, BOARD_LIMITS.titleMax),
   body: text(1, BOARD_LIMITS.bodyMax),
   spotId: idSchema.nullish(),
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { KOREA } from '../geo/position';
-import { optionalText, text } from '../text';
+import { nameText } from '../names';
+import { optionalText } from '../text';
 import {
   FLAG,
   NUMBER,
@@ -67,7 +68,7 @@ const ANSWER = oneOf(ANSWERS, 'unknown');
  */
 export const SPOT_FIELDS = {
   id: { cell: TEXT },
-  name: { cell: TEXT, member: text(SPOT_LIMITS.nameMin, SPOT_LIMITS.nameMax) },
+  name: { cell: TEXT, member: nameText(SPOT_LIMITS.nameMin, SPOT_LIMITS.nameMax) },
   lat: { cell: NUMBER, member: degrees(KOREA.south, KOREA.north) },
   lng: { cell: NUMBER, member: degrees(KOREA.west, KOREA.east) },
   address: { cell: OPTIONAL_TEXT, member: optionalText(SPOT_LIMITS.addressMax) },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const HEADCOUNT_LIMITS = { least: 0, most: 500, everyMin: 15 } as const;
+export const HEADCOUNT_LIMITS = { least: 0, most: 500, everyMin: 15, spotsAtOnce: 10 } as const;
 
 export const headcountSchema = z.object({
   count: z.number().int().min(HEADCOUNT_LIMITS.least).max(HEADCOUNT_LIMITS.most),

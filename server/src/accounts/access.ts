@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
 import type { Api } from '../http/api';
-import { viewerWithToken, type Viewer } from './sessions';
+import { viewerWithToken, wasOfDeletedAccount, type Viewer } from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -20,7 +20,19 @@ export const ANYONE = { access: 'anyone' } as const;
 export const MEMBERS = { access: 'member' } as const;
 export const OPERATORS = { access: 'operator' } as const;
 
-const signInNeeded = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in first', { 'www-authenticate': 'Bearer' });
+const CHALLENGE = { 'www-authenticate': 'Bearer' };
+
+export const signInNeeded = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in first', CHALLENGE);
+
+export const suspended = (): Refusal => new Refusal(403, 'suspended', 'An operator has suspended this account');
+
+/** Writes that no other member sees. */
+const OWN_AFFAIRS = /^\/(auth|me|favorites|blocks)(\/|$)/;
+
+/** A suspended member can still read, take their own things back and see to their account. */
+function reachesOthers({ method, routeOptions }: FastifyRequest): boolean {
+  return !['GET', 'HEAD', 'DELETE'].includes(method) && !OWN_AFFAIRS.test(routeOptions.url ?? '');
+}
 
 export function bearerOf(authorization: string | undefined): string | undefined {
   return /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
@@ -32,7 +44,7 @@ export function memberOf({ viewer }: FastifyRequest): Viewer {
 }
 
 /** Checks access before the body is read. */
-export function guardAccess(api: Api, { db }: Context): void {
+export function guardAccess(api: Api, context: Context): void {
   api.decorateRequest('viewer', null);
   api.addHook('onRoute', (route) => {
     const access = route.config?.access;
@@ -40,10 +52,15 @@ export function guardAccess(api: Api, { db }: Context): void {
     const guard = async (request: FastifyRequest): Promise<void> => {
       const token = bearerOf(request.headers.authorization);
       if (token === undefined && access === 'anyone') return;
-      request.viewer = (token && (await viewerWithToken(db, token))) || null;
-      if (memberOf(request).role !== 'operator' && access === 'operator') {
+      request.viewer = (token && (await viewerWithToken(context, token))) || null;
+      if (request.viewer === null && token && (await wasOfDeletedAccount(context.db, token))) {
+        throw new Refusal(401, 'account_deleted', 'This account has been deleted', CHALLENGE);
+      }
+      const member = memberOf(request);
+      if (member.role !== 'operator' && access === 'operator') {
         throw new Refusal(403, 'forbidden', 'This is for operators');
       }
+      if (member.suspended && reachesOthers(request)) throw suspended();
     };
     route.onRequest = [guard, ...[route.onRequest ?? []].flat()];
   });

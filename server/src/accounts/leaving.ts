@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { writeSpots } from '../spots/writeSpots';
 import type { AppleTokens } from './appleTokens';
+import { orphanSessions } from './endSessions';
 import { rememberDeparture } from './returning';
 
 const ERASED = {
@@ -8,6 +9,7 @@ const ERASED = {
   subject: null,
   nickname: null,
   nicknameKey: null,
+  nicknameLook: null,
   birthYear: null,
   pushToken: null,
   appleRefreshToken: null,
@@ -30,7 +32,7 @@ export async function eraseMember(context: Context, apple: AppleTokens | null, u
     if (subject === null) return null;
     await trx.updateTable('users').set(ERASED).where('id', '=', userId).execute();
     await events.require('memberLeaving', { writer, userId });
-    await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+    await orphanSessions(trx, userId, now());
     await trx
       .deleteFrom('blocks')
       .where((eb) => eb('blockerId', '=', userId).or('blockedId', '=', userId))

@@ -3,12 +3,13 @@ import { loginReplySchema, loginSchema, profileReplySchema, profileSchema } from
 import type { Context } from '../context';
 import { NO_CONTENT, type Api } from '../http/api';
 import { bearerOf, memberOf, MEMBERS } from './access';
+import { forgetSpentAllowances } from './allowances';
 import { appleTokens } from './appleTokens';
+import { closeIdleSessions, closeSessions } from './endSessions';
 import { verifyIdentity } from './identity';
 import { eraseMember } from './leaving';
 import { providerIssuers } from './providers';
 import { forgetOldDepartures } from './returning';
-import { closeSession } from './sessions';
 import { signIn, signUp } from './signIn';
 import { unsealApplicant } from './signUpToken';
 import { openTrialIssuer } from './trial';
@@ -17,10 +18,12 @@ import { changeAlerts, readMember } from './users';
 const tags = ['accounts'];
 
 export function accountRoutes(api: Api, context: Context): void {
-  const { db, now, events, chores, settings } = context;
+  const { db, now, chores, settings } = context;
   const issuers = [...providerIssuers(context), ...(settings.trial ? openTrialIssuer(api, context) : [])];
   const apple = appleTokens(context);
   chores.add('old departures', () => forgetOldDepartures(db, now()));
+  chores.add('spent allowances', () => forgetSpentAllowances(db, now()));
+  chores.add('idle sessions', () => closeIdleSessions(context));
 
   api.post(
     '/auth/login',
@@ -62,9 +65,17 @@ export function accountRoutes(api: Api, context: Context): void {
     '/auth/logout',
     { config: MEMBERS, schema: { summary: 'End this session', tags, response: NO_CONTENT } },
     async (request, reply) => {
-      const member = memberOf(request);
-      await closeSession(db, member);
-      await events.tell('sessionEnded', { sessionId: member.sessionId });
+      const { id, sessionId } = memberOf(request);
+      await closeSessions(context, { userId: id, id: sessionId });
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/me/sessions',
+    { config: MEMBERS, schema: { summary: 'Sign out everywhere, here too', tags, response: NO_CONTENT } },
+    async (request, reply) => {
+      await closeSessions(context, { userId: memberOf(request).id });
       return reply.code(204).send();
     },
   );

@@ -1,9 +1,11 @@
 import { isOldEnough, MINIMUM_AGE } from '@waterspot/core/accounts/age';
-import { isReservedNickname, nicknameKey } from '@waterspot/core/accounts/nickname';
+import { nicknameKey } from '@waterspot/core/accounts/nickname';
 import type { LoginReply, Profile } from '@waterspot/core/accounts/signIn';
+import { seoulClock } from '@waterspot/core/seoulTime';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { randomId } from '../ids';
+import { isReservedNickname, nicknameLook } from './lookAlikes';
 import { noteReturn } from './returning';
 import { startSession } from './sessions';
 import { sealApplicant, type Applicant } from './signUpToken';
@@ -31,6 +33,7 @@ export async function signIn(context: Context, applicant: Applicant): Promise<Lo
 /** Gives a session token. Sent again, after a lost reply or from a second phone, it signs in to the first account. */
 export async function signUp({ db, now, settings }: Context, applicant: Applicant, profile: Profile): Promise<string> {
   const { birthYear, birthdayPassed, nickname } = profile;
+  if (birthYear > seoulClock(now()).year) throw new Refusal(400, 'invalid', 'birthYear: That year has not come yet');
   if (!isOldEnough(birthYear, birthdayPassed, now())) {
     throw new Refusal(
       403,
@@ -38,7 +41,8 @@ export async function signUp({ db, now, settings }: Context, applicant: Applican
       `Members must be ${MINIMUM_AGE} or older. In the year of that birthday, send birthdayPassed`,
     );
   }
-  if (isReservedNickname(nickname)) throw nicknameTaken();
+  const role = settings.trial && isTrialOperator(applicant) ? 'operator' : 'member';
+  if (isReservedNickname(nickname, role)) throw nicknameTaken();
 
   return db.transaction().execute(async (trx) => {
     // The unique indexes on identity and nickname settle simultaneous sign-ups.
@@ -49,8 +53,9 @@ export async function signUp({ db, now, settings }: Context, applicant: Applican
         id: randomId(),
         nickname,
         nicknameKey: nicknameKey(nickname),
+        nicknameLook: nicknameLook(nickname),
         birthYear,
-        role: settings.trial && isTrialOperator(applicant) ? 'operator' : 'member',
+        role,
         notifyComments: 1,
         notifyChat: 1,
         createdAt: now(),

@@ -5,7 +5,7 @@ import { notFound } from '../errors';
 import type { Identity } from './identity';
 import type { Viewer } from './sessions';
 
-export function userWith(db: Db, { provider, subject }: Identity): Promise<Omit<Viewer, 'sessionId'> | undefined> {
+export function userWith(db: Db, { provider, subject }: Identity): Promise<Pick<Viewer, 'id' | 'role'> | undefined> {
   return db
     .selectFrom('users')
     .select(['id', 'role'])
@@ -15,13 +15,14 @@ export function userWith(db: Db, { provider, subject }: Identity): Promise<Omit<
 }
 
 export async function readMember(db: Db, id: string): Promise<Member> {
-  const { nickname, notifyComments, notifyChat, ...rest } = await db
+  const { nickname, notifyComments, notifyChat, suspensionId, ...rest } = await db
     .selectFrom('users')
-    .select(['id', 'provider', 'nickname', 'role', 'notifyComments', 'notifyChat'])
+    .select(['id', 'provider', 'nickname', 'role', 'notifyComments', 'notifyChat', 'suspensionId'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   if (nickname === null) throw notFound('member');
-  return { ...rest, nickname, notifyComments: notifyComments === 1, notifyChat: notifyChat === 1 };
+  const alerts = { notifyComments: notifyComments === 1, notifyChat: notifyChat === 1 };
+  return { ...rest, ...alerts, nickname, ...(suspensionId !== null && { suspended: true }) };
 }
 
 export async function changeAlerts(db: Db, id: string, { notifyComments, notifyChat }: MemberChanges): Promise<void> {

@@ -1,4 +1,5 @@
 import type { NewComment } from '@waterspot/core/board/inputs';
+import { holdAuthor } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions';
 import { eraseContent } from '../content/erase';
 import { writeOnce, type WriteKey } from '../content/receipts';
@@ -17,6 +18,7 @@ export async function publishComment(
   const createdAt = now();
   const written = await db.transaction().execute((trx) =>
     writeOnce(trx, key, createdAt, async () => {
+      await holdAuthor(trx, author.id);
       const id = orderedId();
       await trx.insertInto('comments').values({ id, postId, body, authorId: author.id, createdAt }).execute();
       return id;
@@ -33,6 +35,8 @@ export async function reviseComment({ db }: Context, author: Viewer, id: string,
 }
 
 export async function removeComment({ db }: Context, author: Viewer, id: string): Promise<void> {
-  await requireOwn(db, author, 'comment', id);
+  // One's own words can be taken back also from under a post that one can no longer see.
+  const own = db.selectFrom('comments').where((eb) => eb.and({ id, authorId: author.id, removed: 0 }));
+  if (!(await own.select('id').executeTakeFirst())) await requireOwn(db, author, 'comment', id);
   await db.transaction().execute((trx) => eraseContent(trx, { type: 'comment', id }));
 }

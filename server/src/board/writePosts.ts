@@ -1,4 +1,5 @@
 import type { NewPost, PostChanges } from '@waterspot/core/board/inputs';
+import { holdAuthor } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions';
 import { eraseContent } from '../content/erase';
 import { writeOnce, type WriteKey } from '../content/receipts';
@@ -24,6 +25,7 @@ export async function publishPost(context: Context, author: Viewer, post: NewPos
   const createdAt = context.now();
   const written = await context.db.transaction().execute((trx) =>
     writeOnce(trx, key, createdAt, async () => {
+      await holdAuthor(trx, author.id);
       const id = orderedId();
       await trx
         .insertInto('posts')

@@ -18,7 +18,7 @@ export function announceChanges(io: LiveServer, { db, events }: Context): void {
     else io.to(roomChannel(roomId)).emit('stale', { roomId });
   });
 
-  events.on('memberLeft', async ({ userId }) => {
+  const refreshRoomsOf = async ({ userId }: { userId: string }): Promise<void> => {
     const rooms = await db
       .selectFrom('chatMessages')
       .select('roomId')
@@ -26,5 +26,7 @@ export function announceChanges(io: LiveServer, { db, events }: Context): void {
       .where('authorId', '=', userId)
       .execute();
     for (const { roomId } of rooms) io.to(roomChannel(roomId)).emit('stale', { roomId });
-  });
+  };
+  events.on('memberLeft', refreshRoomsOf);
+  events.on('suspensionChanged', refreshRoomsOf);
 }

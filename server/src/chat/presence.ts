@@ -1,8 +1,8 @@
 import type { RoomId } from '@waterspot/core/chat/rooms';
+import { holdMember } from '../accounts/holdMember';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { randomId } from '../ids';
-import { holdMember } from './holdMember';
 
 /** Three rounds of chores. */
 const LAPSES_AFTER_MS = 180_000;

@@ -1,5 +1,6 @@
 import { CHAT_LIMITS, type ChatMessage, type NewMessage } from '@waterspot/core/chat/messages';
 import type { RoomId } from '@waterspot/core/chat/rooms';
+import { holdAuthor } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions';
 import { eraseContent } from '../content/erase';
 import { writeKey, writeOnce } from '../content/receipts';
@@ -9,10 +10,9 @@ import { notFound, Refusal } from '../errors';
 import { orderedId } from '../ids';
 import { attachMedia } from '../media/attach';
 import { readMessage } from './history';
-import { holdMember } from './holdMember';
 
 async function checkMaySend(trx: Db, authorId: string, now: number): Promise<void> {
-  const { muted } = await holdMember(trx, authorId);
+  const { muted } = await holdAuthor(trx, authorId);
   if (muted) throw new Refusal(403, 'muted', 'You are muted in chat');
   const recent = await trx
     .selectFrom('chatMessages')

@@ -1,12 +1,14 @@
-import { createAccountTables } from '../accounts/tables';
+import { noteNicknameLooks } from '../accounts/lookAlikes';
+import { addAccountLimits, createAccountTables } from '../accounts/tables';
 import { createAlertTables } from '../alerts/tables';
 import { createBoardTables } from '../board/tables';
 import { createChatTables } from '../chat/tables';
 import { createContentTables } from '../content/tables';
+import { eraseLeftReasons } from '../edits/reasons';
 import { createEditTables, markEarlierCorrections } from '../edits/tables';
 import { createFavoriteTables } from '../favorites/tables';
 import { createMediaTables } from '../media/tables';
-import { createModerationTables } from '../moderation/tables';
+import { addSuspensions, createModerationTables } from '../moderation/tables';
 import { allowSpareReviews, createReviewTables } from '../reviews/tables';
 import { createVisitTables } from '../visits/tables';
 import { createWeatherTables } from '../weather/tables';
@@ -38,4 +40,8 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   starterLists: createStarterTables,
   spareReviews: allowSpareReviews,
   earlierCorrections: markEarlierCorrections,
+  accountLimits: addAccountLimits,
+  nicknameLooks: noteNicknameLooks,
+  suspensions: addSuspensions,
+  leftReasons: eraseLeftReasons,
 };

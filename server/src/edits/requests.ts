@@ -2,13 +2,14 @@ import { differingNames, namesIn, pickFacts, type FactChanges } from '@waterspot
 import type { EditDecision, EditRequest } from '@waterspot/core/edits/schemas';
 import { isInKorea, type Position } from '@waterspot/core/geo/position';
 import { OUTSIDE_KOREA } from '@waterspot/core/spots/inKorea';
+import { spendAllowance } from '../accounts/allowances';
+import { holdAuthor } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
-import { Refusal } from '../errors';
+import { alreadyDecided, Refusal } from '../errors';
 import { orderedId } from '../ids';
-import { alreadyDecided } from '../moderation/verdicts';
 import { requireVisibleSpot } from '../spots/lookup';
 import { writeSpots } from '../spots/writeSpots';
 import { correctedWith } from './corrected';
@@ -39,6 +40,8 @@ export async function requestEdit(
     writeOnce(trx, key, createdAt, async () => {
       const names = differingNames(spot, changes);
       if (names.length === 0) throw new Refusal(400, 'nothing_changed', 'The spot already has these details');
+      await holdAuthor(trx, requester.id);
+      await spendAllowance(trx, requester.id, 'edit', createdAt);
       const row = {
         id: orderedId(),
         spotId,

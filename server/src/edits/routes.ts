@@ -12,11 +12,13 @@ import { writeKeyOf } from '../content/receipts';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { editsBy, pendingEdits } from './queries';
+import { eraseReasonsOf } from './reasons';
 import { decideEdit, handOverRequests, rejectIfRemoved, requestEdit } from './requests';
 
 const params = z.object({ id: idSchema });
 
 export function editRoutes(api: Api, context: Context): void {
+  context.events.on('memberLeaving', ({ writer, userId }) => eraseReasonsOf(writer.trx, userId));
   context.events.on('standingChanged', ({ target }) => target.type === 'spot' && rejectIfRemoved(context, target.id));
   context.events.on('spotRetired', ({ writer: { trx }, spotId, twin }) =>
     twin ? handOverRequests(trx, spotId, twin.id) : rejectIfRemoved({ db: trx, now: context.now }, spotId),

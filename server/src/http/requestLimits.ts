@@ -18,11 +18,11 @@ export const RATES = {
 const WINDOW = { timeWindow: 60_000, cache: 50_000 };
 
 /** Refuses an overlong address or too high a rate before the body is read. */
-export async function limitRequests(api: Api, { db, settings }: Context): Promise<void> {
+export async function limitRequests(api: Api, context: Context): Promise<void> {
   await api.register(rateLimit, { global: false });
   const counter = (perMinute: number, keyGenerator?: (request: FastifyRequest) => string) =>
     api.createRateLimit({
-      max: Math.ceil(perMinute * settings.RATE_LIMIT_FACTOR),
+      max: Math.ceil(perMinute * context.settings.RATE_LIMIT_FACTOR),
       ...WINDOW,
       ...(keyGenerator && { keyGenerator }),
     });
@@ -40,7 +40,7 @@ export async function limitRequests(api: Api, { db, settings }: Context): Promis
 
     // Public routes skip the session lookup. It is made only now, so that a busy address shuts no member out.
     const token = request.viewer ? undefined : bearerOf(request.headers.authorization);
-    request.viewer = token ? ((await viewerWithToken(db, token)) ?? null) : null;
+    request.viewer = token ? ((await viewerWithToken(context, token)) ?? null) : null;
     if (request.viewer) count = await byMember[kind](request);
     if (count.isAllowed || !count.isExceeded) return;
     throw new Refusal(429, 'too_many_requests', 'Too many requests', { 'retry-after': String(count.ttlInSeconds) });

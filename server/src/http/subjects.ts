@@ -11,6 +11,7 @@ import { reviewRoutes } from '../reviews/routes';
 import { visitRoutes } from '../visits/routes';
 import { weatherRoutes } from '../weather/routes';
 import { receiptRoutes } from '../content/receipts';
+import { writingRoutes } from '../content/writings';
 import { memberSpotRoutes } from '../spots/memberRoutes';
 import type { Context } from '../context';
 import { catalogueRoutes } from '../spots/catalogueRoutes';
@@ -45,4 +46,5 @@ export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<
   chatRoutes,
   alertRoutes,
   moderationRoutes,
+  writingRoutes,
 ];

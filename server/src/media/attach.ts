@@ -1,8 +1,9 @@
 import type { Target } from '@waterspot/core/content/authored';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
+import type { MediaHolder } from './tables';
 
-async function dropUses(trx: Db, item: Target, kept: readonly string[]): Promise<void> {
+async function dropUses(trx: Db, item: MediaHolder, kept: readonly string[]): Promise<void> {
   const dropped = await trx
     .deleteFrom('mediaUses')
     .where('itemType', '=', item.type)
@@ -47,6 +48,6 @@ export async function attachMedia(
 }
 
 /** For an item that is deleted or removed: its files' addresses stop working. */
-export function releaseMedia(trx: Db, item: Target): Promise<void> {
+export function releaseMedia(trx: Db, item: MediaHolder): Promise<void> {
   return dropUses(trx, item, []);
 }

@@ -3,6 +3,9 @@ import type { MediaKind } from '@waterspot/core/media/rules';
 import { primaryKey, required, userColumn } from '../db/columns';
 import type { Db } from '../db/tables';
 
+/** What holds a file: an item, or a report that keeps it for operators. */
+export type MediaHolder = Target | { type: 'report'; id: string };
+
 export interface MediaTables {
   media: {
     id: string;
@@ -19,7 +22,7 @@ export interface MediaTables {
     createdAt: number;
   };
   /** A file can have two uses: a draft that was changed after a lost reply makes a second item with the same uploads. */
-  mediaUses: { itemType: Target['type']; itemId: string; mediaId: string };
+  mediaUses: { itemType: MediaHolder['type']; itemId: string; mediaId: string };
 }
 
 export async function createMediaTables(db: Db): Promise<void> {

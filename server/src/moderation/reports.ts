@@ -1,7 +1,9 @@
 import type { Target } from '@waterspot/core/content/authored';
 import { REPORTS_TO_HIDE, type Report, type ReportInput } from '@waterspot/core/moderation/reports';
 import type { Paged, PageQuery } from '@waterspot/core/paging';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import { spendAllowance } from '../accounts/allowances';
+import { accountsOf } from '../accounts/returning';
 import type { Viewer } from '../accounts/sessions';
 import { CONTENT_TABLES } from '../content/erase';
 import { spotVisibleTo, visibleTo } from '../content/visibility';
@@ -10,6 +12,8 @@ import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../errors';
 import { orderedId } from '../ids';
+import { keepEvidence, releaseEvidence } from './evidence';
+import { readItem, type Item } from './items';
 import { withTarget } from './standing';
 import type { ReportsTable } from './tables';
 
@@ -21,12 +25,12 @@ const PARENTS: Partial<Record<Target['type'], { type: Target['type']; column: st
 export const ownTarget = (): Refusal =>
   new Refusal(403, 'own_target', 'You cannot report or block yourself, or something of your own');
 
-/** A condition on `reports`. Each part is a value or a column. */
-export function openOn(type: string | RawBuilder<unknown>, id: string | RawBuilder<unknown>): RawBuilder<SqlBool> {
+/** A condition on `reports`. */
+export function openOn({ type, id }: Target): RawBuilder<SqlBool> {
   return sql`("reports"."targetType" = ${type} and "reports"."targetId" = ${id} and "reports"."status" = 'open')`;
 }
 
-function present({ id, targetType, targetId, reason, status, createdAt }: ReportsTable): Report {
+function present({ id, targetType, targetId, reason, status, createdAt }: Selectable<ReportsTable>): Report {
   return { id, targetType, targetId, reason, status, createdAt: new Date(createdAt).toISOString() };
 }
 
@@ -58,27 +62,61 @@ async function visibleOwner(trx: Db, viewer: Viewer, { type, id }: Target): Prom
   return item?.authorId;
 }
 
+/** Whether an operator has dismissed this person's report of the item as it is now. */
+async function wasDismissed(trx: Db, reporterId: string, target: Target, item: Item): Promise<boolean> {
+  const closed = await trx
+    .selectFrom('reports')
+    .select(['dismissedAs', 'createdAt'])
+    .where('reporterId', 'in', await accountsOf(trx, reporterId))
+    .where((eb) => eb.and({ targetType: target.type, targetId: target.id, status: 'closed' }))
+    .execute();
+  return closed.some(({ dismissedAs, createdAt }) =>
+    dismissedAs === null ? (item.editedAt ?? 0) <= createdAt : dismissedAs === item.fingerprint,
+  );
+}
+
+async function peopleAgainst(trx: Db, target: Target): Promise<number> {
+  const { count } = await trx
+    .selectFrom('reports')
+    .innerJoin('users', 'users.id', 'reports.reporterId')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where(openOn(target))
+    .where('counts', '=', 1)
+    .where('users.suspensionId', 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Reporting again while one's report is open gives that report back, so a retry makes one record. */
 export function fileReport(context: Context, reporter: Viewer, input: ReportInput): Promise<Report> {
   const target = { type: input.targetType, id: input.targetId };
   return withTarget(context, target, async ({ trx, standing, set }) => {
-    const open = await trx.selectFrom('reports').selectAll().where(openOn(target.type, target.id)).execute();
-    const earlier = open.find(({ reporterId }) => reporterId === reporter.id);
-    if (earlier) return present(earlier);
+    const earlier = await trx
+      .selectFrom('reports')
+      .selectAll()
+      .where(openOn(target))
+      .where('reporterId', '=', reporter.id)
+      .executeTakeFirst();
+    const item = await readItem(trx, target);
+    const counts = (await wasDismissed(trx, reporter.id, target, item)) ? 0 : 1;
+    // A report that did not count starts to once it is repeated after an edit.
+    if (earlier && earlier.counts >= counts) return present(earlier);
 
     const owner = await visibleOwner(trx, reporter, target);
     if (owner === undefined) throw notFound(target.type);
     if (owner === reporter.id) throw ownTarget();
+    const createdAt = context.now();
+    await spendAllowance(trx, reporter.id, 'report', createdAt);
+    if (target.type === 'spot') await spendAllowance(trx, reporter.id, 'spot_report', createdAt);
 
-    const row: ReportsTable = {
-      ...input,
-      id: orderedId(),
-      reporterId: reporter.id,
-      status: 'open',
-      createdAt: context.now(),
-    };
-    await trx.insertInto('reports').values(row).execute();
-    if (standing === 'shown' && open.length + 1 >= REPORTS_TO_HIDE) await set('hidden');
+    const row = await trx
+      .insertInto('reports')
+      .values({ ...input, id: earlier?.id ?? orderedId(), reporterId: reporter.id, status: 'open', counts, createdAt })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ reason: input.reason, counts }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await keepEvidence(trx, row.id, item.version);
+    if (standing === 'shown' && (await peopleAgainst(trx, target)) >= REPORTS_TO_HIDE) await set('hidden');
     return present(row);
   });
 }
@@ -89,5 +127,6 @@ export function reportsBy(db: Db, reporterId: string, page: PageQuery): Promise<
 
 /** What the reports have already hidden stays in the operators' queue. */
 export async function withdrawReports(trx: Db, reporterId: string): Promise<void> {
-  await trx.deleteFrom('reports').where('reporterId', '=', reporterId).where('status', '=', 'open').execute();
+  const open = trx.deleteFrom('reports').where('reporterId', '=', reporterId).where('status', '=', 'open');
+  await releaseEvidence(trx, await open.returning('id').execute());
 }

@@ -6,6 +6,7 @@ import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
 import { NO_CONTENT, type Api } from '../http/api';
 import { addBlock, blocksBy, liftBlock } from './blocks';
+import { closeReportsOfGone } from './evidence';
 import { operatorRoutes } from './operatorRoutes';
 import { fileReport, reportsBy, withdrawReports } from './reports';
 
@@ -13,6 +14,7 @@ const tags = ['reports and blocks'];
 
 export function moderationRoutes(api: Api, context: Context): void {
   context.events.on('memberLeaving', ({ writer, userId }) => withdrawReports(writer.trx, userId));
+  context.chores.add('reports of what is gone', () => closeReportsOfGone(context.db));
   operatorRoutes(api, context);
 
   api.get(

@@ -1,10 +1,8 @@
 import type { Target } from '@waterspot/core/content/authored';
-import { CONTENT_TABLES, eraseContent, type Content } from '../content/erase';
+import { CONTENT_TABLES, eraseContent, eraseSpotContent, type Content } from '../content/erase';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
-import { releaseMedia } from '../media/attach';
-import { refreshRating } from '../reviews/rating';
 import { writeSpots, type SpotWriter } from '../spots/writeSpots';
 
 /** For a member, `hidden` means muted. */
@@ -14,7 +12,7 @@ export type Standing = 'shown' | 'hidden' | 'removed';
 export interface HeldTarget {
   trx: Db;
   standing: Standing;
-  /** A member cannot be removed, so for them `removed` leaves the mute in place. */
+  /** A member cannot be removed, so for them `removed` means muted too. */
   set: (standing: Standing) => Promise<void>;
 }
 
@@ -23,7 +21,7 @@ const standingOf = (row: { hidden: number; removed: number }): Standing =>
 
 // Each `hold` of a row starts with an update that changes nothing: that is a lock on both databases.
 
-async function holdMember(trx: Db, id: string): Promise<HeldTarget> {
+async function holdUser(trx: Db, id: string): Promise<HeldTarget> {
   const member = trx.updateTable('users').where('id', '=', id);
   const row = await member
     .set((eb) => ({ muted: eb.ref('muted') }))
@@ -50,7 +48,7 @@ async function holdContent(trx: Db, target: Content): Promise<HeldTarget> {
   return { trx, standing: standingOf(row), set };
 }
 
-async function holdReview(writer: SpotWriter, id: string): Promise<HeldTarget> {
+async function holdReview({ events }: Context, writer: SpotWriter, id: string): Promise<HeldTarget> {
   const held = await holdContent(writer.trx, { type: 'review', id });
   const set = async (standing: Standing): Promise<void> => {
     await held.set(standing);
@@ -59,16 +57,9 @@ async function holdReview(writer: SpotWriter, id: string): Promise<HeldTarget> {
       .select('spotId')
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    await refreshRating(writer, review.spotId);
+    await events.require('reviewsModerated', { writer, spotId: review.spotId });
   };
   return { ...held, set };
-}
-
-/** A spot's reviews can be reached only through it, so they and their files go with it. */
-async function clearSpot(trx: Db, id: string): Promise<void> {
-  await releaseMedia(trx, { type: 'spot', id });
-  const reviews = await trx.selectFrom('reviews').select('id').where('spotId', '=', id).execute();
-  for (const review of reviews) await eraseContent(trx, { type: 'review', id: review.id });
 }
 
 async function holdSpot({ trx, update }: SpotWriter, id: string): Promise<HeldTarget> {
@@ -76,17 +67,17 @@ async function holdSpot({ trx, update }: SpotWriter, id: string): Promise<HeldTa
   if (row === undefined) throw notFound('spot');
   const set = async (standing: Standing): Promise<void> => {
     await update(id, standing === 'removed' ? { removed: true } : { hidden: standing === 'hidden' });
-    if (standing === 'removed') await clearSpot(trx, id);
+    if (standing === 'removed') await eraseSpotContent(trx, id);
   };
   return { trx, standing: standingOf(row), set };
 }
 
 function hold<T>(context: Context, { type, id }: Target, work: (held: HeldTarget) => Promise<T>): Promise<T> {
   if (type === 'spot') return writeSpots(context, async (writer) => work(await holdSpot(writer, id)));
-  if (type === 'review') return writeSpots(context, async (writer) => work(await holdReview(writer, id)));
+  if (type === 'review') return writeSpots(context, async (writer) => work(await holdReview(context, writer, id)));
   return context.db
     .transaction()
-    .execute(async (trx) => work(await (type === 'user' ? holdMember(trx, id) : holdContent(trx, { type, id }))));
+    .execute(async (trx) => work(await (type === 'user' ? holdUser(trx, id) : holdContent(trx, { type, id }))));
 }
 
 /** Reports and decisions on one target take turns here. A change of standing is announced once it has committed. */

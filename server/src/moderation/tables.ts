@@ -1,8 +1,9 @@
 import type { Target } from '@waterspot/core/content/authored';
 import type { Reason, Report } from '@waterspot/core/moderation/reports';
-import { sql } from 'kysely';
-import { primaryKey, required, userColumn } from '../db/columns';
+import { sql, type Generated } from 'kysely';
+import { primaryKey, required, userColumn, type Flag } from '../db/columns';
 import type { Db } from '../db/tables';
+import type { ItemType } from './items';
 
 export interface ReportsTable {
   /** From `orderedId`. */
@@ -13,11 +14,21 @@ export interface ReportsTable {
   reason: Reason;
   /** An operator's decision closes it, and it then counts no more. */
   status: Report['status'];
+  /** Whether it counts towards hiding its target. */
+  counts: Generated<Flag>;
+  /** What the target said when it was reported, as a `Version` in JSON. It is erased when the report closes. */
+  seen: string | null;
+  /** On a dismissed report, the target's `fingerprint` then. Empty on one that closed otherwise, null from 0.1.0. */
+  dismissedAs: string | null;
   createdAt: number;
 }
 
 export interface ModerationTables {
   reports: ReportsTable;
+  /** `userId` is the account whose item the operator acted on. `users.suspensionId` marks all of that person's. */
+  suspensions: { id: string; userId: string; createdAt: number };
+  /** What a suspension has hidden, and whether reports had hidden it before. */
+  takedowns: { targetType: ItemType; targetId: string; suspensionId: string; wasHidden: Flag };
 }
 
 export async function createModerationTables(db: Db): Promise<void> {
@@ -50,4 +61,32 @@ export async function createModerationTables(db: Db): Promise<void> {
       .execute();
   }
   await db.schema.createIndex('usersInQueue').on('users').column('id').where(sql.ref('muted'), '=', 1).execute();
+}
+
+export async function addSuspensions(db: Db): Promise<void> {
+  const reports = db.schema.alterTable('reports');
+  await reports.addColumn('counts', 'integer', (column) => column.notNull().defaultTo(1)).execute();
+  await reports.addColumn('seen', 'text').execute();
+  await reports.addColumn('dismissedAs', 'text').execute();
+  await db.schema.createIndex('commentsByAuthor').on('comments').columns(['authorId', 'id']).execute();
+
+  await db.schema
+    .createTable('suspensions')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('userId', 'text', userColumn)
+    .addColumn('createdAt', 'bigint', required)
+    .execute();
+  await db.schema
+    .createTable('takedowns')
+    .addColumn('targetType', 'text', required)
+    .addColumn('targetId', 'text', required)
+    .addColumn('suspensionId', 'text', (column) => column.notNull().references('suspensions.id'))
+    .addColumn('wasHidden', 'integer', required)
+    .addPrimaryKeyConstraint('takedownsKey', ['targetType', 'targetId'])
+    .execute();
+  await db.schema
+    .createIndex('takedownsBySuspension')
+    .on('takedowns')
+    .columns(['suspensionId', 'targetType'])
+    .execute();
 }

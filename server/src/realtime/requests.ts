@@ -25,8 +25,8 @@ export function refusalFor(error: unknown, { log }: Context): ErrorReply {
   return { code: 'internal', message: 'Something went wrong on the server' };
 }
 
-export async function signedIn({ db }: Context, token: unknown): Promise<Viewer> {
-  const viewer = typeof token === 'string' && (await viewerWithToken(db, token));
+export async function signedIn(context: Context, token: unknown): Promise<Viewer> {
+  const viewer = typeof token === 'string' && (await viewerWithToken(context, token));
   if (!viewer) throw new Refusal(401, 'unauthorized', 'Sign in first');
   return viewer;
 }

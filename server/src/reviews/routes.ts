@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { NO_CONTENT, type Api } from '../http/api';
 import { requireVisibleSpot } from '../spots/lookup';
 import { handOverReviews } from './handOver';
+import { refreshRating } from './rating';
 import { ownReview, reviewsOf } from './readReviews';
 import { deleteReview, saveReview } from './writeReviews';
 
@@ -14,6 +15,7 @@ const params = z.object({ id: idSchema });
 
 export function reviewRoutes(api: Api, context: Context): void {
   context.events.on('spotRetired', ({ writer, spotId, twin }) => twin && handOverReviews(writer, spotId, twin.id));
+  context.events.on('reviewsModerated', ({ writer, spotId }) => refreshRating(writer, spotId));
 
   api.get(
     '/spots/:id/reviews',

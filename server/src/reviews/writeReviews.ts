@@ -1,4 +1,6 @@
 import type { Review, ReviewInput } from '@waterspot/core/reviews/review';
+import { holdAuthor } from '../accounts/holdMember';
+import { accountsOf } from '../accounts/returning';
 import type { Viewer } from '../accounts/sessions';
 import { eraseContent } from '../content/erase';
 import type { Context } from '../context';
@@ -10,7 +12,7 @@ import { writeSpots } from '../spots/writeSpots';
 import { refreshRating } from './rating';
 import { ownReview } from './readReviews';
 
-/** Writes the member's one review of a spot, or replaces it. A retry therefore needs no receipt. */
+/** Writes the person's one review of a spot, or replaces it, also one left by a deleted account. A retry therefore needs no receipt. */
 export async function saveReview(
   context: Context,
   author: Viewer,
@@ -20,24 +22,32 @@ export async function saveReview(
   await requireListedSpot(context, spotId);
   return writeSpots(context, async (writer) => {
     const { trx } = writer;
+    await holdAuthor(trx, author.id);
+    // Read under the lock, so that no review lands on a spot that has just been withdrawn.
+    const spot = await trx.selectFrom('spots').select('removed').where('id', '=', spotId).executeTakeFirstOrThrow();
+    if (spot.removed) throw notFound('spot');
     // A hidden review is taken up again even after its deletion, so that rewriting it escapes no operator.
     const earlier = await trx
       .selectFrom('reviews')
-      .select(['id', 'removed'])
-      .where((eb) => eb.and({ authorId: author.id, spotId }).and(eb.or({ removed: 0, hidden: 1 })))
+      .select(['id', 'authorId', 'removed'])
+      .where('spotId', '=', spotId)
+      .where('authorId', 'in', await accountsOf(trx, author.id))
+      .where((eb) => eb.or({ removed: 0, hidden: 1 }))
       .orderBy('removed')
+      .orderBy((eb) => eb('authorId', '=', author.id), 'desc')
       .orderBy('spare')
       .executeTakeFirst();
     const id = earlier?.id ?? orderedId();
-    const content = { stars, text, mediaIds: JSON.stringify(mediaIds), removed: 0 as const };
+    const content = { authorId: author.id, stars, text, mediaIds: JSON.stringify(mediaIds), removed: 0 as const };
     await trx
       .insertInto('reviews')
-      .values({ ...content, id, spotId, authorId: author.id, createdAt: context.now() })
+      .values({ ...content, id, spotId, createdAt: context.now() })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(content))
       .execute();
     await attachMedia(trx, { ownerId: author.id, item: { type: 'review', id }, ids: mediaIds });
     await refreshRating(writer, spotId);
-    return { review: (await ownReview(trx, author, spotId))!, created: earlier?.removed !== 0 };
+    const created = earlier?.removed !== 0 || earlier.authorId !== author.id;
+    return { review: (await ownReview(trx, author, spotId))!, created };
   });
 }
 

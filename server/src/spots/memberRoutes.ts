@@ -1,18 +1,21 @@
-import { pageQuerySchema } from '@waterspot/core/paging';
+import { idSchema, pageQuerySchema } from '@waterspot/core/paging';
 import { newSpotSchema, ownSpotsSchema } from '@waterspot/core/spots/newSpot';
 import { spotReplySchema } from '@waterspot/core/spots/schemas';
+import { authorshipSchema, withdrawalSchema } from '@waterspot/core/spots/withdrawal';
+import { z } from 'zod';
 import { memberOf, MEMBERS } from '../accounts/access';
 import { writeKeyOf, writeOnce } from '../content/receipts';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import type { Api } from '../http/api';
-import { attachMedia } from '../media/attach';
-import { findSpot } from './lookup';
+import { findSpot, requireVisibleSpot } from './lookup';
+import { addOwnSpot, withdrawSpot } from './ownSpots';
 import { spotPresenter } from './replies';
 import { toStoredSpot } from './storedSpot';
 import { writeSpots } from './writeSpots';
 
 const tags = ['spots'];
+const params = z.object({ id: idSchema });
 
 export function memberSpotRoutes(api: Api, context: Context): void {
   api.post(
@@ -27,19 +30,43 @@ export function memberSpotRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const ownerId = memberOf(request).id;
-      const written = await writeSpots(context, ({ trx, add }) =>
-        writeOnce(trx, writeKeyOf(request), context.now(), async () => {
-          const id = (await add([{ ...request.body, createdBy: ownerId }]))[0]!;
-          await attachMedia(trx, { ownerId, item: { type: 'spot', id }, ids: request.body.mediaIds });
-          return id;
-        }),
+      const now = context.now();
+      const written = await writeSpots(context, (writer) =>
+        writeOnce(writer.trx, writeKeyOf(request), now, () =>
+          addOwnSpot(writer, memberOf(request).id, request.body, now),
+        ),
       );
       const spot = await findSpot(context, written.id);
       if (spot === undefined) throw notFound('spot');
       const present = await spotPresenter(context);
       return reply.code(201).send(present(spot));
     },
+  );
+
+  api.get(
+    '/spots/:id/mine',
+    {
+      config: MEMBERS,
+      schema: { summary: 'Whether you added a spot', tags, params, response: { 200: authorshipSchema } },
+    },
+    async (request) => {
+      const spot = await requireVisibleSpot(context, request.viewer, request.params.id);
+      return { mine: spot.createdBy === memberOf(request).id };
+    },
+  );
+
+  api.delete(
+    '/spots/:id',
+    {
+      config: MEMBERS,
+      schema: {
+        summary: 'Withdraw your spot; once others have contributed to it, only your file goes',
+        tags,
+        params,
+        response: { 200: withdrawalSchema },
+      },
+    },
+    (request) => withdrawSpot(context, memberOf(request), request.params.id),
   );
 
   api.get(

@@ -1,6 +1,8 @@
+import { seoulClock, seoulMoment } from '@waterspot/core/seoulTime';
 import { MINUTE_MS, REPORT_LIFE_MIN } from '@waterspot/core/spots/crowd';
 import { HEADCOUNT_LIMITS, type HeadcountReport } from '@waterspot/core/visits/headcount';
-import { formerIdsOf } from '../accounts/returning';
+import { spendAllowance } from '../accounts/allowances';
+import { accountsOf } from '../accounts/returning';
 import type { WriteKey } from '../content/receipts';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
@@ -9,21 +11,36 @@ import { randomId } from '../ids';
 import { requireListedSpot } from '../spots/lookup';
 import { writeVisits } from './writeVisits';
 
+/** In whole minutes, since seconds would give away a report's exact time. */
+function tooSoon(code: string, message: string, waitMs: number): Refusal {
+  return new Refusal(429, code, message, { 'retry-after': String(Math.ceil(waitMs / MINUTE_MS) * 60) });
+}
+
 async function startWait(trx: Db, reporterId: string, spotId: string, time: number): Promise<void> {
+  const { everyMin, spotsAtOnce } = HEADCOUNT_LIMITS;
   const running = await trx
     .selectFrom('headcountWaits')
-    .select('endsAt')
-    .where('reporterId', 'in', [reporterId, ...(await formerIdsOf(trx, reporterId))])
-    .where('spotId', '=', spotId)
+    .select(['spotId', 'endsAt'])
+    .where('reporterId', 'in', await accountsOf(trx, reporterId))
     .where('endsAt', '>', time)
-    .executeTakeFirst();
-  if (running) {
-    // In whole minutes, since seconds would give away the report's exact time.
-    const waitS = Math.ceil((running.endsAt - time) / MINUTE_MS) * 60;
-    const message = `A member can report a spot once every ${HEADCOUNT_LIMITS.everyMin} minutes`;
-    throw new Refusal(429, 'headcount_too_soon', message, { 'retry-after': String(waitS) });
+    .orderBy('endsAt')
+    .execute();
+  const here = running.find((wait) => wait.spotId === spotId);
+  if (here) {
+    throw tooSoon(
+      'headcount_too_soon',
+      `A member can report a spot once every ${everyMin} minutes`,
+      here.endsAt - time,
+    );
   }
-  const endsAt = time + HEADCOUNT_LIMITS.everyMin * MINUTE_MS;
+  if (running.length >= spotsAtOnce) {
+    const message = `A member can report ${spotsAtOnce} spots in ${everyMin} minutes`;
+    throw tooSoon('headcount_too_many', message, running[0]!.endsAt - time);
+  }
+  // Counted until Korea's midnight, so that the day's tally holds neither a spot nor a time.
+  await spendAllowance(trx, reporterId, 'headcount', time, seoulMoment(seoulClock(time).date, 24));
+
+  const endsAt = time + everyMin * MINUTE_MS;
   await trx
     .insertInto('headcountWaits')
     .values({ reporterId, spotId, endsAt })

@@ -2,6 +2,7 @@ import type { Paged, PageQuery } from '@waterspot/core/paging';
 import { seoulClock } from '@waterspot/core/seoulTime';
 import type { DaySlots, NewReservation, Reservation } from '@waterspot/core/visits/reservation';
 import { SLOT_HOURS, SLOT_LIMITS, slotFault } from '@waterspot/core/visits/slots';
+import { spendAllowance } from '../accounts/allowances';
 import { writeOnce, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
@@ -39,6 +40,7 @@ async function addReservation(trx: Db, userId: string, wanted: NewReservation, t
     .returning('id')
     .executeTakeFirst();
   if (!added) throw new Refusal(409, 'already_reserved', 'You already have a reservation at this spot on that day');
+  await spendAllowance(trx, userId, 'reservation', time);
   return added.id;
 }
 

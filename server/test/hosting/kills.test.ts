@@ -14,6 +14,7 @@ test('after 30 kills during writes and uploads, every acknowledged one is there'
   const photo = await photoBytes({ width: 900, height: 600 });
   const acknowledged = { posts: new Map(), spots: new Map(), files: [] };
   let token;
+  let authors = 0;
   let cutShort = 0;
 
   for (const [round, delay] of fc.sample(fc.integer({ min: 0, max: 250 }), { numRuns: 30, unbiased: true }).entries()) {
@@ -29,10 +30,12 @@ test('after 30 kills during writes and uploads, every acknowledged one is there'
       acknowledged.posts.set(await created(member.post('/posts', { category: 'free', title: text, body: text })), text);
     };
     const addSpot = async (name) => {
-      const file = await created(sendFile(member, photo, 'image/jpeg'));
+      // A person may add only a few spots a day.
+      const author = await signUp(server, `author ${authors++}`);
+      const file = await created(sendFile(author, photo, 'image/jpeg'));
       acknowledged.files.push(file);
       const facts = { name, type: 'sea', activities: ['play'], lat: 35, lng: 129, mediaIds: [file] };
-      acknowledged.spots.set(await created(member.post('/spots', facts)), name);
+      acknowledged.spots.set(await created(author.post('/spots', facts)), name);
     };
 
     await addSpot(`round ${round}`);

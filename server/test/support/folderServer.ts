@@ -6,7 +6,7 @@ import { readSettings } from '../../src/settings';
 export async function serveFolder(folder: string, time: string) {
   const settings = readSettings({ DATA_DIR: folder, RATE_LIMIT_FACTOR: '1000' }, 'trial');
   const db = await openDatabase(settings, 'trial');
-  const { api } = await buildServer({ db, settings, now: () => Date.parse(time) });
+  const { api, context } = await buildServer({ db, settings, now: () => Date.parse(time) });
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
   async function close() {
     const closed = api.close();
@@ -14,5 +14,5 @@ export async function serveFolder(folder: string, time: string) {
     await closed;
     await db.destroy();
   }
-  return { url, db, close };
+  return { url, db, context, close };
 }

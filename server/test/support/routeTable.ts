@@ -49,6 +49,7 @@ export function thingsOf(server: Site, owner: TestMember, caller: TestMember | u
         await made(member.post('/reports', { targetType: 'post', targetId, reason: 'spam' }));
       return targetId;
     },
+    strangersAccount: async () => ({ targetType: 'user', targetId: (await addMember(server)).id }),
     async blocked() {
       const { id } = await addMember(server);
       await made((caller ?? owner).post('/blocks', { blockedId: id }));
@@ -62,7 +63,7 @@ export function thingsOf(server: Site, owner: TestMember, caller: TestMember | u
   };
 }
 
-type IdMaker = Exclude<keyof Things, 'owner' | 'tomorrow' | 'identity' | 'upload'>;
+type IdMaker = Exclude<keyof Things, 'owner' | 'tomorrow' | 'identity' | 'upload' | 'strangersAccount'>;
 type Things = ReturnType<typeof thingsOf>;
 export interface Call {
   /** Fill the path's parameters, in order. */
@@ -102,13 +103,18 @@ export const ROUTES: Record<string, [Statuses, ((things: Things) => Call | Promi
     ownerOnly(201, 400),
     async (things) => ({ body: { ...FACTS, address: 'Here', depthM: 2, mediaIds: [await things.photo()] } }),
   ],
+  'GET /spots/{id}/mine': [members(200), of('spot')],
+  'DELETE /spots/{id}': [ownerOnly(200, 403), of('spot')],
   'GET /me/spots': [members(200)],
+  'GET /me/reviews': [members(200)],
+  'GET /me/comments': [members(200)],
 
   'POST /trial/token': [anyone(200), () => ({ body: { provider: 'apple', subject: 'someone' } })],
   'POST /auth/login': [anyone(200), async (things) => ({ body: { provider: 'kakao', ...(await things.identity()) } })],
   // It takes the token of a first sign-in, never a member's session.
   'POST /auth/profile': [anyone(401), () => ({ body: { birthYear: 1990, nickname: 'someone' } })],
   'POST /auth/logout': [members(204)],
+  'DELETE /me/sessions': [members(204)],
   'GET /me': [members(200)],
   'PATCH /me': [members(200), () => ({ body: { notifyChat: false } })],
   'DELETE /me': [members(204)],
@@ -166,6 +172,11 @@ export const ROUTES: Record<string, [Statuses, ((things: Things) => Call | Promi
     operators(204),
     async (things) => ({ ids: ['post', await things.hiddenPost()], body: { verdict: 'restore' } }),
   ],
+  'GET /operator/backlog': [operators(200)],
+  'GET /operator/items/{type}/{id}': [operators(200), async (things) => ({ ids: ['post', await things.post()] })],
+  'GET /operator/suspensions': [operators(200)],
+  'POST /operator/suspensions': [operators(201), async (things) => ({ body: await things.strangersAccount() })],
+  'DELETE /operator/suspensions/{id}': [operators(204), () => ({ ids: ['lifted'] })],
   'PUT /operator/spots/{id}/verified': [operators(204), of('spot', { body: { verified: true } })],
 };
 
