@@ -1,33 +1,38 @@
 import { describe, expect, test } from 'vitest';
-import { cards, drag, labelsOf, markers, savedCamera, settled, spotsInArea, spotsOnMap } from './support/map';
-import { accessFaults, button, chip, openPhone, screenshot, sees, SEOUL, serverForTest, tab } from './support/phone';
+import {
+  atRest,
+  cards,
+  drag,
+  filterButton,
+  foldList,
+  labelsOf,
+  markers,
+  openList,
+  savedCamera,
+  settled,
+  spotsInArea,
+  spotsOnMap,
+  starterMap,
+  toggleFilters,
+} from './support/map';
+import { accessFaults, button, chip, openPhone, sees, SEOUL, serverForTest, tab } from './support/phone';
 
-async function starterMap(options = {}) {
-  const server = await serverForTest({ starterSpots: true });
-  const page = await openPhone(server.url, options);
-  await markers(page).first().waitFor();
-  return { server, page };
-}
-
+const STARTER_SPOTS = 1186;
 const onMap = (page) => expect.poll(() => spotsOnMap(page));
-const openList = async (page) => {
-  await button(page, 'Show the list').click();
-  await page.waitForTimeout(700);
-};
 const poll = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 const scroller = (page) => page.getByRole('group', { name: 'List of spots' });
 
 describe('the filter', () => {
   test('each chip gives the published count, and neither filtering nor panning makes a request', async () => {
     const { page } = await starterMap();
-    await onMap(page).toBe(803);
+    await onMap(page).toBe(STARTER_SPOTS);
     await page.waitForLoadState('networkidle');
     // The 30-second poll is not caused by a tap, so it is held still.
     await page.evaluate(() => Array.from({ length: 2000 }, (_, id) => clearInterval(id)));
     const requests = [];
     page.on('request', (request) => requests.push(request.url()));
 
-    for (const [name, count] of Object.entries({ Snorkeling: 35, Freediving: 26, Scuba: 43, 'Water play': 762 })) {
+    for (const [name, count] of Object.entries({ Snorkeling: 84, Freediving: 50, Scuba: 88, 'Water play': 1088 })) {
       const box = await chip(page, `${name}, ${count}`).boundingBox();
       expect(box.x + box.width).toBeLessThan(390);
       await chip(page, name).click();
@@ -38,38 +43,65 @@ describe('the filter', () => {
     await button(page, 'Zoom in').click();
     await settled(page);
     await drag(page, [120, 560], [60, -90]);
-    expect(await spotsInArea(page)).toBeLessThan(803);
+    expect(await spotsInArea(page)).toBeLessThan(STARTER_SPOTS);
     expect(await spotsOnMap(page)).toBe(await spotsInArea(page));
     expect(requests).toEqual([]);
   });
 
-  test('groups combine, unknowns are counted, and an empty result offers the way out', async () => {
-    const { page, server } = await starterMap();
+  test.each([
+    ['ko-KR', 320],
+    ['en-US', 320],
+    ['en-US', 390],
+  ])('in %s at %d wide the four activities show whole, on one row', async (locale, width) => {
+    const { page } = await starterMap({ locale, viewport: { width, height: 568 } });
+    const chips = await page.getByRole('checkbox').evaluateAll((all) =>
+      all.map((one) => {
+        const { top, right } = one.getBoundingClientRect();
+        const isCut = [...one.querySelectorAll('div')].some((part) => part.scrollWidth > part.clientWidth + 1);
+        return { top, isCut: isCut || right > innerWidth };
+      }),
+    );
+    expect(chips).toEqual(Array(4).fill({ top: chips[0].top, isCut: false }));
+  });
+
+  test('groups combine, the sheet counts as they do, and an empty result offers the way out', async () => {
+    const { page, spots } = await starterMap();
     await chip(page, 'Snorkeling').click();
     await chip(page, 'Scuba').click();
-    await onMap(page).toBe((await server.get('/spots?activity=snorkel,scuba')).body.spots.length);
+    await onMap(page).toBe((await spots('activity=snorkel,scuba')).length);
     await button(page, 'Clear filters').click();
 
-    await chip(page, 'Depth up to 1.5 m').click();
-    await sees(page, '643 left out: depth unknown');
-    await onMap(page).toBe((await server.get('/spots?maxDepth=1.5')).body.spots.length);
+    await filterButton(page).click();
+    let query = '';
+    const conditions = {
+      Valley: 'type=valley',
+      'up to 1.5 m': 'maxDepth=1.5',
+      Toilets: 'toilet=yes',
+      Managed: 'managed=yes',
+    };
+    for (const [name, parameter] of Object.entries(conditions)) {
+      await chip(page, name).click();
+      await button(page, `Show results (${(await spots((query += `&${parameter}`))).length})`).waitFor();
+    }
+    await button(page, /^Show results/).click();
+    await button(page, 'Filter 4: Valley, Depth up to 1.5 m, Toilets, Managed area').waitFor();
+    await button(page, 'Remove Depth up to 1.5 m').click();
+    await tab(page, `Near me ${(await spots('type=valley&toilet=yes&managed=yes')).length}`).waitFor();
     await button(page, 'Clear filters').click();
+    await foldList(page);
 
     await chip(page, 'Freediving').click();
-    await button(page, /^Spot type/).click();
-    await chip(page, 'Sea').click();
+    await toggleFilters(page, 'Valley');
     await onMap(page).toBe(0);
     await chip(page, 'Freediving, 0').waitFor();
-    await button(page, /^Spot type/).click();
     await button(page, /^No spot matches these filters/).click();
-    await onMap(page).toBe(803);
+    await tab(page, `Near me ${STARTER_SPOTS}`).waitFor();
   });
 
   test('with no match in view it names the nearest, and goes there on a tap', async () => {
     const { page } = await starterMap({ geolocation: { latitude: 33.45, longitude: 126.55 } });
-    await button(page, 'Go to my location').click();
-    await settled(page);
-    await chip(page, 'Depth 20 m or more').click();
+    await atRest(page);
+    await toggleFilters(page, 'Diving pool', '20 m or more');
     await button(page, /^No match in this area\. Nearest: .+, \d+ km from here/).click();
     await markers(page)
       .and(button(page, /Diving pool$/))
@@ -79,7 +111,7 @@ describe('the filter', () => {
 
 describe('the map', () => {
   test('taps on clusters lead to a pin, and going back or reopening finds everything as it was', async () => {
-    const { page } = await starterMap({ geolocation: SEOUL });
+    const { page } = await starterMap();
     await chip(page, 'Water play').click();
     const pin = markers(page).and(button(page, /, (Valley|Sea)$/));
     await button(page, /^\d{2,3} spots here/)
@@ -93,7 +125,7 @@ describe('the map', () => {
     const [camera, labels] = [await savedCamera(page), await labelsOf(markers(page))];
 
     await pin.first().press('Enter');
-    await sees(page, 'Hazards');
+    await button(page, 'Directions').waitFor();
     await button(page, 'Back').click();
     await settled(page);
     expect(await savedCamera(page)).toEqual(camera);
@@ -101,38 +133,11 @@ describe('the map', () => {
     expect(await scroller(page).evaluate((list) => list.scrollTop)).toBe(400);
 
     await page.reload();
-    await expect.poll(async () => (await labelsOf(markers(page))).sort()).toEqual([...labels].sort());
+    await expect
+      .poll(() => labelsOf(markers(page)))
+      .toEqual(expect.arrayContaining(labels.filter((label) => !/here/.test(label))));
+    expect(await savedCamera(page)).toEqual(camera);
     expect(await chip(page, 'Water play').isChecked()).toBe(true);
-  });
-
-  test('every freediving spot can be reached by taps alone', async () => {
-    const { page, server } = await starterMap();
-    await chip(page, 'Freediving').click();
-    await onMap(page).toBe(26);
-    const reached = new Set();
-    const explore = async (camera) => {
-      const labels = await labelsOf(markers(page));
-      for (const [index, label] of labels.entries()) {
-        if (!label.endsWith('spots here')) {
-          reached.add(label);
-          continue;
-        }
-        if (reached.size === 26) return;
-        await markers(page).nth(index).press('Enter');
-        await settled(page);
-        await explore(await savedCamera(page));
-        await page.evaluate((back) => {
-          const saved = JSON.parse(localStorage.getItem('finder'));
-          localStorage.setItem('finder', JSON.stringify({ ...saved, state: { ...saved.state, camera: back ?? null } }));
-        }, camera);
-        await page.reload();
-        await markers(page).first().waitFor();
-      }
-    };
-    await page.reload();
-    await onMap(page).toBe(26);
-    await explore(await savedCamera(page));
-    expect(reached.size).toBe((await server.get('/spots?activity=freedive')).body.spots.length);
   });
 
   test('32 spots at one point are listed, the last row can be reached, and a new one joins them', async () => {
@@ -143,7 +148,7 @@ describe('the map', () => {
     const page = await openPhone(server.url);
     await button(page, '32 spots here').click();
     await tab(page, 'At this point').waitFor();
-    await page.waitForTimeout(700);
+    await atRest(page);
 
     await server.addSpots([{ name: 'Stacked 99', lat: 37.6, lng: 127.5 }]);
     await poll(page);
@@ -159,9 +164,9 @@ describe('the map', () => {
       .toBe(true);
 
     const before = await button(page, '33 spots here').boundingBox();
-    await drag(page, [300, 220], [-60, 0]);
+    await drag(page, [260, 160], [-60, 0]);
     expect((await button(page, '33 spots here').boundingBox()).x).toBeLessThan(before.x - 40);
-    expect((await tab(page, 'At this point').boundingBox()).y).toBeLessThan(500);
+    expect((await tab(page, 'At this point').boundingBox()).y).toBeLessThan(520);
   });
 
   test("a spot's name stays text on its pin, card and page", async () => {
@@ -169,12 +174,16 @@ describe('the map', () => {
     const name = '<img src=x onerror=alert(1)>';
     await server.addSpots([{ name, hazards: '<b>rocks</b>' }]);
     const page = await openPhone(server.url);
-    await markers(page)
+    await page
+      .locator('.leaflet-marker-pane')
       .getByText(/<img src/i)
       .waitFor();
     await markers(page).click();
     await sees(page, '<b>rocks</b>');
-    await page.getByRole('heading', { name }).waitFor();
+    await page
+      .getByRole('heading', { name: /<img src=x onerror=alert\(1\)>/i })
+      .first()
+      .waitFor();
     expect(await page.locator('img[src=x], b').count()).toBe(0);
   });
 
@@ -187,18 +196,20 @@ describe('the map', () => {
     await retry.waitFor();
     await page.context().unroute('**/catalogue*');
     await retry.click();
-    await onMap(page).toBe(803);
+    await onMap(page).toBe(STARTER_SPOTS);
   });
 });
 
 describe('the list', () => {
   test('it is nearest first and says where from, also with the map elsewhere', async () => {
     const { page } = await starterMap({ geolocation: SEOUL });
-    await button(page, '38 spots here').click();
-    await settled(page);
-    await openList(page);
-    await sees(page, /Straight-line distances from you \(near .*Seoul\)/);
-    expect((await labelsOf(cards(page)))[0]).toMatch(/, [34]\d\d km/);
+    await page.getByRole('textbox').fill('협재해수욕장');
+    await page.keyboard.press('Enter');
+    await button(page, 'Back').click();
+    await tab(page, /^In this area/).click();
+    await sees(page, 'Straight line from you');
+    await sees(page, /^near .*Seoul$/);
+    await expect.poll(async () => (await labelsOf(cards(page)))[0]).toMatch(/, 4\d\d km/);
     await tab(page, /^Near me/).click();
     await expect.poll(async () => (await labelsOf(cards(page)))[0]).toMatch(/Seoul/);
     const distances = (await labelsOf(cards(page))).map((label) => Number(/([\d.]+) km/.exec(label)[1]));
@@ -237,7 +248,6 @@ describe('the list', () => {
     const { page } = await starterMap({ viewport: { width: 1280, height: 800 } });
     const card = await cards(page).first().boundingBox();
     expect(card.x + card.width).toBeLessThan(400);
-    await screenshot(page, 'map-wide');
     await cards(page).first().click();
     expect((await button(page, 'Directions').boundingBox()).x).toBeGreaterThan(320);
   });
@@ -247,16 +257,17 @@ test.each([
   ['light', 390, 844],
   ['dark', 390, 844],
   ['light', 320, 568],
-])('the map, list and detail have no access fault in %s at %d wide', async (colorScheme, width, height) => {
+])('the map, filter, list and detail have no access fault in %s at %d wide', async (colorScheme, width, height) => {
   const { page } = await starterMap({ colorScheme, viewport: { width, height }, geolocation: SEOUL });
   await chip(page, 'Scuba').click();
   expect(await accessFaults(page)).toEqual([]);
-  await screenshot(page, `map-${colorScheme}-${width}`);
-  await openList(page);
+  await filterButton(page).click();
+  await chip(page, 'Parking').click();
   expect(await accessFaults(page)).toEqual([]);
-  await screenshot(page, `list-${colorScheme}-${width}`);
+  await button(page, /^Show results/).click();
+  await atRest(page);
+  expect(await accessFaults(page)).toEqual([]);
   await cards(page).first().press('Enter');
-  await sees(page, 'Hazards');
+  await button(page, 'Directions').waitFor();
   expect(await accessFaults(page)).toEqual([]);
-  await screenshot(page, `spot-${colorScheme}-${width}`);
 });

@@ -29,6 +29,11 @@ const light = {
   seaTint: '#E9F2FC',
   pool: '#6741D9',
   poolTint: '#F0ECFC',
+  /** The activities' glyphs. They never colour text or a pin. */
+  snorkel: '#0A9396',
+  freedive: '#4263EB',
+  scuba: '#C2811A',
+  play: '#E0508C',
 };
 
 export type Palette = typeof light;
@@ -54,6 +59,10 @@ const dark: Palette = {
   seaTint: '#172839',
   pool: '#B9A5FA',
   poolTint: '#272140',
+  snorkel: '#4FD8D0',
+  freedive: '#91A7FF',
+  scuba: '#F5C451',
+  play: '#F78FB8',
 };
 
 export const PALETTES = { light, dark } as const;

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
-import { tab } from './phone';
+import { expect } from 'vitest';
+import { button, chip, openPhone, serverForTest, tab, type PhoneOptions } from './phone';
 
 export const markers = (page: Page) => page.locator('.leaflet-marker-pane').getByRole('button');
 export const cards = (page: Page) =>
@@ -11,7 +12,7 @@ export const labelsOf = (locator: ReturnType<typeof markers>) =>
 /** Pins count one, and clusters what they say. */
 export async function spotsOnMap(page: Page) {
   return (await labelsOf(markers(page))).reduce(
-    (sum, label) => sum + Number(/^(\d+) spots here$/.exec(label)?.[1] ?? 1),
+    (sum, label) => sum + Number(/^(?:(\d+) spots here|이 근처 (\d+) 곳)/.exec(label)?.slice(1).join('') ?? 1),
     0,
   );
 }
@@ -39,4 +40,52 @@ export async function drag(page: Page, from: [number, number], by: [number, numb
   await page.mouse.move(from[0] + by[0], from[1] + by[1]);
   await page.mouse.up();
   await settled(page);
+}
+
+/** A fresh install on the starter spots, once its markers show. */
+export async function starterMap(options: PhoneOptions = {}) {
+  const server = await serverForTest({ starterSpots: true });
+  const page = await openPhone(server.url, options);
+  await markers(page).first().waitFor();
+  const spots = async (query = '') => (await server.get(`/spots?${query}`)).body.spots;
+  return { server, page, spots };
+}
+
+const foldButton = (page: Page) => button(page, /^(Hide the list|목록 접기)$/);
+const openButton = (page: Page) => button(page, /^(Show the list|목록 펼치기)$/);
+
+/** Waits until the sheet, and the map that follows it, have come to rest. */
+export async function atRest(page: Page) {
+  let last;
+  await expect
+    .poll(async () => {
+      const before = last;
+      await settled(page);
+      last = Math.round((await foldButton(page).or(openButton(page)).boundingBox())!.y);
+      return last === before;
+    })
+    .toBe(true);
+}
+
+/** Opens the list, unless it is open already. */
+export async function openList(page: Page) {
+  await atRest(page);
+  if (await openButton(page).isVisible()) await openButton(page).click();
+  await foldButton(page).waitFor();
+  await atRest(page);
+}
+
+export async function foldList(page: Page) {
+  await atRest(page);
+  await foldButton(page).click();
+  await atRest(page);
+}
+
+export const filterButton = (page: Page) => button(page, /^(Filter|필터)( \d.*)?$/);
+
+/** Toggles conditions in the Filter sheet, and closes it without moving the map or the list. */
+export async function toggleFilters(page: Page, ...names: string[]) {
+  await filterButton(page).click();
+  for (const name of names) await chip(page, name).click();
+  await button(page, /^(Close|닫기)$/).click();
 }

@@ -1,92 +1,130 @@
 import type { Size } from '@waterspot/core/map/camera';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSpot } from '@/catalogue/store';
+import { canDrawMap } from '@/components/map/canDrawMap';
+import { MapCanvas } from '@/components/map/MapCanvas';
 import { FirstLaunchNotice } from '@/components/trip/FirstLaunchNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useFinderMoves } from '@/hooks/finder/useFinderMoves';
+import { useFinderSheet } from '@/hooks/finder/useFinderSheet';
+import { useMatches } from '@/hooks/finder/useMatches';
+import { useOpeningAnswer } from '@/hooks/finder/useOpeningAnswer';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMarkers } from '@/hooks/map/useMarkers';
-import { useMatches } from '@/hooks/finder/useMatches';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { themedStyles } from '@/hooks/ui/usePalette';
-import { rememberCamera } from '@/stores/finder';
+import { rememberCamera, useFinder } from '@/stores/finder';
+import { useMapFocus } from '@/stores/mapFocus';
 import { usePosition } from '@/stores/position';
-import { canDrawMap } from '@/components/map/canDrawMap';
+import { useSafetyNotice } from '@/stores/safetyNotice';
+import { CREDITS_HEIGHT, finderLayout, mapWindow, roomUnderChips } from '@/utils/finder/layout';
 import type { CanvasHandle } from '@/utils/map/canvasProps';
+import { AnswerList } from './AnswerList';
 import { FinderBar } from './FinderBar';
-import { finderLayout } from '@/utils/finder/layout';
+import { IncompleteLine } from './IncompleteLine';
+import { ListHead } from './ListHead';
 import { ListSheet } from './ListSheet';
-import { ListTabs } from './ListTabs';
 import { MapButtons } from './MapButtons';
-import { MapCanvas } from '@/components/map/MapCanvas';
 import { MapHint } from './MapHint';
-import { ScopedList } from './ScopedList';
+import { SavedLine } from './SavedLine';
 
 /** Joins the map, the filter, search and the list, and lays them out for the screen's size. */
 export function Finder({ screen }: { screen: Size }): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const safeTop = useSafeAreaInsets().top;
+  const language = useLanguage();
   const hasMap = canDrawMap();
-  const layout = useMemo(() => finderLayout(screen, safeTop, hasMap), [screen, safeTop, hasMap]);
-  const { panel, mapSize, insets, sheet } = layout;
+  const fix = usePosition((state) => state.fix);
+  const place = useFinder((state) => state.origin);
+  const origin = place ?? fix;
+  const hasOrigin = origin !== null;
+  const layout = useMemo(
+    () => finderLayout(screen, { safeTop, hasMap, hasOrigin, language }),
+    [screen, safeTop, hasMap, hasOrigin, language],
+  );
+  const { panel, short, mapSize } = layout;
+  const sheet = useFinderSheet();
+  const [linesHeight, setLinesHeight] = useState(0);
+  const window = useMemo(() => mapWindow(layout, sheet.stop, linesHeight), [layout, sheet.stop, linesHeight]);
 
   const canvas = useRef<CanvasHandle>(null);
-  const fix = usePosition((state) => state.fix);
+  const view = useMapCamera(canvas, mapSize, window);
   const { filter, outcome } = useMatches();
-  const { matches } = outcome;
-  const view = useMapCamera(canvas, mapSize, insets);
-  const { camera, box, zoomBy, locate } = view;
-  const { clusters, markers } = useMarkers({ matches, box, zoom: camera.zoom, size: mapSize });
-  const moves = useFinderMoves({ layout, view, filter, clusters });
-  const { dropdown, scope, stop, place } = moves;
+  const [mayMatchOpenFor, setMayMatchOpenFor] = useState<unknown>(null);
+  const mayMatchOpen = mayMatchOpenFor === filter;
+  const { clusters, markers } = useMarkers({
+    matches: outcome.matches,
+    mayMatch: mayMatchOpen ? outcome.mayMatch : undefined,
+    highlighted: useSpot(useMapFocus((state) => state.highlightedId)),
+    box: view.box,
+    zoom: view.camera.zoom,
+    size: mapSize,
+  });
+  const inView = markers.reduce((sum, { standing, total }) => sum + (standing === 'match' ? total : 0), 0);
+  const moves = useFinderMoves({ layout, window, view, sheet, clusters });
 
-  const hint = hasMap && markers.length === 0 && <MapHint matches={matches} centre={camera} onGo={moves.goToSpot} />;
+  // A short screen has room for the safety notice or the open list, and the notice comes first.
+  const noticeFirst = useSafetyNotice(({ status }) => short && status !== 'dismissed');
+  useOpeningAnswer(view.isUnmoved && !sheet.searching && !noticeFirst, moves.measureFromMe);
+
+  const stop = sheet.searching ? 'folded' : sheet.stop;
+  const isMapRoomy = panel || stop === 'folded' || (stop === 'half' && !short);
+  const hint = hasMap && markers.length === 0 && (
+    <MapHint outcome={outcome} centre={view.camera} onMayMatch={() => sheet.showList('near')} />
+  );
   const bar = (
-    <FinderBar
-      outcome={outcome}
-      origin={place ?? fix}
-      inPanel={panel}
-      dropdown={dropdown}
-      onDropdown={moves.setDropdown}
-      onPickSpot={moves.pickSpot}
-      onPickPlace={moves.pickPlace}
-      onAsk={moves.ask}
-    >
-      {!hasMap && <Notice text={t('noMapKey')} />}
-      {!panel && stop !== 'full' && hint}
-      {(panel || stop === 'folded') && (
-        <ScrollView style={[styles.notice, { maxHeight: layout.noticeRoom }]}>
-          <FirstLaunchNotice />
-        </ScrollView>
-      )}
+    <FinderBar outcome={outcome} origin={origin} sheet={sheet} moves={moves}>
+      <View
+        style={styles.lines}
+        onLayout={({ nativeEvent }) => !sheet.searching && setLinesHeight(Math.round(nativeEvent.layout.height))}
+      >
+        {!hasMap && <Notice text={t('noMapKey')} />}
+        {(panel || stop !== 'full') && (
+          <>
+            <SavedLine />
+            <IncompleteLine />
+          </>
+        )}
+        {isMapRoomy && (
+          <ScrollView style={[styles.notice, { maxHeight: roomUnderChips(layout, stop) }]}>
+            <FirstLaunchNotice />
+          </ScrollView>
+        )}
+      </View>
+      {!panel && isMapRoomy && hint}
     </FinderBar>
   );
-  const inView = markers.reduce((sum, marker) => sum + marker.total, 0);
-  const tabs = <ListTabs scope={scope} everywhere={matches.length} inView={inView} onScope={moves.showList} />;
+  const head = (
+    <ListHead scope={sheet.scope} everywhere={outcome.matches.length} inView={inView} onScope={sheet.showList} />
+  );
   const list = (
-    <ScopedList
-      matches={matches}
-      scope={scope}
-      box={box}
-      place={place}
-      heightBelowScreen={panel ? null : sheet.full - sheet[stop]}
-      onScope={moves.showList}
+    <AnswerList
+      outcome={outcome}
+      scope={sheet.scope}
+      box={view.box}
+      origin={origin}
+      mayMatchOpen={mayMatchOpen}
+      roomy={!short || stop === 'full'}
+      heightBelowScreen={panel ? null : layout.sheet.full - layout.sheet[stop]}
+      onMayMatchOpen={(open) => setMayMatchOpenFor(open ? filter : null)}
+      onScope={sheet.showList}
+      onFromMe={moves.measureFromMe}
     />
   );
-  const cameraButtons =
-    hasMap && (panel || (stop === 'folded' && dropdown === null))
-      ? { onZoom: zoomBy, onLocate: () => locate(matches) }
-      : null;
+  const buttonsBottom = panel ? CREDITS_HEIGHT : layout.sheet[stop] + (stop === 'full' ? SPACE.xs : CREDITS_HEIGHT);
+  const canMove = hasMap && isMapRoomy && !sheet.searching;
 
   return (
     <View style={styles.finder}>
       {panel ? (
-        <View style={[styles.panel, !hasMap && styles.whole, { paddingTop: safeTop + SPACE.lg }]}>
+        <View style={[styles.panel, !hasMap && styles.whole, { paddingTop: safeTop + SPACE.md }]}>
           {bar}
-          {tabs}
+          <View style={styles.panelHead}>{head}</View>
           {list}
         </View>
       ) : (
@@ -97,28 +135,24 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
           <MapCanvas
             ref={canvas}
             size={mapSize}
-            firstCamera={camera}
+            covered={window.covered}
+            firstCamera={view.camera}
             markers={markers}
             here={fix}
             flag={place}
             onCameraChange={rememberCamera}
             onMarkerPress={moves.pressMarker}
-            onMapPress={moves.closeDropdown}
+            onMapPress={moves.pressMap}
+            onLongPress={moves.holdMap}
           />
           {panel && <View style={[styles.over, styles.panelHint]}>{hint}</View>}
         </View>
       )}
-      <View
-        style={[
-          styles.buttons,
-          panel && hasMap && styles.besidePanel,
-          { bottom: (panel ? 0 : sheet[stop]) + (stop === 'folded' ? SIZE.target : SPACE.sm) },
-        ]}
-      >
-        <MapButtons camera={cameraButtons} inRow={layout.low} />
+      <View style={[styles.buttons, panel && hasMap && styles.besidePanel, { bottom: buttonsBottom }]}>
+        <MapButtons camera={canMove ? { onZoom: view.zoomBy, onLocate: moves.locate } : null} inRow={short} />
       </View>
       {!panel && (
-        <ListSheet heights={sheet} stop={stop} onStop={moves.setStop} head={tabs}>
+        <ListSheet heights={layout.sheet} stop={stop} onStop={sheet.setStop} head={head}>
           {list}
         </ListSheet>
       )}
@@ -129,10 +163,12 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   finder: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   panel: { width: SIZE.panel, borderRightWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
-  notice: { flexGrow: 0 },
+  panelHead: { paddingHorizontal: SPACE.md },
   whole: { width: '100%' },
   over: { position: 'absolute', left: 0, right: 0, zIndex: 2, pointerEvents: 'box-none' },
+  lines: { pointerEvents: 'box-none' },
+  notice: { flexGrow: 0 },
   panelHint: { top: SPACE.lg },
-  buttons: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, pointerEvents: 'box-none' },
-  besidePanel: { left: SIZE.panel + SPACE.lg },
+  buttons: { position: 'absolute', left: SPACE.md, right: SPACE.md, pointerEvents: 'box-none' },
+  besidePanel: { left: SIZE.panel + SPACE.md },
 }));

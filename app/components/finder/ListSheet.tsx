@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
-import { FOLDED_HEIGHT, SHEET_STOPS, type SheetHeights, type SheetStop } from '@/utils/finder/sheet';
+import { FOLDED_HEIGHT, SHEET_STOPS, type SheetHeights, type SheetStop } from '@/utils/finder/layout';
 
 // The sheet takes its handle as a component, and would remount one that changed with every render.
 const HandleContent = createContext<ReactNode>(null);
@@ -75,11 +75,11 @@ const useStyles = themedStyles((palette) => ({
   grip: {
     width: 40,
     height: SPACE.xs,
-    marginTop: SPACE.sm,
+    marginTop: SPACE.xs + SPACE.hair,
     alignSelf: 'center',
     borderRadius: CORNER.round,
     backgroundColor: palette.line,
   },
-  head: { flexDirection: 'row', paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  head: { flexDirection: 'row', paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   tabs: { flex: 1 },
 }));

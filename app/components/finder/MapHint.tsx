@@ -1,4 +1,5 @@
 import { nearestTo, type Position } from '@waterspot/core/geo/position';
+import type { FilterOutcome } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,9 @@ import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
-import { syncCatalogue, useCatalogue } from '@/catalogue/store';
+import { useObstacle } from '@/hooks/finder/useObstacle';
 import { clearChoices } from '@/stores/finder';
+import { focusMapOn } from '@/stores/mapFocus';
 import { formatDistance } from '@/utils/words/formatDistance';
 import { shownName } from '@/utils/words/spotWords';
 
@@ -43,40 +45,44 @@ function HintCard({
 }
 
 interface Props {
-  matches: readonly Spot[];
+  outcome: FilterOutcome<Spot>;
   centre: Position;
-  onGo: (spot: Spot) => void;
+  onMayMatch: () => void;
 }
 
 /** Stands on a map with no markers: says why, and offers the way out. */
-export function MapHint({ matches, centre, onGo }: Props): ReactElement {
+export function MapHint({ outcome, centre, onMayMatch }: Props): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const palette = usePalette();
   const language = useLanguage();
-  const status = useCatalogue((state) => state.status);
-  const hasSpots = useCatalogue((state) => state.spots.length > 0);
+  const obstacle = useObstacle();
 
-  if (status === 'failed')
-    return (
-      <HintCard title={t('notLoaded')} text={t('common:retry')} icon="refresh" onPress={() => void syncCatalogue()} />
-    );
-  if (!hasSpots) {
+  if (obstacle?.kind === 'failed')
+    return <HintCard title={obstacle.title} text={t('common:retry')} icon="refresh" onPress={obstacle.retry} />;
+  if (obstacle) {
     return (
       <View style={styles.card}>
-        {status === 'loading' && <ActivityIndicator aria-hidden color={palette.accent} />}
-        <Txt variant="label">{status === 'loading' ? t('common:loading') : t('noSpots')}</Txt>
+        {obstacle.kind === 'loading' && <ActivityIndicator aria-hidden color={palette.accent} />}
+        <Txt variant="label">{obstacle.title}</Txt>
       </View>
     );
   }
-  const nearest = nearestTo(centre, matches);
-  if (!nearest)
-    return <HintCard title={t('noneAtAll')} text={t('showAll')} icon="close-circle-outline" onPress={clearChoices} />;
-  const text = t('nearestMatch', {
-    name: shownName(nearest.place, language),
-    distance: formatDistance(nearest.metres),
-  });
-  return <HintCard title={t('noneInView')} text={text} icon="arrow-forward" onPress={() => onGo(nearest.place)} />;
+  const nearest = nearestTo(centre, outcome.matches);
+  if (nearest) {
+    const text = t('nearestMatch', {
+      name: shownName(nearest.place, language),
+      distance: formatDistance(nearest.metres),
+    });
+    return (
+      <HintCard title={t('noneInView')} text={text} icon="arrow-forward" onPress={() => focusMapOn(nearest.place)} />
+    );
+  }
+  if (outcome.mayMatch.length > 0) {
+    const text = t('mayMatch.title', { total: outcome.mayMatch.length });
+    return <HintCard title={t('mayMatch.noneCertain')} text={text} icon="list" onPress={onMayMatch} />;
+  }
+  return <HintCard title={t('noneAtAll')} text={t('showAll')} icon="close-circle-outline" onPress={clearChoices} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -87,6 +93,7 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     maxWidth: '100%',
     gap: SPACE.md,
+    marginTop: SPACE.xs,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.lg,

@@ -14,10 +14,12 @@ interface Props {
   children: ReactNode;
   /** Turn off when the children are `Row`s, which bring their own margins. */
   padded?: boolean;
+  /** Stays in sight while the children scroll. */
+  footer?: ReactNode;
 }
 
 /** A short task over the current screen. Mount it to show it. */
-export function BottomModal({ title, onClose, children, padded = true }: Props): ReactElement {
+export function BottomModal({ title, onClose, children, padded = true, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -41,6 +43,7 @@ export function BottomModal({ title, onClose, children, padded = true }: Props):
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
             {children}
           </ScrollView>
+          {footer}
         </View>
         <ModalToast />
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CORNER, SPACE } from '@/constants/tokens';
+import { CORNER, SPACE, type Tone } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
 import { Icon } from './Icon';
 import type { IconName } from '@/constants/icons';
@@ -11,11 +11,13 @@ interface Props {
   on: boolean;
   onPress: () => void;
   icon?: IconName;
+  /** For a glyph whose colour means something, such as a pin's. */
+  iconTone?: Tone;
   role?: 'checkbox' | 'radio';
 }
 
 /** One choice in a form. */
-export function Chip({ text, on, onPress, icon, role = 'checkbox' }: Props): ReactElement {
+export function Chip({ text, on, onPress, icon, iconTone, role = 'checkbox' }: Props): ReactElement {
   const styles = useChipStyles();
   return (
     <Tap
@@ -25,7 +27,7 @@ export function Chip({ text, on, onPress, icon, role = 'checkbox' }: Props): Rea
       onPress={onPress}
       style={[styles.chip, styles.inLine, on && styles.on]}
     >
-      {icon && <Icon name={icon} size="sm" tone={on ? 'accent' : 'muted'} />}
+      {icon && <Icon name={icon} size="sm" tone={iconTone ?? (on ? 'accent' : 'muted')} />}
       <Txt variant="label" tone={on ? 'accent' : 'ink'}>
         {text}
       </Txt>

@@ -1,122 +1,158 @@
 import { useNavigation } from '@react-navigation/native';
-import { openCluster, type Cluster } from '@waterspot/core/map/clusters';
-import { spotTest, type SpotFilter } from '@waterspot/core/spots/filter';
+import { isInBox, isInKorea, type Position } from '@waterspot/core/geo/position';
+import { MAX_ZOOM } from '@waterspot/core/map/camera';
+import { clusterLevel, openCluster, type Cluster } from '@waterspot/core/map/clusters';
 import type { Spot } from '@waterspot/core/spots/spot';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
-import type { FinderLayout } from '@/utils/finder/layout';
-import type { SheetStop } from '@/utils/finder/sheet';
-import type { PickedPlace } from '@/utils/finder/pickedPlace';
-import { useCatalogue } from '@/catalogue/store';
-import { applyQuery, dropQueryWords, measureFrom, useFinder } from '@/stores/finder';
-import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
-import { feelTap } from '@/utils/device/haptics';
-import { spotsFound } from '@/utils/search/searchOf';
-import type { ListScope } from './useListedSpots';
-import { SPOT_ZOOM, TOWN_ZOOM, type MapCamera } from '@/hooks/map/useMapCamera';
+import { useEffect, useEffectEvent } from 'react';
+import type { MapCamera } from '@/hooks/map/useMapCamera';
 import { isPin } from '@/hooks/map/useMarkers';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useSteady } from '@/hooks/ui/useSteady';
-
-export type Dropdown = 'suggestions' | 'types' | null;
+import { applyQuery, dropQueryWords, measureFrom, useFinder } from '@/stores/finder';
+import { focusMapOn, highlightSpot, useMapFocus } from '@/stores/mapFocus';
+import { usePosition } from '@/stores/position';
+import { feelTap } from '@/utils/device/haptics';
+import {
+  allOf,
+  centredOn,
+  onePlace,
+  SPOT_ZOOM,
+  TOWN_ZOOM,
+  TOWNSHIP_ZOOM,
+  withNearest,
+  type Subject,
+} from '@/utils/finder/framing';
+import type { FinderLayout, MapWindow } from '@/utils/finder/layout';
+import type { PickedPlace } from '@/utils/finder/pickedPlace';
+import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
+import { townText } from '@/utils/words/spotWords';
+import type { FinderSheet } from './useFinderSheet';
+import { useLocate } from './useLocate';
+import { useMatchesNow } from './useMatches';
 
 interface Scene {
   layout: FinderLayout;
+  window: MapWindow;
   view: MapCamera;
-  filter: SpotFilter;
+  sheet: FinderSheet;
   clusters: readonly Cluster<Spot>[];
 }
 
-interface FinderMoves {
-  dropdown: Dropdown;
-  setDropdown: (dropdown: Dropdown) => void;
-  closeDropdown: () => void;
-  scope: ListScope;
-  showList: (scope: ListScope) => void;
-  stop: SheetStop;
-  setStop: (stop: SheetStop) => void;
-  place: PickedPlace | null;
-  goToSpot: (spot: Spot) => void;
+export interface FinderMoves {
   pickSpot: (spot: Spot) => void;
   pickPlace: (place: PickedPlace) => void;
   ask: (query: SubmittedQuery) => void;
+  /** Frames the user with the nearest matches, and lists from there. */
+  measureFromMe: () => void;
+  /** Opens the list, and moves the map only if it shows no match. */
+  showMatches: () => void;
+  locate: () => void;
+  pressMap: () => void;
+  holdMap: (position: Position) => void;
   pressMarker: (id: string) => void;
 }
 
-/** What each tap on the map screen does to the camera, the sheet and whatever hangs open. */
-export function useFinderMoves({ layout, view, filter, clusters }: Scene): FinderMoves {
-  const navigation = useNavigation();
-  const [dropdown, setDropdown] = useState<Dropdown>(null);
-  const [scope, setScope] = useState<ListScope>('near');
-  const [stop, setStop] = useState<SheetStop>('folded');
-  const place = useFinder((state) => state.origin);
+const ZOOM_FOR: Record<PickedPlace['kind'], number> = { town: TOWN_ZOOM, township: TOWNSHIP_ZOOM, point: SPOT_ZOOM };
 
-  const closeDropdown = (): void => {
-    Keyboard.dismiss();
-    setDropdown(null);
+function userInKorea(): Position | null {
+  const { fix } = usePosition.getState();
+  return fix && isInKorea(fix) ? fix : null;
+}
+
+/** What each tap on the map screen does to the filter, the camera and the sheet. */
+export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene): FinderMoves {
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const matchesNow = useMatchesNow();
+  const { zoom } = view.camera;
+
+  const answer = (subject: Subject | null): void => {
+    highlightSpot(null);
+    sheet.showBoth('near');
+    view.show(subject);
   };
-  /** Clears the way for a move of the map. */
-  const showMap = (next: ListScope): void => {
-    closeDropdown();
-    setScope(next);
-    setStop('folded');
-  };
-  const showList = (next: ListScope): void => {
-    closeDropdown();
-    setScope(next);
-    if (stop === 'folded') setStop('half');
-  };
-  const goToSpot = (spot: Spot): void => {
-    showMap('area');
-    view.goTo(spot, SPOT_ZOOM);
-  };
-  const pickSpot = (spot: Spot): void => {
+
+  const pickPlace = (place: PickedPlace): void => {
     dropQueryWords();
-    goToSpot(spot);
-    navigation.navigate('Spot', { id: spot.id });
+    measureFrom(place);
+    const maxZoom = ZOOM_FOR[place.kind];
+    answer(place.box ? { box: place.box, maxZoom } : withNearest(place, matchesNow(), maxZoom));
   };
-  const pickPlace = (picked: PickedPlace): void => {
-    dropQueryWords();
-    showMap('area');
-    measureFrom(picked);
-    view.goTo(
-      picked,
-      picked.kind === 'town' ? TOWN_ZOOM : SPOT_ZOOM,
-      useCatalogue.getState().spots.filter(spotTest(filter)),
-    );
-  };
+
   const ask = (query: SubmittedQuery): void => {
     applyQuery(query);
-    showMap('near');
-    const { spots } = useCatalogue.getState();
-    const found = query.words === null ? spots : spotsFound(spots, query.words);
-    view.fit(found.filter(spotTest({ ...filter, ...useFinder.getState().choices })));
+    const from = useFinder.getState().origin ?? userInKorea();
+    // Words such as a region ask for all their matches. Conditions alone ask for the nearest ones.
+    const wantsNearest = from !== null && (query.origin !== null || query.words === null);
+    answer(wantsNearest ? withNearest(from, matchesNow(), TOWNSHIP_ZOOM) : allOf(matchesNow()));
   };
+
+  const showMatches = (): void => {
+    const matches = matchesNow();
+    if (matches.some((spot) => isInBox(view.box, spot))) return sheet.showList(sheet.scope);
+    const from = useFinder.getState().origin ?? userInKorea();
+    answer(from ? withNearest(from, matches, TOWNSHIP_ZOOM) : allOf(matches));
+  };
+
+  const holdMap = ({ lat, lng }: Position): void => {
+    feelTap();
+    measureFrom({ lat, lng, kind: 'point', label: townText({ lat, lng }, language) });
+    answer(withNearest({ lat, lng }, matchesNow(), zoom));
+  };
+
+  const measureFromMe = (): void => {
+    measureFrom(null);
+    const me = userInKorea();
+    if (me && sheet.scope === 'near') answer(withNearest(me, matchesNow(), TOWNSHIP_ZOOM));
+  };
+
+  const target = useMapFocus((state) => state.target);
+  const showTarget = useEffectEvent((place: Position) => {
+    sheet.showMap(typeof sheet.scope === 'object' ? 'area' : sheet.scope);
+    view.show(onePlace(place, Math.max(SPOT_ZOOM, zoom)));
+    useMapFocus.setState({ target: null });
+  });
+  useEffect(() => {
+    if (target !== null) showTarget(target);
+  }, [target]);
+
+  const openSpot = (id: string): void => {
+    sheet.setSearching(false);
+    highlightSpot(id);
+    navigation.navigate('Spot', { id });
+  };
+
   const pressMarker = useSteady((id: string) => {
     // A native map can deliver a tap on a marker that a filter has just taken away.
     const cluster = clusters.find(({ anchor }) => anchor.id === id);
     if (cluster === undefined) return;
     feelTap();
-    closeDropdown();
-    if (isPin(cluster)) return navigation.navigate('Spot', { id });
-    const opened = openCluster(cluster, view.camera.zoom, layout.mapSize, layout.insets);
-    if ('stack' in opened) return showList(opened.stack);
-    showMap('area');
-    view.moveTo(opened.camera);
+    if (isPin(cluster)) return openSpot(id);
+    const opened = openCluster(cluster, zoom, layout.mapSize, window.clearings[0]);
+    if ('stack' in opened) {
+      sheet.showBoth(opened.stack);
+      return view.show(onePlace(opened.stack, zoom));
+    }
+    sheet.showMap('area');
+    view.show({ ...allOf(cluster.members, MAX_ZOOM)!, minZoom: clusterLevel(zoom) + 0.5 });
   });
 
   return {
-    dropdown,
-    setDropdown,
-    closeDropdown,
-    scope,
-    showList,
-    stop,
-    setStop,
-    place,
-    goToSpot,
-    pickSpot,
+    pickSpot: (spot) => {
+      dropQueryWords();
+      focusMapOn(spot);
+      openSpot(spot.id);
+    },
     pickPlace,
     ask,
+    measureFromMe,
+    showMatches,
+    locate: useLocate((me) => view.show(centredOn(me, matchesNow(), Math.max(TOWN_ZOOM, zoom)))),
+    pressMap: () => {
+      if (!sheet.searching) highlightSpot(null);
+      sheet.setSearching(false);
+    },
+    holdMap,
     pressMarker,
   };
 }

@@ -1,4 +1,4 @@
-import { applyFilter, type FilterOutcome, type SpotFilter } from '@waterspot/core/spots/filter';
+import { applyFilter, spotTest, type FilterOutcome, type SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/catalogue/store';
@@ -7,10 +7,18 @@ import { useFinder } from '@/stores/finder';
 import type { Choices } from '@/stores/savedFinder';
 import { spotsFound } from '@/utils/search/searchOf';
 
+const filterOf = (choices: Choices, favoriteIds: ReadonlySet<string> | null): SpotFilter => ({
+  ...choices,
+  only: choices.favorites ? favoriteIds : null,
+});
+const narrowed = (spots: readonly Spot[], words: string | null): readonly Spot[] =>
+  words === null ? spots : spotsFound(spots, words);
+
 export function useFilterOf(choices: Choices): SpotFilter {
   const favoriteIds = useFavoriteIds();
-  const only = choices.favorites ? favoriteIds : null;
-  return useMemo(() => ({ ...choices, only }), [choices, only]);
+  // A new favorite must not filter and cluster again unless favorites are what is asked for.
+  const asked = choices.favorites ? favoriteIds : null;
+  return useMemo(() => filterOf(choices, asked), [choices, asked]);
 }
 
 /** The user's choices as a filter. */
@@ -23,7 +31,17 @@ export function useMatches(): { filter: SpotFilter; outcome: FilterOutcome<Spot>
   const spots = useCatalogue((state) => state.spots);
   const filter = useFilter();
   const words = useFinder((state) => state.query?.words ?? null);
-  const searched = useMemo(() => (words === null ? spots : spotsFound(spots, words)), [spots, words]);
+  const searched = useMemo(() => narrowed(spots, words), [spots, words]);
   const outcome = useMemo(() => applyFilter(searched, filter), [searched, filter]);
   return { filter, outcome };
+}
+
+/** For a handler that has just changed the choices, and needs their matches before the next render. */
+export function useMatchesNow(): () => Spot[] {
+  const favoriteIds = useFavoriteIds();
+  return () => {
+    const { choices, query } = useFinder.getState();
+    const searched = narrowed(useCatalogue.getState().spots, query?.words ?? null);
+    return searched.filter(spotTest(filterOf(choices, favoriteIds)));
+  };
 }

@@ -41,23 +41,37 @@ export function clampZoom(zoom: number): number {
   return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 }
 
-export function visibleBox({ lat, lng, zoom }: Camera, { width, height }: Size): Box {
+/** `coveredBottom` is how many points of the map's lower edge to leave out. */
+export function visibleBox({ lat, lng, zoom }: Camera, { width, height }: Size, coveredBottom = 0): Box {
   const halfWidth = width / 2 / worldWidth(zoom);
   const halfHeight = height / 2 / worldWidth(zoom);
   return {
     west: lngAt(worldX(lng) - halfWidth),
     east: lngAt(worldX(lng) + halfWidth),
     north: latAt(worldY(lat) - halfHeight),
-    south: latAt(worldY(lat) + halfHeight),
+    south: latAt(worldY(lat) + halfHeight - coveredBottom / worldWidth(zoom)),
   };
 }
+
+/** The camera after the map has slid up the screen by so many points. */
+export function slidUp(camera: Camera, points: number): Camera {
+  return { ...camera, lat: latAt(worldY(camera.lat) + points / worldWidth(camera.zoom)) };
+}
+
+/** Whether two cameras show the same, give or take how a native map rounds the one that it was asked for. */
+export function isSameView(a: Camera, b: Camera): boolean {
+  const apart = Math.hypot(worldX(a.lng) - worldX(b.lng), worldY(a.lat) - worldY(b.lat)) * worldWidth(a.zoom);
+  return apart < 12 && Math.abs(a.zoom - b.zoom) < 0.2;
+}
+
+/** On a very small screen the controls would leave no room at all. */
+export const LEAST_ROOM = 48;
 
 /** The closest camera, up to `maxZoom`, that shows the whole box in the middle of the uncovered part of the map. */
 export function cameraFitting(box: Box, size: Size, insets: Insets, maxZoom: number = MAX_ZOOM): Camera {
   const [left, right, top, bottom] = [worldX(box.west), worldX(box.east), worldY(box.north), worldY(box.south)];
-  // On a very small screen the controls would leave no room at all.
-  const roomAcross = Math.max(size.width / 3, size.width - insets.left - insets.right);
-  const roomDown = Math.max(size.height / 3, size.height - insets.top - insets.bottom);
+  const roomAcross = Math.max(LEAST_ROOM, size.width - insets.left - insets.right);
+  const roomDown = Math.max(LEAST_ROOM, size.height - insets.top - insets.bottom);
   const fitting = Math.log2(Math.min(roomAcross / (right - left), roomDown / (bottom - top)) / worldWidth(0));
   const zoom = clampZoom(Math.min(maxZoom, fitting));
   return {

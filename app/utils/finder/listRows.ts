@@ -1,0 +1,55 @@
+import { isInBox, type Box, type Position } from '@waterspot/core/geo/position';
+import { isInStack, type Stack } from '@waterspot/core/map/clusters';
+import type { Conditions } from '@waterspot/core/spots/filter';
+import { orderPlaces } from '@waterspot/core/spots/order';
+import type { Spot } from '@waterspot/core/spots/spot';
+
+/** The whole country, the map's view, or the spots under a cluster that no zoom parts. */
+export type ListScope = 'near' | 'area' | Stack;
+export type ListOrder = 'nearest' | 'deepest' | 'shallowest';
+
+/** Whoever has set a greatest depth is after shallow water. */
+export const depthOrder = ({ maxDepth }: Conditions): ListOrder => (maxDepth === null ? 'deepest' : 'shallowest');
+
+/** Null is everywhere. */
+export function spotsWithin(spots: readonly Spot[], bounds: Box | Stack | null): readonly Spot[] {
+  if (bounds === null) return spots;
+  return spots.filter((spot) => ('radiusM' in bounds ? isInStack(bounds, spot) : isInBox(bounds, spot)));
+}
+
+/** Unknown depths come last. Among equal depths the nearer is first or, with no origin, the first by name. */
+export function orderSpots(spots: readonly Spot[], origin: Position | null, order: ListOrder): Spot[] {
+  const nearestFirst = orderPlaces(spots, origin);
+  if (order === 'nearest') return nearestFirst;
+  // There are far fewer depths than spots, so only those are sorted.
+  const byDepth = new Map<number | null, Spot[]>();
+  for (const spot of nearestFirst) {
+    const group = byDepth.get(spot.depthM);
+    if (group) group.push(spot);
+    else byDepth.set(spot.depthM, [spot]);
+  }
+  const depths = [...byDepth.keys()]
+    .filter((depth) => depth !== null)
+    .sort((a, b) => (order === 'deepest' ? b - a : a - b));
+  return [...depths, null].flatMap((depth) => byDepth.get(depth) ?? []);
+}
+
+export type ListRow = Spot | 'moreMatches' | 'mayMatchHeading';
+
+/** Past this many certain matches the rest wait behind a row, so that "May match" is not hundreds of cards down. */
+export const MATCHES_BEFORE_MAY_MATCH = 8;
+
+interface Groups {
+  matches: readonly Spot[];
+  allMatchesOpen: boolean;
+  mayMatchTotal: number;
+  /** Empty while that group is closed. */
+  mayMatchShown: readonly Spot[];
+}
+
+export function listRows({ matches, allMatchesOpen, mayMatchTotal, mayMatchShown }: Groups): readonly ListRow[] {
+  if (mayMatchTotal === 0) return matches;
+  const isCut = !allMatchesOpen && matches.length > MATCHES_BEFORE_MAY_MATCH + 1;
+  const certain = isCut ? [...matches.slice(0, MATCHES_BEFORE_MAY_MATCH), 'moreMatches' as const] : matches;
+  return [...certain, 'mayMatchHeading', ...mayMatchShown];
+}
