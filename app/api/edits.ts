@@ -16,6 +16,11 @@ export async function fetchMyEdits(cursor?: string): Promise<Paged<EditRequest>>
   return (await http.get<Paged<EditRequest>>('/edit-requests', { params: { cursor } })).data;
 }
 
+export async function fetchWaitingEdits(spotId: string): Promise<EditRequest[]> {
+  const { items } = (await http.get<Paged<EditRequest>>('/edit-requests', { params: { spotId } })).data;
+  return items.filter(({ status }) => status === 'pending');
+}
+
 export async function fetchPendingEdits(cursor?: string): Promise<Paged<PendingEdit>> {
   return (await http.get<Paged<PendingEdit>>('/operator/edit-requests', { params: { cursor } })).data;
 }

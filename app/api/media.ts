@@ -9,19 +9,27 @@ const SERVER_WORK_MS = 30_000;
 export const mediaUrl = (id: string): string => `${API_URL}/media/${encodeURIComponent(id)}`;
 export const thumbnailUrl = (id: string): string => `${mediaUrl(id)}/thumbnail`;
 
-export async function sendMedia(file: Blob, bytes: number): Promise<MediaReply> {
+export interface UploadWatch {
+  signal: AbortSignal;
+  /** With the share that has gone up, from 0 to 1. */
+  onProgress: (share: number) => void;
+}
+
+export async function sendMedia(file: Blob, bytes: number, watch?: UploadWatch): Promise<MediaReply> {
   const form = new FormData();
   form.append('file', file);
   const timeout = SERVER_WORK_MS + Math.ceil(bytes / SLOWEST_BYTES_PER_MS);
   // Without the header, axios labels a phone's form as URL-encoded.
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await http.post<MediaReply>('/media', form, { timeout, headers })).data;
+  const onUploadProgress = ({ progress = 0 }): void => watch?.onProgress(progress);
+  return (await http.post<MediaReply>('/media', form, { timeout, headers, onUploadProgress, signal: watch?.signal }))
+    .data;
 }
 
 /** An upload that is not attached to anything expires. */
-export async function isStillUploaded(id: string): Promise<boolean> {
+export async function isStillUploaded(id: string, signal?: AbortSignal): Promise<boolean> {
   try {
-    await http.head(`/media/${encodeURIComponent(id)}`);
+    await http.head(`/media/${encodeURIComponent(id)}`, { signal });
     return true;
   } catch (failure) {
     if (failure instanceof ApiFailure && failure.status === 404) return false;

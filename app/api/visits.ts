@@ -12,7 +12,7 @@ export async function fetchDaySlots(spotId: string, date: string): Promise<DaySl
 }
 
 export async function fetchReservations(cursor: string | undefined): Promise<Paged<Reservation>> {
-  return (await http.get<Paged<Reservation>>('/reservations', { params: { cursor } })).data;
+  return (await http.get<Paged<Reservation>>('/reservations', { params: { cursor, order: 'visit' } })).data;
 }
 
 export async function sendReservation(wanted: NewReservation, writeKey: string): Promise<Reservation> {

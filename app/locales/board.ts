@@ -31,6 +31,8 @@ export const board = wording(
       tagSpot: 'Tag a spot',
       untag: 'Remove the spot tag',
       publish: 'Post',
+      amend: 'Update the post',
+      saved: 'Post saved.',
       save: 'Save',
     },
     comments: {
@@ -82,6 +84,8 @@ export const board = wording(
       tagSpot: '장소 태그하기',
       untag: '장소 태그 지우기',
       publish: '올리기',
+      amend: '고친 내용으로 수정',
+      saved: '글을 저장했어요.',
       save: '저장',
     },
     comments: {

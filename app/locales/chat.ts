@@ -12,6 +12,7 @@ export const chat = wording(
     emptyHint: 'Tell others how the water, the crowd or the parking is right now.',
     reconnecting: 'reconnecting…',
     notSent: 'Not sent. {{reason}}',
+    noReply: 'No reply yet. It may have arrived, and will not be sent twice.',
     photoNeedsText: 'Add a few words to send the photo.',
     errors: {
       muted: 'You are muted in chat until an operator reviews the reports about you.',
@@ -29,6 +30,7 @@ export const chat = wording(
     emptyHint: '지금 물 상태나 혼잡도, 주차 상황을 알려 주세요.',
     reconnecting: '다시 연결하는 중…',
     notSent: '보내지 못했어요. {{reason}}',
+    noReply: '아직 응답이 없어요. 이미 전달됐다면 다시 보내지 않아요.',
     photoNeedsText: '사진을 보내려면 짧은 글을 함께 적어 주세요.',
     errors: {
       muted: '신고가 접수되어 운영자가 확인할 때까지 채팅을 보낼 수 없어요.',

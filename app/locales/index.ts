@@ -6,12 +6,14 @@ import { alerts } from './alerts';
 import { board } from './board';
 import { chat } from './chat';
 import { common } from './common';
+import { edits } from './edits';
 import { map } from './map';
 import { markers } from './markers';
 import { media } from './media';
 import { moderation } from './moderation';
 import { reviews } from './reviews';
 import { search } from './search';
+import { sending } from './sending';
 import { spot } from './spot';
 import { spotForm } from './spotForm';
 import { trip } from './trip';
@@ -25,12 +27,14 @@ const WORDS = {
   board,
   chat,
   common,
+  edits,
   map,
   markers,
   media,
   moderation,
   reviews,
   search,
+  sending,
   spot,
   spotForm,
   trip,

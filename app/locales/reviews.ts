@@ -15,6 +15,11 @@ export const reviews = wording(
     save: 'Save review',
     saved: 'Review saved.',
     deleted: 'Review deleted.',
+    notLoaded:
+      'Any earlier review of yours could not be loaded. You can write now, and will see it before it is replaced.',
+    reload: 'Load again',
+    savedText: 'Your saved review, which this one replaces',
+    errors: { review_unseen: 'You have a saved review that was not shown. It is here now: check it, and save again.' },
   },
   {
     write: '리뷰 쓰기',
@@ -30,5 +35,9 @@ export const reviews = wording(
     save: '리뷰 저장',
     saved: '리뷰를 저장했어요.',
     deleted: '리뷰를 삭제했어요.',
+    notLoaded: '전에 쓴 리뷰가 있는지 확인하지 못했어요. 지금 써도 되고, 있다면 덮어쓰기 전에 보여 드려요.',
+    reload: '다시 불러오기',
+    savedText: '저장하면 바뀌는 기존 리뷰',
+    errors: { review_unseen: '전에 저장한 리뷰를 불러왔어요. 확인한 뒤 다시 저장해 주세요.' },
   },
 );

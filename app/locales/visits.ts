@@ -33,6 +33,7 @@ export const visits = wording(
       action: 'Cancel reservation',
       question: 'Cancel this reservation?',
       confirm: 'Yes, cancel it',
+      keep: 'Keep it',
       done: 'Reservation cancelled.',
     },
     errors: {
@@ -75,6 +76,7 @@ export const visits = wording(
       action: '예약 취소',
       question: '예약을 취소할까요?',
       confirm: '네, 취소할게요',
+      keep: '예약 유지',
       done: '예약을 취소했어요.',
     },
     errors: {

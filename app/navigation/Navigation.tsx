@@ -9,6 +9,7 @@ import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertBanners } from '@/components/alerts/AlertBanners';
+import { BackgroundSends } from '@/components/forms/BackgroundSends';
 import { PALETTES } from '@/constants/tokens';
 import { useScheme } from '@/hooks/ui/usePalette';
 import { useSessionUpkeep } from '@/hooks/accounts/useSessionUpkeep';
@@ -46,6 +47,7 @@ export function Navigation(): ReactElement {
     >
       <RootStack />
       <AlertBanners />
+      <BackgroundSends />
     </NavigationContainer>
   );
 }

@@ -1,34 +1,45 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { FormPage } from '@/components/forms/FormPage';
 import { MediaField } from '@/components/media/MediaField';
 import { SpotFactsFields } from '@/components/spotForm/SpotFactsFields';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
-import { Page } from '@/components/ui/Page';
-import { useNewSpot } from '@/hooks/spots/useNewSpot';
+import { useNewSpot, type PinWarning } from '@/hooks/spots/useNewSpot';
 import type { ScreenProps } from '@/constants/routes';
+import { i18n } from '@/locales';
+import { zoneDistance } from '@/utils/words/zoneWords';
+
+const ZONES_NAMED = 3;
+
+function warningWords(warning: PinWarning): { title: string; text: string; action: string } {
+  if ('twin' in warning) {
+    const { place, metres } = warning.twin;
+    return {
+      title: i18n.t('spotForm:duplicate.title'),
+      text: i18n.t('spotForm:duplicate.text', { name: place.name, metres: Math.round(metres) }),
+      action: i18n.t('spotForm:duplicate.anyway'),
+    };
+  }
+  const lines = warning.zones
+    .slice(0, ZONES_NAMED)
+    .map((zone) => [zone.name, i18n.t(`zones:kind.${zone.kind}`), zoneDistance(zone)].join(' · '));
+  return {
+    title: i18n.t(`zones:near.${warning.zones[0]!.kind}`),
+    text: [...lines, i18n.t('spotForm:nearZone.text')].join('\n\n'),
+    action: i18n.t('spotForm:nearZone.anyway'),
+  };
+}
 
 export function AddSpotScreen({ navigation }: ScreenProps<'AddSpot'>): ReactElement {
   const { t } = useTranslation(['spotForm', 'media']);
-  const { draft, attachments, lacksMedia, warning } = useNewSpot(({ id }) => {
-    // The member may have left while a video was uploading.
-    if (navigation.isFocused()) navigation.replace('Spot', { id });
-  });
+  const { draft, attachments, lacksMedia, asking } = useNewSpot((id) => navigation.replace('Spot', { id }));
   return (
-    <Page footer={<SubmitButton label={t('publish')} draft={draft} />}>
+    <FormPage draft={draft} label={t('publish')}>
       <MediaField attachments={attachments} error={lacksMedia ? t('media:errors.media_required') : undefined} />
       <SpotFactsFields control={draft.form.control} />
       <Notice text={t('publicAtOnce')} />
-      {warning && (
-        <Confirm
-          title={t('duplicate.title')}
-          text={t('duplicate.text', { name: warning.place.name, metres: Math.round(warning.metres) })}
-          action={t('duplicate.anyway')}
-          onConfirm={warning.pass}
-          onClose={warning.dismiss}
-        />
-      )}
-    </Page>
+      {asking && <Confirm {...warningWords(asking.warning)} onConfirm={asking.pass} onClose={asking.dismiss} />}
+    </FormPage>
   );
 }

@@ -1,11 +1,11 @@
+import { MINUTE_MS } from '@waterspot/core/spots/crowd';
 import { HEADCOUNT_LIMITS, headcountSchema } from '@waterspot/core/visits/headcount';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendHeadcount } from '@/api/visits';
+import { FormPage } from '@/components/forms/FormPage';
 import { Stepper } from '@/components/forms/Stepper';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Notice } from '@/components/ui/Notice';
-import { Page } from '@/components/ui/Page';
 import { SpotTitle } from '@/components/visits/SpotTitle';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import type { ScreenProps } from '@/constants/routes';
@@ -19,15 +19,16 @@ export function HeadcountScreen({ route, navigation }: ScreenProps<'Headcount'>)
     name: `headcount/${spotId}`,
     schema: headcountSchema,
     defaults: { count: 0 },
-    send: ({ count }, writeKey) => sendHeadcount(spotId, count, writeKey),
+    lifeMs: HEADCOUNT_LIMITS.everyMin * MINUTE_MS,
+    send: ({ count }, { writeKey }) => sendHeadcount(spotId, count, writeKey),
     onDone: () => {
       void syncCatalogue();
       notify(t('headcount.done'));
-      navigation.goBack();
     },
+    onLeave: () => navigation.goBack(),
   });
   return (
-    <Page footer={<SubmitButton label={t('headcount.submit')} draft={draft} />}>
+    <FormPage draft={draft} label={t('headcount.submit')}>
       <SpotTitle spotId={spotId} />
       <Stepper
         control={draft.form.control}
@@ -37,6 +38,6 @@ export function HeadcountScreen({ route, navigation }: ScreenProps<'Headcount'>)
         limits={HEADCOUNT_LIMITS}
       />
       <Notice icon="eye-off-outline" text={t('headcount.anonymous')} />
-    </Page>
+    </FormPage>
   );
 }

@@ -9,6 +9,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
 import { usePost } from '@/hooks/board/useBoard';
 import type { ScreenProps } from '@/constants/routes';
+import { dropFormDraft } from '@/stores/formDrafts';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation('board');
@@ -27,6 +28,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
             onEdit={() => navigation.navigate('WritePost', { postId: post.id })}
             onDelete={async () => {
               await withdrawPost(post.id);
+              dropFormDraft(`post/edit/${post.id}`);
               if (navigation.isFocused()) navigation.goBack();
             }}
           />

@@ -1,13 +1,12 @@
-import { PARTY_LIMITS } from '@waterspot/core/visits/reservation';
+import { newReservationSchema, PARTY_LIMITS } from '@waterspot/core/visits/reservation';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
+import { FormPage } from '@/components/forms/FormPage';
 import { Stepper } from '@/components/forms/Stepper';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
-import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { CancelReservation } from '@/components/visits/CancelReservation';
 import { DayPicker } from '@/components/visits/DayPicker';
@@ -17,7 +16,6 @@ import { SpotTitle } from '@/components/visits/SpotTitle';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useNow } from '@/hooks/device/useNow';
 import { useReservationForm } from '@/hooks/visits/useReservationForm';
-import { useDaySlots } from '@/hooks/visits/useReservations';
 import type { ScreenProps } from '@/constants/routes';
 import { notify } from '@/utils/notify';
 
@@ -26,29 +24,26 @@ export function ReserveScreen({ route }: ScreenProps<'Reserve'>): ReactElement {
   const language = useLanguage();
   const { spotId } = route.params;
   const now = useNow();
-  const { draft, days, date, chooseDate } = useReservationForm(spotId, now);
+  const { draft, days, date, chooseDate, slots } = useReservationForm(spotId, now);
   const { control } = draft.form;
   const { field: hour, fieldState } = useController({ control, name: 'hour' });
-  const slots = useDaySlots(spotId, date);
   const mine = slots.data?.mine;
 
-  const footer = mine ? (
+  // The chosen hour may be scrolled away, or in a list that could not be loaded.
+  const chosen = newReservationSchema.safeParse(useWatch({ control })).data;
+  const footer = mine && (
     <>
       <Txt variant="label">{t('reserve.yours', { reservation: reservationText(mine, language) })}</Txt>
-      <CancelReservation id={mine.id} />
-    </>
-  ) : (
-    <>
-      {fieldState.error && (
-        <Txt variant="caption" tone="danger" role="alert">
-          {t('reserve.chooseTime')}
-        </Txt>
-      )}
-      <SubmitButton label={t('reserve.submit')} draft={draft} />
+      <CancelReservation reservation={mine} />
     </>
   );
   return (
-    <Page footer={footer}>
+    <FormPage
+      draft={draft}
+      label={t('reserve.submit')}
+      footer={footer}
+      summary={chosen && reservationText(chosen, language)}
+    >
       <SpotTitle spotId={spotId} />
       <Notice text={t('reserve.noGuarantee')} />
       <Field label={t('reserve.date')}>
@@ -63,7 +58,7 @@ export function ReserveScreen({ route }: ScreenProps<'Reserve'>): ReactElement {
           limits={PARTY_LIMITS}
         />
       )}
-      <Field label={t('reserve.time')}>
+      <Field label={t('reserve.time')} error={fieldState.error && t('reserve.chooseTime')}>
         <Loaded read={slots}>
           {(day) => (
             <SlotBars
@@ -75,6 +70,6 @@ export function ReserveScreen({ route }: ScreenProps<'Reserve'>): ReactElement {
           )}
         </Loaded>
       </Field>
-    </Page>
+    </FormPage>
   );
 }

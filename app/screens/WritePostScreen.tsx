@@ -1,4 +1,3 @@
-import type { Post } from '@waterspot/core/board/replies';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostForm } from '@/components/board/PostForm';
@@ -6,8 +5,8 @@ import { Loaded } from '@/components/ui/Loaded';
 import { usePost } from '@/hooks/board/useBoard';
 import type { ScreenProps } from '@/constants/routes';
 
-function EditForm({ postId, onSaved }: { postId: string; onSaved: (post: Post) => void }): ReactElement {
-  return <Loaded read={usePost(postId)}>{(post) => <PostForm post={post} onSaved={onSaved} />}</Loaded>;
+function EditForm({ postId, onLeave }: { postId: string; onLeave: () => void }): ReactElement {
+  return <Loaded read={usePost(postId)}>{(post) => <PostForm post={post} onLeave={onLeave} />}</Loaded>;
 }
 
 export function WritePostScreen({ route, navigation }: ScreenProps<'WritePost'>): ReactElement {
@@ -18,15 +17,9 @@ export function WritePostScreen({ route, navigation }: ScreenProps<'WritePost'>)
     if (postId) navigation.setOptions({ title: t('composer.editTitle') });
   }, [navigation, postId, t]);
 
-  const leave = ({ id }: Post): void => {
-    // A long upload can end after the member has gone elsewhere.
-    if (!navigation.isFocused()) return;
-    if (postId) navigation.goBack();
-    else navigation.replace('Post', { id });
-  };
   return postId ? (
-    <EditForm key={postId} postId={postId} onSaved={leave} />
+    <EditForm key={postId} postId={postId} onLeave={navigation.goBack} />
   ) : (
-    <PostForm key={spotId} spotId={spotId} onSaved={leave} />
+    <PostForm key={spotId} spotId={spotId} onLeave={(id) => navigation.replace('Post', { id })} />
   );
 }

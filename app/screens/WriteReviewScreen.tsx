@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/constants/routes';
 
 export function WriteReviewScreen({ route, navigation }: ScreenProps<'WriteReview'>): ReactElement {
   const { spotId } = route.params;
-  const { data = null, isFetched } = useOwnReview(spotId);
+  const { data, isFetched, refetch } = useOwnReview(spotId);
   if (!isFetched) {
     return (
       <Page>
@@ -15,7 +15,6 @@ export function WriteReviewScreen({ route, navigation }: ScreenProps<'WriteRevie
       </Page>
     );
   }
-  // The form opens without a signal too, so that a draft can be written at the spot. An earlier review that arrives
-  // later fills in whatever the draft has not changed.
-  return <ReviewForm key={JSON.stringify(data)} spotId={spotId} earlier={data} onSaved={navigation.goBack} />;
+  // The form opens without a signal too, so that a draft can be written at the spot.
+  return <ReviewForm spotId={spotId} earlier={data} onReload={() => void refetch()} onLeave={navigation.goBack} />;
 }

@@ -8,14 +8,23 @@ export const useDrafts = create<{ drafts: Record<string, unknown> }>()(
   persist(() => ({ drafts: {} }), { name: 'drafts', version: 1, storage: savedState }),
 );
 
-const keyOf = (name: string): string => `${useSession.getState().member?.id ?? 'guest'}/${name}`;
+/** Tells one member's draft of this name from another's. */
+export const draftKey = (name: string): string => `${useSession.getState().member?.id ?? 'guest'}/${name}`;
 
 export function readDraft<T>(name: string): T | undefined {
-  return useDrafts.getState().drafts[keyOf(name)] as T | undefined;
+  return useDrafts.getState().drafts[draftKey(name)] as T | undefined;
+}
+
+/** The member's, in the order in which they were begun. */
+export function draftNames(): string[] {
+  const own = draftKey('');
+  return Object.keys(useDrafts.getState().drafts).flatMap((key) =>
+    key.startsWith(own) ? [key.slice(own.length)] : [],
+  );
 }
 
 export function keepDraft(name: string, draft: unknown): void {
-  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [keyOf(name)]: draft } }));
+  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey(name)]: draft } }));
 }
 
 function dropWhere(test: (key: string) => boolean): void {
@@ -25,7 +34,7 @@ function dropWhere(test: (key: string) => boolean): void {
 }
 
 export function dropDraft(name: string): void {
-  dropWhere((key) => key === keyOf(name));
+  dropWhere((key) => key === draftKey(name));
 }
 
 export function dropDraftsOf(memberId: string): void {

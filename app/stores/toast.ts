@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
+import { SIZE } from '@/constants/tokens';
 
 export interface ShownToast {
   kind: 'success' | 'info' | 'error';
@@ -15,6 +16,11 @@ interface ToastState {
 
 /** The toast on show, and what it has to stay clear of. */
 export const useToastState = create<ToastState>(() => ({ shown: null, footers: {}, openModals: 0 }));
+
+/** How far above the home bar something must float to clear the tab bar, the folded list and any page's footer. */
+export function useToastReach(): number {
+  return useToastState((state) => Math.max(2 * SIZE.row, ...Object.values(state.footers)));
+}
 
 /** Keeps toasts above this height while the caller is mounted. */
 export function useToastsAbove(height: number): void {

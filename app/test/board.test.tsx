@@ -59,8 +59,9 @@ it('keeps a refused comment across leaving the post, and retries it as the same 
   useSession.setState({ restored: true, token: 'token', member });
   const items: object[] = [];
   let refusing = true;
-  const requests = serveApi(({ method, data }) => {
-    if (method === 'get') return { body: { items, nextCursor: null } };
+  const requests = serveApi(({ method, url, data }) => {
+    if (method === 'get')
+      return { body: url!.startsWith('/receipts') ? { recordId: null } : { items, nextCursor: null } };
     if (refusing) return { status: 500, body: { code: 'internal', message: 'Failed' } };
     items.push({ ...entry, ...JSON.parse(data), id: 'c1', best: false });
     return { status: 201, body: items[0] };
@@ -82,7 +83,7 @@ it('keeps a refused comment across leaving the post, and retries it as the same 
   await send();
   await screen.findByText('Is there shade?');
   await waitFor(() => expect(box().props.value).toBe(''));
-  const keys = requests.filter(({ method }) => method === 'post').map(({ headers }) => headers['Idempotency-Key']);
+  const keys = requests.filter(({ method }) => method === 'post').map(({ headers }) => headers['Draft-Key']);
   expect(keys).toEqual([expect.any(String), keys[0]]);
 
   screen.unmount();

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { commentSchema, postSchema } from '@waterspot/core/board/replies';
 import { MEDIA_RULES } from '@waterspot/core/media/rules';
@@ -85,7 +86,7 @@ it('shows their saved reads without a signal, in the shapes that the screens exp
 });
 
 it('opens their unsent words and attachments', async () => {
-  const name = `review/${spotId}`;
+  const name = `review/${spotId}` as const;
   const send = async () => {};
   const { result } = renderHook(
     () => ({
@@ -93,7 +94,7 @@ it('opens their unsent words and attachments', async () => {
       files: useAttachments(name, MEDIA_RULES.review).items,
       chat: useChatDraft('nationwide', send).text,
     }),
-    { wrapper: SavedQueries },
+    { wrapper: NavigationContainer },
   );
   await act(() => jest.advanceTimersByTimeAsync(0));
   expect(result.current.review.form.getValues()).toEqual({ stars: 5, text: 'Unsent review 🌊' });

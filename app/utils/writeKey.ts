@@ -5,7 +5,7 @@ export function newWriteKey(): string {
   return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-/** Request options with which the server makes one record, however often the write is retried. */
+/** Request options with which the server makes one record of a draft, however often it is changed and sent again. */
 export function onceBy(writeKey: string): { headers: Record<string, string> } {
-  return { headers: { 'Idempotency-Key': writeKey } };
+  return { headers: { 'Draft-Key': writeKey } };
 }

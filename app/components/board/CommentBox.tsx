@@ -5,13 +5,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sendComment, sendCommentChange } from '@/api/board';
+import { DraftNote } from '@/components/forms/DraftNotes';
+import { FormNote } from '@/components/forms/FormNote';
 import { Input } from '@/components/forms/Input';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { refreshPost } from '@/hooks/board/useBoard';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
-import { failureText } from '@/utils/words/failureText';
 import { notify } from '@/utils/notify';
 
 interface Props {
@@ -23,39 +24,40 @@ interface Props {
 
 export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement {
   const { t } = useTranslation(['board', 'common']);
-  const { form, submit, busy, failure } = useDraftForm({
+  const draft = useDraftForm({
     name: editing ? `comment/edit/${editing.id}` : `comment/new/${postId}`,
     schema: commentFormSchema,
     defaults: { body: editing?.body ?? '' },
-    send: ({ body }, writeKey) =>
+    replaces: editing !== undefined,
+    send: ({ body }, { writeKey }) =>
       editing ? sendCommentChange(editing.id, body) : sendComment({ postId, body }, writeKey),
     onDone: () => {
       void refreshPost(postId);
       // A new comment goes to the end of the list, which may be far out of view.
-      if (editing) onEditEnd();
-      else notify(t('comments.sent'));
+      if (!editing) notify(t('comments.sent'));
     },
+    onLeave: onEditEnd,
   });
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController({ control: form.control, name: 'body' });
+  } = useController({ control: draft.form.control, name: 'body' });
 
+  const busy = draft.running !== undefined;
   const label = t(editing ? 'comments.editing' : 'comments.field');
-  const problem = error?.message ?? (failure && `${failureText(failure)} ${t('common:form.draftKept')}`);
+  const cancel = (): void => {
+    draft.discard();
+    onEditEnd();
+  };
   return (
     <>
       {editing && (
         <View style={styles.editing}>
           <Txt variant="label">{label}</Txt>
-          <Button kind="plain" label={t('common:cancel')} onPress={onEditEnd} />
+          <Button kind="plain" label={t('common:cancel')} disabled={busy} onPress={cancel} />
         </View>
       )}
-      {problem !== null && (
-        <Txt variant="caption" tone="danger" role="alert">
-          {problem}
-        </Txt>
-      )}
+      {error?.message === undefined ? <DraftNote draft={draft} /> : <FormNote tone="danger" text={error.message} />}
       <View style={styles.box}>
         <Input
           label={label}
@@ -68,7 +70,7 @@ export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement 
           invalid={error !== undefined}
           style={styles.input}
         />
-        <Button label={t(editing ? 'composer.save' : 'comments.send')} busy={busy} onPress={submit} />
+        <Button label={t(editing ? 'composer.save' : 'comments.send')} busy={busy} onPress={draft.submit} />
       </View>
     </>
   );

@@ -10,6 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import { refreshPost } from '@/hooks/board/useBoard';
 import { themedStyles } from '@/hooks/ui/usePalette';
+import { dropFormDraft } from '@/stores/formDrafts';
 import { LikeButton } from './LikeButton';
 
 export function CommentRow({ comment, onEdit }: { comment: PostComment; onEdit: () => void }): ReactElement {
@@ -17,6 +18,7 @@ export function CommentRow({ comment, onEdit }: { comment: PostComment; onEdit: 
   const styles = useStyles();
   const remove = async (): Promise<void> => {
     await withdrawComment(comment.id);
+    dropFormDraft(`comment/edit/${comment.id}`);
     void refreshPost(comment.postId);
   };
   return (

@@ -7,13 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { sendPost, sendPostChanges } from '@/api/board';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Field } from '@/components/forms/Field';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { FormPage } from '@/components/forms/FormPage';
 import { TextField } from '@/components/forms/TextField';
 import { MediaField } from '@/components/media/MediaField';
-import { Page } from '@/components/ui/Page';
 import { useAttachments } from '@/hooks/forms/useAttachments';
-import { keepPost } from '@/hooks/board/useBoard';
+import { notePostSaved } from '@/hooks/board/useBoard';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import type { DraftName } from '@/stores/formDrafts';
+import { notify } from '@/utils/notify';
 import { SpotSlot } from './SpotSlot';
 
 interface Props {
@@ -21,13 +22,13 @@ interface Props {
   post?: Post;
   /** The tag that a new post starts with. */
   spotId?: string;
-  onSaved: (post: Post) => void;
+  onLeave: (postId: string) => void;
 }
 
-export function PostForm({ post, spotId, onSaved }: Props): ReactElement {
+export function PostForm({ post, spotId, onLeave }: Props): ReactElement {
   const { t } = useTranslation('board');
   // Sharing a spot has a draft of its own, so it neither retags an unfinished post nor loses its tag to one.
-  const name = post ? `post/edit/${post.id}` : `post/new/${spotId ?? 'untagged'}`;
+  const name: DraftName = post ? `post/edit/${post.id}` : `post/new/${spotId ?? 'untagged'}`;
   const attachments = useAttachments(name, MEDIA_RULES.post, post?.mediaIds);
   const draft = useDraftForm({
     name,
@@ -36,24 +37,33 @@ export function PostForm({ post, spotId, onSaved }: Props): ReactElement {
       category: post?.category ?? 'free',
       title: post?.title ?? '',
       body: post?.body ?? '',
-      // Undefined is not sent, so an edit keeps a tag whose spot is hidden for now.
       spotId: post?.spotId ?? spotId,
     },
-    send: async (values, writeKey) => {
-      const whole = { ...values, mediaIds: await attachments.upload() };
-      return post ? sendPostChanges(post.id, whole) : sendPost(whole, writeKey);
-    },
+    attachments,
+    replaces: post !== undefined,
+    // The post on show may be a saved copy, so an edit sends only what it changes.
+    send: (values, { changes, mediaIds, writeKey }) =>
+      post
+        ? sendPostChanges(post.id, {
+            ...changes,
+            mediaIds: mediaIds.join() === post.mediaIds.join() ? undefined : mediaIds,
+          })
+        : sendPost({ ...values, mediaIds }, writeKey),
     onDone: (saved) => {
-      attachments.clear();
-      keepPost(saved);
-      onSaved(saved);
+      notePostSaved(saved);
+      notify(t('composer.saved'));
+    },
+    onLeave,
+    amend: {
+      label: t('composer.amend'),
+      send: (id, values, { mediaIds }) => sendPostChanges(id, { ...values, mediaIds }),
     },
   });
   const { control } = draft.form;
   const { field: tag } = useController({ control, name: 'spotId' });
 
   return (
-    <Page footer={<SubmitButton label={t(post ? 'composer.save' : 'composer.publish')} draft={draft} />}>
+    <FormPage draft={draft} label={t(post ? 'composer.save' : 'composer.publish')}>
       <ChoiceField
         control={control}
         name="category"
@@ -71,6 +81,6 @@ export function PostForm({ post, spotId, onSaved }: Props): ReactElement {
         />
       </Field>
       <MediaField attachments={attachments} />
-    </Page>
+    </FormPage>
   );
 }

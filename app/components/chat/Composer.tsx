@@ -2,23 +2,39 @@ import type { RoomId } from '@waterspot/core/chat/rooms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RestoredNote } from '@/components/forms/DraftNotes';
 import { Input } from '@/components/forms/Input';
 import { AttachButton } from '@/components/media/AttachButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import { useChatDraft } from '@/hooks/chat/useChatDraft';
+import type { ChatOutbox } from '@/hooks/chat/useChatOutbox';
 import type { ChatRoom } from '@/hooks/chat/useChatRoom';
-import { failureText } from '@/utils/words/failureText';
+import { useOnline } from '@/hooks/device/useOnline';
+import { notify } from '@/utils/notify';
 
-export function Composer({ roomId, room }: { roomId: RoomId; room: ChatRoom }): ReactElement {
-  const { t } = useTranslation('chat');
-  const { text, type, attachments, problem, submit, busy, failure } = useChatDraft(roomId, room.send);
-  const refusal = failure && t('notSent', { reason: failureText(failure) });
-  const warning = problem ?? refusal ?? (room.muted ? t('errors.muted') : undefined);
+interface Props {
+  roomId: RoomId;
+  room: ChatRoom;
+  outbox: ChatOutbox;
+}
+
+export function Composer({ roomId, room, outbox }: Props): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const online = useOnline();
+  const draft = useChatDraft(roomId, (name) => outbox.send([name]));
+  const { text, type, attachments, problem } = draft;
+  const warning = problem ?? (room.muted ? t('errors.muted') : undefined);
+  // Nothing is queued while the room is cut off, so nothing goes out long after it was typed.
+  const submit = (): void => {
+    if (room.connected) draft.submit?.();
+    else notify(t('notSent', { reason: t(online ? 'errors.reconnecting' : 'common:errors.offline') }), 'error');
+  };
   const hint = attachments.items.length > 0 && text.trim() === '' ? t('photoNeedsText') : undefined;
   return (
     <>
+      {draft.restored && <RestoredNote discard={draft.discard} />}
       {(warning ?? hint) !== undefined && (
         <Txt variant="caption" tone={warning === undefined ? 'muted' : 'danger'} aria-live="polite">
           {warning ?? hint}
@@ -39,7 +55,7 @@ export function Composer({ roomId, room }: { roomId: RoomId; room: ChatRoom }): 
           onSubmitEditing={submit}
           style={styles.input}
         />
-        <IconButton label={t('send')} icon="send" tone="accent" disabled={!submit || busy} onPress={() => submit?.()} />
+        <IconButton label={t('send')} icon="send" tone="accent" disabled={!draft.submit} onPress={submit} />
       </View>
     </>
   );

@@ -14,6 +14,15 @@ interface Props {
   onDelete: (id: string) => Promise<void>;
 }
 
+export function Bubble({ text, own, testID }: { text: string; own: boolean; testID?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, own && styles.own]}>
+      <Txt testID={testID}>{text}</Txt>
+    </View>
+  );
+}
+
 export function MessageRow({ message, onDelete }: Props): ReactElement {
   const styles = useStyles();
   const { id, authorId, text, mediaId } = message;
@@ -23,9 +32,7 @@ export function MessageRow({ message, onDelete }: Props): ReactElement {
       <View style={styles.content}>
         <Byline item={message} />
         {mediaId !== null && <MediaStrip ids={[mediaId]} />}
-        <View style={[styles.bubble, own && styles.own]}>
-          <Txt testID="chat-text">{text}</Txt>
-        </View>
+        <Bubble text={text} own={own} testID="chat-text" />
       </View>
       <ItemMenu target={{ type: 'chat', id }} authorId={authorId} onDelete={() => onDelete(id)} />
     </View>

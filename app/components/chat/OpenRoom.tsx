@@ -6,6 +6,7 @@ import { StaleNotice } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { SPACE } from '@/constants/tokens';
+import { useChatOutbox } from '@/hooks/chat/useChatOutbox';
 import { useChatRoom } from '@/hooks/chat/useChatRoom';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -15,9 +16,10 @@ import { RoomChooser } from './RoomChooser';
 export function OpenRoom({ roomId }: { roomId: RoomId }): ReactElement {
   const { t } = useTranslation('chat');
   const room = useChatRoom(roomId);
+  const outbox = useChatOutbox(roomId, room);
   const { messages, reconnecting, failure, retry } = room;
   return (
-    <Page scroll={false} footer={<Composer roomId={roomId} room={room} />}>
+    <Page scroll={false} footer={<Composer roomId={roomId} room={room} outbox={outbox} />}>
       <RoomChooser roomId={roomId} />
       {reconnecting && (
         <View role="status" style={styles.status}>
@@ -25,7 +27,7 @@ export function OpenRoom({ roomId }: { roomId: RoomId }): ReactElement {
         </View>
       )}
       {!reconnecting && messages && failure && <StaleNotice failure={failure} onRetry={retry} />}
-      <MessageList room={room} />
+      <MessageList room={room} outbox={outbox} />
     </Page>
   );
 }

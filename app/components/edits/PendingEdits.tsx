@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchPendingEdits, sendEditDecision } from '@/api/edits';
 import { Byline } from '@/components/content/Byline';
+import { DraftNote } from '@/components/forms/DraftNotes';
 import { TextField } from '@/components/forms/TextField';
 import { Answers, Entry } from '@/components/moderation/Entry';
 import { refreshAfter } from '@/components/moderation/refreshShown';
@@ -17,16 +18,16 @@ import { EditSummary } from './EditSummary';
 
 function PendingEntry({ edit }: { edit: PendingEdit }): ReactElement {
   const { t } = useTranslation('moderation');
-  const { form, submit, busy } = useDraftForm({
+  const draft = useDraftForm({
     name: `decision/${edit.id}`,
     schema: editDecisionSchema,
     defaults: { status: 'approved', note: '' },
-    send: async (decision) => {
-      await refreshAfter(sendEditDecision(edit.id, decision));
-      return decision.status;
-    },
-    onDone: (status) => notify(t(`console.decided.${status}`)),
+    replaces: true,
+    send: (decision) => refreshAfter(sendEditDecision(edit.id, decision)),
+    onDone: (_, { status }) => notify(t(`console.decided.${status}`)),
   });
+  const { form, submit } = draft;
+  const busy = draft.running !== undefined;
   const answer = (status: EditDecision['status']) => (): void => {
     form.setValue('status', status);
     submit();
@@ -38,7 +39,14 @@ function PendingEntry({ edit }: { edit: PendingEdit }): ReactElement {
       {namesIn(edit.changedSince).length > 0 && (
         <Notice tone="accent" icon="warning-outline" text={t('console.changedSince')} />
       )}
-      <TextField control={form.control} name="note" label={t('console.note')} hint={t('console.noteHint')} />
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('console.note')}
+        hint={t('console.noteHint')}
+        readOnly={busy}
+      />
+      <DraftNote draft={draft} />
       <Answers
         busy={busy}
         yes={{ label: t('console.approve'), onPress: answer('approved') }}

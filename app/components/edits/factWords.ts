@@ -1,5 +1,7 @@
-import type { FactChanges, FactName } from '@waterspot/core/edits/changes';
+import { moveOf, namesIn, type FactChanges, type FactName } from '@waterspot/core/edits/changes';
+import { formatPosition } from '@waterspot/core/geo/position';
 import { i18n } from '@/locales';
+import { formatDistance } from '@/utils/words/formatDistance';
 
 const LABELS = {
   name: 'moderation:edit.fields.name',
@@ -17,7 +19,7 @@ const LABELS = {
   hazards: 'spot:info.hazards',
 } as const satisfies Record<FactName, string>;
 
-export const factLabel = (name: FactName): string => i18n.t(LABELS[name]);
+const factLabel = (name: FactName): string => i18n.t(LABELS[name]);
 
 export function factText(facts: FactChanges, name: FactName): string {
   const { type, activities, depthM, waterQuality, hasParking, hasToilet } = facts;
@@ -28,4 +30,29 @@ export function factText(facts: FactChanges, name: FactName): string {
   if (name === 'hasParking' && hasParking) return i18n.t(`spot:parking.${hasParking}`);
   if (name === 'hasToilet' && hasToilet) return i18n.t(`spot:toilet.${hasToilet}`);
   return String(facts[name] ?? i18n.t('spot:info.unknown'));
+}
+
+export interface ChangeLine {
+  names: FactName[];
+  label: string;
+  from: string;
+  to: string;
+}
+
+/** Each changed field from its old value to its new one. A moved pin is one line, with its distance. */
+export function changeLines(before: FactChanges, changes: FactChanges): ChangeLine[] {
+  const lines = namesIn(changes).map((name) => ({
+    names: [name],
+    label: factLabel(name),
+    from: factText(before, name),
+    to: factText(changes, name),
+  }));
+  const move = moveOf(before, changes);
+  if (move === null) return lines;
+  const names: FactName[] = ['lat', 'lng'];
+  const distance = move.metres < 10 ? `${Math.ceil(move.metres)} m` : formatDistance(move.metres);
+  return [
+    { names, label: i18n.t('edits:moved', { distance }), from: formatPosition(move.from), to: formatPosition(move.to) },
+    ...lines.filter((line) => !names.includes(line.names[0]!)),
+  ];
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, Ref } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { Locked } from '@/components/ui/Locked';
 import { CORNER, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
 import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
 
@@ -10,14 +11,16 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The bare text box. `label` is for screen readers; `Field` shows one. */
-export function Input({ label, invalid = false, style, ...rest }: InputProps): ReactElement {
+export function Input({ label, invalid = false, readOnly, style, ...rest }: InputProps): ReactElement {
   const styles = useStyles();
+  const locked = use(Locked) || readOnly;
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={usePalette().muted}
+      readOnly={locked}
       {...rest}
-      style={[styles.input, rest.multiline && styles.tall, invalid && styles.invalid, style]}
+      style={[styles.input, rest.multiline && styles.tall, invalid && styles.invalid, locked && styles.locked, style]}
     />
   );
 }
@@ -35,5 +38,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   tall: { minHeight: 2.5 * SIZE.field, textAlignVertical: 'top' },
+  locked: { color: palette.muted, backgroundColor: palette.sunken },
   invalid: { borderColor: palette.danger },
 }));

@@ -19,7 +19,7 @@ interface Props {
 /** The ways to add a file that the rule still has room for, and what was wrong with the last try. */
 export function MediaSources({ attachments, onPicked }: Props): ReactElement {
   const { t } = useTranslation(['media', 'common']);
-  const { rule, items, problems, preparing, uploading, pick } = attachments;
+  const { rule, items, problems, preparing, pick } = attachments;
   const kinds = kindsWithRoom(
     rule,
     items.map(({ kind }) => kind),
@@ -37,7 +37,7 @@ export function MediaSources({ attachments, onPicked }: Props): ReactElement {
               icon={ICONS[source]}
               label={t(`source.${source}`)}
               busy={preparing && source === 'library'}
-              disabled={preparing || uploading}
+              disabled={preparing}
               onPress={() => void pick(source).then((fine) => fine && onPicked?.())}
               style={styles.source}
             />

@@ -1,49 +1,40 @@
-import { MEDIA_RULES } from '@waterspot/core/media/rules';
-import { REVIEW_LIMITS, reviewWordsSchema, type Review } from '@waterspot/core/reviews/review';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { REVIEW_LIMITS, type Review } from '@waterspot/core/reviews/review';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { saveReview } from '@/api/reviews';
 import { Field } from '@/components/forms/Field';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { FormPage } from '@/components/forms/FormPage';
 import { TextField } from '@/components/forms/TextField';
 import { MediaField } from '@/components/media/MediaField';
-import { Page } from '@/components/ui/Page';
+import { Notice } from '@/components/ui/Notice';
 import { SpotTitle } from '@/components/visits/SpotTitle';
-import { useAttachments } from '@/hooks/forms/useAttachments';
-import { useDraftForm } from '@/hooks/forms/useDraftForm';
-import { noteOwnReview } from '@/hooks/spots/useReviews';
-import { notify } from '@/utils/notify';
+import { useReviewForm } from '@/hooks/spots/useReviewForm';
 import { StarPicker } from './Stars';
 
 interface Props {
   spotId: string;
-  /** The member's review so far, which the form starts from. */
-  earlier: Review | null;
-  onSaved: () => void;
+  /** The member's review so far: null if there is none, and undefined if it could not be read. */
+  earlier: Review | null | undefined;
+  onReload: () => void;
+  onLeave: () => void;
 }
 
-export function ReviewForm({ spotId, earlier, onSaved }: Props): ReactElement {
+export function ReviewForm({ spotId, earlier, onReload, onLeave }: Props): ReactElement {
   const { t } = useTranslation('reviews');
-  const name = `review/${spotId}`;
-  const attachments = useAttachments(name, MEDIA_RULES.review, earlier?.mediaIds);
-  const draft = useDraftForm({
-    name,
-    schema: reviewWordsSchema,
-    defaults: { stars: earlier?.stars, text: earlier?.text ?? '' },
-    send: async (words) => saveReview(spotId, { ...words, mediaIds: await attachments.upload() }),
-    onDone: (review) => {
-      attachments.clear();
-      noteOwnReview(spotId, review);
-      notify(t('saved'));
-      onSaved();
-    },
-  });
+  const { draft, attachments } = useReviewForm(spotId, earlier, onLeave);
   const { control } = draft.form;
   const { field: stars, fieldState } = useController({ control, name: 'stars' });
+  const text = useWatch({ control, name: 'text' });
+  // Saved words that the field did not open with are shown over it, since saving would replace them unread.
+  const [openedWith] = useState(text);
+  const unread = earlier?.text && earlier.text !== openedWith && earlier.text !== text ? earlier.text : undefined;
   return (
-    <Page footer={<SubmitButton label={t('save')} draft={draft} />}>
+    <FormPage draft={draft} label={t('save')}>
       <SpotTitle spotId={spotId} />
+      {earlier === undefined && (
+        <Notice icon="cloud-offline-outline" text={t('notLoaded')} action={{ label: t('reload'), onPress: onReload }} />
+      )}
+      {unread !== undefined && <Notice icon="chatbox-outline" title={t('savedText')} text={unread} />}
       <Field label={t('rating')} error={fieldState.error && t('chooseStars')}>
         <StarPicker value={stars.value} onChange={stars.onChange} />
       </Field>
@@ -56,6 +47,6 @@ export function ReviewForm({ spotId, earlier, onSaved }: Props): ReactElement {
         hint={t('textHint', { limit: REVIEW_LIMITS.text })}
         multiline
       />
-    </Page>
+    </FormPage>
   );
 }

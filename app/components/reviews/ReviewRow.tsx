@@ -11,6 +11,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
 import { noteOwnReview } from '@/hooks/spots/useReviews';
+import { dropFormDraft } from '@/stores/formDrafts';
 import { notify } from '@/utils/notify';
 import { Stars } from './Stars';
 
@@ -21,6 +22,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   const { id, spotId, authorId, stars, text, mediaIds } = review;
   const remove = async (): Promise<void> => {
     await deleteReview(id);
+    dropFormDraft(`review/${spotId}`);
     noteOwnReview(spotId, null);
     notify(t('deleted'));
   };

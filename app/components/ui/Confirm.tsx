@@ -9,6 +9,8 @@ interface Props {
   text?: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** The label of the one that does not, where "Cancel" would mislead. */
+  refusal?: string;
   danger?: boolean;
   busy?: boolean;
   onConfirm: () => void;
@@ -16,13 +18,22 @@ interface Props {
 }
 
 /** Asks before something that cannot be undone. `Alert` would do nothing in a browser. */
-export function Confirm({ title, text, action, danger = false, busy, onConfirm, onClose }: Props): ReactElement {
+export function Confirm({
+  title,
+  text,
+  action,
+  refusal,
+  danger = false,
+  busy,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <BottomModal title={title} onClose={onClose}>
       {text !== undefined && <Txt>{text}</Txt>}
       <Button kind={danger ? 'danger' : 'primary'} label={action} busy={busy} onPress={onConfirm} />
-      <Button kind="secondary" label={t('cancel')} onPress={onClose} />
+      <Button kind="secondary" label={refusal ?? t('cancel')} onPress={onClose} />
     </BottomModal>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZE } from '@/constants/tokens';
 import { feelTap } from '@/utils/device/haptics';
+import { Locked } from './Locked';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. Required, so that an unlabelled control does not compile. */
@@ -12,7 +13,8 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
 }
 
 /** The base of everything tappable: a label, a thumb-sized target, a pressed look and a light haptic. */
-export function Tap({ label, onPress, style, role = 'button', disabled, ...rest }: Props): ReactElement {
+export function Tap({ label, onPress, style, role = 'button', ...rest }: Props): ReactElement {
+  const disabled = use(Locked) || rest.disabled;
   return (
     <Pressable
       {...rest}

@@ -2,9 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { CORNER, FLOATING, SIZE, SPACE } from '@/constants/tokens';
+import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
-import { useToastState, type ShownToast } from '@/stores/toast';
+import { useToastReach, useToastState, type ShownToast } from '@/stores/toast';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
 
@@ -41,7 +41,7 @@ const CARDS: ToastConfig = Object.fromEntries(
 /** Where `notify` shows its messages: above the tab bar, the folded list and any page's footer. */
 export function Toasts(): ReactElement {
   const styles = useStyles();
-  const reach = useToastState((state) => Math.max(2 * SIZE.row, ...Object.values(state.footers)));
+  const reach = useToastReach();
   // The library reads its own offset only when a toast starts, and the screen under a toast often changes.
   return (
     <View style={[styles.layer, { bottom: useSafeAreaInsets().bottom + reach }]}>

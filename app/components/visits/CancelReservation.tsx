@@ -2,17 +2,22 @@ import type { Reservation } from '@waterspot/core/visits/reservation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelReservation } from '@/api/visits';
+import { useSpot } from '@/catalogue/store';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { refreshReservations } from '@/hooks/visits/useReservations';
 import { useWrite } from '@/hooks/forms/useWrite';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { notify } from '@/utils/notify';
+import { reservationText } from './slotWords';
 
-export function CancelReservation({ id }: Pick<Reservation, 'id'>): ReactElement {
+export function CancelReservation({ reservation }: { reservation: Reservation }): ReactElement {
   const { t } = useTranslation('visits');
+  const language = useLanguage();
+  const spot = useSpot(reservation.spotId);
   const [asking, setAsking] = useState(false);
   const { run, busy } = useWrite(
-    () => cancelReservation(id).then(refreshReservations),
+    () => cancelReservation(reservation.id).then(refreshReservations),
     () => notify(t('cancel.done')),
   );
   const confirm = (): void => {
@@ -25,6 +30,8 @@ export function CancelReservation({ id }: Pick<Reservation, 'id'>): ReactElement
       {asking && (
         <Confirm
           title={t('cancel.question')}
+          text={[spot?.name, reservationText(reservation, language)].filter(Boolean).join('\n')}
+          refusal={t('cancel.keep')}
           action={t('cancel.confirm')}
           danger
           onConfirm={confirm}

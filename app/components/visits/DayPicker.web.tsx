@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
+import { Locked } from '@/components/ui/Locked';
 import { CORNER, SIZE, SPACE, TEXT_STYLES } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { usePalette } from '@/hooks/ui/usePalette';
@@ -9,6 +10,7 @@ import { dayText } from './slotWords';
 export function DayPicker({ label, days, value, onChange }: DayPickerProps): ReactElement {
   const language = useLanguage();
   const { ink, surface, outline } = usePalette();
+  const locked = use(Locked);
   const style = {
     minHeight: SIZE.field,
     paddingInline: SPACE.sm,
@@ -19,7 +21,13 @@ export function DayPicker({ label, days, value, onChange }: DayPickerProps): Rea
     backgroundColor: surface,
   };
   return (
-    <select aria-label={label} value={value} onChange={(event) => onChange(event.target.value)} style={style}>
+    <select
+      aria-label={label}
+      disabled={locked}
+      value={value}
+      onChange={(event) => onChange(event.target.value)}
+      style={style}
+    >
       {days.map((day) => (
         <option key={day} value={day}>
           {dayText(day, language)}

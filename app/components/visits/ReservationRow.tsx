@@ -18,7 +18,7 @@ export function ReservationRow({ reservation, now }: { reservation: Reservation;
   const { t } = useTranslation(['visits', 'spot']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id, spotId, date, status } = reservation;
+  const { spotId, date, status } = reservation;
   const name = useSpot(spotId)?.name ?? t('spot:gone');
   const when = reservationText(reservation, useLanguage());
   // It can be cancelled all day, since that is how a member moves a missed hour to a later one.
@@ -35,7 +35,7 @@ export function ReservationRow({ reservation, now }: { reservation: Reservation;
         <Txt tone="muted">{when}</Txt>
         <Tag text={standingText} tone={standing === 'active' ? 'accent' : 'muted'} />
       </Tap>
-      {standing === 'active' && <CancelReservation id={id} />}
+      {standing === 'active' && <CancelReservation reservation={reservation} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@waterspot/core/places/locality';
 import { seoulMoment } from '@waterspot/core/seoulTime';
-import type { Reservation } from '@waterspot/core/visits/reservation';
+import type { NewReservation } from '@waterspot/core/visits/reservation';
 import { headcountText } from '@/utils/words/spotWords';
 
 const formats: Partial<Record<Language, Intl.DateTimeFormat>> = {};
@@ -16,6 +16,6 @@ export function hourText(hour: number): string {
 }
 
 /** "Sat, Jul 17 · 13:00 · 4 people" */
-export function reservationText({ date, hour, partySize }: Reservation, language: Language): string {
+export function reservationText({ date, hour, partySize }: NewReservation, language: Language): string {
   return [dayText(date, language), hourText(hour), headcountText(partySize)].join(' · ');
 }

@@ -35,6 +35,12 @@ export function keepPost(post: Post): void {
   queryClient.setQueryData(postKey(post.id), post);
 }
 
+/** A send can end while a list is on screen. */
+export function notePostSaved(post: Post): void {
+  keepPost(post);
+  void queryClient.invalidateQueries({ queryKey: ['me', 'posts'] });
+}
+
 /** Reads the post and its comments again. Never rejects. */
 export function refreshPost(id: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: postKey(id) });

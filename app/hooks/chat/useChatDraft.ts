@@ -1,14 +1,16 @@
 import { typedMessageSchema } from '@waterspot/core/chat/messages';
 import type { RoomId } from '@waterspot/core/chat/rooms';
 import { MEDIA_RULES } from '@waterspot/core/media/rules';
-import { dropDraft, keepDraft, readDraft, useDrafts } from '@/stores/drafts';
+import { useState } from 'react';
+import { useAttachments, type Attachments } from '@/hooks/forms/useAttachments';
+import { amendChanges, readChanges } from '@/stores/attachments';
+import { keepDraft, readDraft, useDrafts } from '@/stores/drafts';
+import { amendFormDraft, dropFormDraft, type DraftName } from '@/stores/formDrafts';
 import { issueText } from '@/utils/words/issueText';
 import { newWriteKey } from '@/utils/writeKey';
-import { useAttachments } from '@/hooks/forms/useAttachments';
-import type { ChatRoom } from './useChatRoom';
-import { useWrite } from '@/hooks/forms/useWrite';
+import { outgoingName } from './useChatOutbox';
 
-interface Draft {
+interface Typed {
   text: string;
   key: string;
 }
@@ -16,44 +18,49 @@ interface Draft {
 export interface ChatDraft {
   text: string;
   type: (text: string) => void;
-  attachments: ReturnType<typeof useAttachments>;
+  attachments: Attachments;
   /** What is wrong with the text, once there is some. */
   problem: string | undefined;
+  /** Whether the input still shows a draft that it was opened with. */
+  restored: boolean;
+  discard: () => void;
   /** Undefined while there is nothing that could be sent. */
   submit: (() => void) | undefined;
-  busy: boolean;
-  failure: Error | null;
 }
 
-/** Unlike a form, a chat input is typed in again while the last message is still on its way. */
-export function useChatDraft(roomId: RoomId, send: ChatRoom['send']): ChatDraft {
-  const name = `chat/${roomId}`;
-  const draft = useDrafts(() => readDraft<Draft>(name));
+/** What is in a room's input. Sending moves it to the outbox at once, so that the next message can be typed. */
+export function useChatDraft(roomId: RoomId, enqueue: (name: DraftName) => void): ChatDraft {
+  const name = `chat/${roomId}` as const;
+  const text = useDrafts(() => readDraft<Typed>(name)?.text ?? '');
   const attachments = useAttachments(name, MEDIA_RULES.chat);
+  const [restored, setRestored] = useState(text !== '' || attachments.changed);
 
-  const { run, busy, failure } = useWrite(
-    async (sent: Draft) => {
-      const [mediaId] = await attachments.upload();
-      await send({ ...sent, mediaId });
-      if (mediaId !== undefined) attachments.clear();
-    },
-    (_, sent) => {
-      const typed = readDraft<Draft>(name)?.text ?? '';
-      const text = typed.startsWith(sent.text) ? typed.slice(sent.text.length) : typed;
-      if (text === '') dropDraft(name);
-      else keepDraft(name, { text, key: newWriteKey() });
-    },
-  );
+  const discard = (): void => {
+    dropFormDraft(name);
+    setRestored(false);
+  };
+  const submit = (): void => {
+    // Enter can come twice before the render that empties the input.
+    const typed = readDraft<Typed>(name);
+    if (typed === undefined) return;
+    const outgoing = outgoingName(roomId, typed.key);
+    amendFormDraft(outgoing, { changed: { text: typed.text }, writeKey: typed.key, savedAt: Date.now() });
+    amendChanges(outgoing, () => readChanges(name));
+    discard();
+    enqueue(outgoing);
+  };
 
-  const text = draft?.text ?? '';
   const { error } = typedMessageSchema.safeParse({ text }, { error: issueText });
   return {
     text,
-    type: (typed) => keepDraft(name, { text: typed, key: readDraft<Draft>(name)?.key ?? newWriteKey() }),
+    type: (typed) => {
+      keepDraft(name, { text: typed, key: readDraft<Typed>(name)?.key ?? newWriteKey() });
+      setRestored(false);
+    },
     attachments,
     problem: text.trim() === '' ? undefined : error?.issues[0]?.message,
-    submit: draft && !error ? () => run(draft) : undefined,
-    busy,
-    failure,
+    restored,
+    discard,
+    submit: error || attachments.preparing ? undefined : submit,
   };
 }

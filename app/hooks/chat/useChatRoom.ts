@@ -16,11 +16,13 @@ import { useOnline } from '@/hooks/device/useOnline';
 const RETRY_MS = 10_000;
 
 export interface ChatRoom extends RoomView {
+  connected: boolean;
   reconnecting: boolean;
   muted: boolean;
   readOlder: () => void;
   retry: () => void;
-  send: (message: Omit<NewMessage, 'roomId'>) => Promise<void>;
+  /** Gives the message's id. */
+  send: (message: Omit<NewMessage, 'roomId'>) => Promise<string>;
   remove: (id: string) => Promise<void>;
 }
 
@@ -76,11 +78,16 @@ export function useChatRoom(roomId: RoomId): ChatRoom {
     hasOlder: view?.hasOlder ?? false,
     fetchingOlder: view?.fetchingOlder ?? false,
     failure,
+    connected: status === 'connected' && online,
     reconnecting,
     muted,
     readOlder: () => feed.readOlder(),
     retry: () => (socket?.connected ? setAttempt(attempt + 1) : void socket?.disconnect().connect()),
-    send: async (message) => feed.receive(await askSocket(socket, 'message', { ...message, roomId })),
+    send: async (message) => {
+      const sent = await askSocket(socket, 'message', { ...message, roomId });
+      feed.receive(sent);
+      return sent.id;
+    },
     remove: (id) => withdrawMessage(id).then(() => feed.withdraw(id)),
   };
 }

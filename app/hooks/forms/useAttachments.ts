@@ -2,14 +2,15 @@ import { fitsRule, type MediaKind, type MediaRule } from '@waterspot/core/media/
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useRef, useState } from 'react';
 import { ApiFailure } from '@/api/http';
-import { isStillUploaded, sendMedia } from '@/api/media';
-import { amendChanges, attachmentsOf, dropChanges, readChanges, type Attachment } from '@/stores/attachments';
+import type { UploadWatch } from '@/api/media';
+import { amendChanges, attachmentsOf, readChanges, type Attachment } from '@/stores/attachments';
 import { useDrafts } from '@/stores/drafts';
-import { draftFilePart, keepDraftFile } from '@/utils/media/draftFiles';
+import { keepDraftFile } from '@/utils/media/draftFiles';
 import { pickFrom, type Source } from '@/utils/media/pick';
 import { kindOf, prepare, type Problem } from '@/utils/media/prepare';
 import { warnOfStorage } from '@/utils/storage/storage';
 import { newWriteKey } from '@/utils/writeKey';
+import { FILE_TYPES, uploadFiles } from './uploadFiles';
 
 export interface Attachments {
   rule: MediaRule;
@@ -17,19 +18,15 @@ export interface Attachments {
   /** What was wrong with the last pick. */
   problems: readonly Problem[];
   preparing: boolean;
-  uploading: boolean;
+  /** Whether the draft's files are other than the item's own. */
+  changed: boolean;
   /** Never rejects. True when nothing was wrong. */
   pick: (source: Source) => Promise<boolean>;
   remove: (item: Attachment) => void;
   /** Sends what the server does not have yet, and gives every id in order. */
-  upload: () => Promise<string[]>;
-  clear: () => void;
+  upload: (watch?: UploadWatch) => Promise<string[]>;
 }
 
-const FILE_TYPES: Record<MediaKind, { extension: string; type: string }> = {
-  photo: { extension: 'jpg', type: 'image/jpeg' },
-  video: { extension: 'mp4', type: 'video/mp4' },
-};
 const NO_IDS: readonly string[] = [];
 
 async function attach(draftName: string, asset: ImagePickerAsset): Promise<Problem | null> {
@@ -43,23 +40,11 @@ async function attach(draftName: string, asset: ImagePickerAsset): Promise<Probl
   return null;
 }
 
-async function uploadedId(draftName: string, { key, kind, id, bytes }: Attachment): Promise<string> {
-  if (id !== null && (bytes === null || (await isStillUploaded(id)))) return id;
-  const part = await draftFilePart(key, FILE_TYPES[kind].type);
-  if (part === null) throw new ApiFailure('media_lost');
-  const sent = await sendMedia(part, bytes ?? 0);
-  amendChanges(draftName, ({ added }) => ({
-    added: added.map((item) => (item.key === key ? { ...item, id: sent.id } : item)),
-  }));
-  return sent.id;
-}
-
-/** A draft's photos and videos. They stay on the device, through failures and restarts, until `clear`. */
+/** A draft's photos and videos. They stay on the device, through failures and restarts, as long as the draft. */
 export function useAttachments(draftName: string, rule: MediaRule, initialIds = NO_IDS): Attachments {
   const changes = useDrafts(() => readChanges(draftName));
   const [problems, setProblems] = useState<readonly Problem[]>([]);
   const [preparing, setPreparing] = useState(false);
-  const [uploading, setUploading] = useState(false);
   const preparation = useRef<Promise<unknown>>(null);
   const current = (): Attachment[] => attachmentsOf(readChanges(draftName), initialIds);
   const heldKinds = (): MediaKind[] => current().map(({ kind }) => kind);
@@ -83,21 +68,20 @@ export function useAttachments(draftName: string, rule: MediaRule, initialIds = 
     return attaching;
   };
 
-  const uploadAll = async (): Promise<string[]> => {
+  const upload = async (watch?: UploadWatch): Promise<string[]> => {
     await preparation.current;
     const items = current();
     if (rule.required && items.length === 0) throw new ApiFailure('media_required');
-    const ids: string[] = [];
-    for (const item of items) ids.push(await uploadedId(draftName, item));
-    return ids;
+    return uploadFiles(draftName, items, watch);
   };
 
+  const items = attachmentsOf(changes, initialIds);
   return {
     rule,
-    items: attachmentsOf(changes, initialIds),
+    items,
     problems,
     preparing,
-    uploading,
+    changed: items.map(({ id }) => id ?? '?').join() !== initialIds.join(),
     pick: async (source) => {
       setProblems([]);
       const found = await pickAndAttach(source).catch((): Problem[] => ['unreadable']);
@@ -111,13 +95,6 @@ export function useAttachments(draftName: string, rule: MediaRule, initialIds = 
         removedIds: id === null ? removedIds : [...removedIds, id],
       }));
     },
-    upload: () => {
-      setUploading(true);
-      return uploadAll().finally(() => setUploading(false));
-    },
-    clear: () => {
-      setProblems([]);
-      dropChanges(draftName);
-    },
+    upload,
   };
 }

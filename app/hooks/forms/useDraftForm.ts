@@ -1,72 +1,122 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
-import { dropDraft, keepDraft, readDraft } from '@/stores/drafts';
-import { issueText } from '@/utils/words/issueText';
-import { newWriteKey } from '@/utils/writeKey';
-import { useWrite } from './useWrite';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useDrafts } from '@/stores/drafts';
+import { dropFormDraft, readFormDraft, type FormDraft } from '@/stores/formDrafts';
+import { failureOf, forgetFailure, isSending, isWatched, onSent } from '@/stores/sends';
+import { changesFrom } from '@/utils/draftChanges';
+import { refreshWritten } from './arrival';
+import { isRefusal, sendDraft } from './sendDraft';
+import type { Attachments } from './useAttachments';
+import { useDraftValues, type ValueOptions } from './useDraftValues';
+import { useSend, type SendState } from './useSend';
 
-interface Options<Values extends FieldValues, Checked extends FieldValues, Result> {
-  /** Names the draft, such as `review/<spot id>`. It must not change while the form is mounted. */
-  name: string;
-  /** The same schema that the server checks with. */
-  schema: z.ZodType<Checked, Values>;
-  defaults: DefaultValues<Values>;
-  /** Send `writeKey` with `onceBy`: it stays the same across retries and restarts. */
-  send: (values: Checked, writeKey: string) => Promise<Result>;
-  onDone: (result: Result) => unknown;
-}
-
-export interface DraftForm<Values extends FieldValues, Checked extends FieldValues> {
-  form: UseFormReturn<Values, unknown, Checked>;
-  submit: () => void;
-  busy: boolean;
-  failure: Error | null;
-}
-
-interface Draft {
-  /** Only the fields that the member changed, so that a draft never undoes a later change to the others. */
-  changed: FieldValues;
+export interface Outgoing<Checked> {
+  /** Send it with `onceBy`. */
   writeKey: string;
+  mediaIds: string[];
+  /** Only the fields that the member changed. */
+  changes: Partial<Checked>;
 }
 
-/** A form whose input is saved as it is typed, and dropped only once the server has it. */
-export function useDraftForm<Values extends FieldValues, Checked extends FieldValues, Result>(
-  options: Options<Values, Checked, Result>,
-): DraftForm<Values, Checked> {
-  const { name, schema, defaults, send, onDone } = options;
-  const [opening] = useState((): Draft => readDraft<Draft>(name) ?? { changed: {}, writeKey: newWriteKey() });
-  const draft = useRef(opening);
-  const form = useForm<Values, unknown, Checked>({
-    resolver: zodResolver(schema, { error: issueText }),
-    defaultValues: { ...defaults, ...opening.changed },
+interface Options<Values extends FieldValues, Checked extends FieldValues, Result> extends ValueOptions<
+  Values,
+  Checked
+> {
+  attachments?: Attachments;
+  /** For a write that replaces something rather than adds it. */
+  replaces?: boolean;
+  send: (values: Checked, outgoing: Outgoing<Checked>) => Promise<Result>;
+  /** Runs wherever the member is by then, so it must not navigate. */
+  onDone: (result: Result, values: Checked) => unknown;
+  /** Runs once the server has the draft, and only if the form is still in front. */
+  onLeave?: (recordId: string) => void;
+  /** How later changes reach the record that an earlier try turned out to have made. Otherwise they make another. */
+  amend?: { label: string; send: (recordId: string, values: Checked, outgoing: Outgoing<Checked>) => Promise<unknown> };
+}
+
+/** What the parts around a form's fields show. */
+export interface DraftState extends SendState {
+  submit: () => void;
+  discard: () => void;
+  /** Set while the form shows a draft that it was opened with. */
+  restored: { savedAt: number | undefined } | null;
+  /** Set when an earlier try has arrived, without the changes since. */
+  arrived: { amendLabel: string | undefined } | null;
+  kept: boolean;
+  /** Counts the times that the form was emptied. */
+  round: number;
+}
+
+export interface DraftForm<Values extends FieldValues, Checked extends FieldValues> extends DraftState {
+  form: UseFormReturn<Values, unknown, Checked>;
+}
+
+/** A form whose input is saved as it is typed, and sent by `sendDraft`. */
+export function useDraftForm<
+  Values extends FieldValues,
+  Checked extends FieldValues,
+  Result extends { id: string } | void,
+>(options: Options<Values, Checked, Result>): DraftForm<Values, Checked> {
+  const { name, defaults, attachments, replaces, send, onDone, onLeave, amend } = options;
+  const state = useSend(name);
+  // A refusal was of other values, but a send that was cut off is still to be tried again.
+  const { form, save, reload } = useDraftValues(options, () => isRefusal(failureOf(name)) && forgetFailure(name));
+  const [round, setRound] = useState(0);
+  const [restored, setRestored] = useState(() => {
+    const differs = Object.keys(changesFrom(defaults, form.getValues()).changed).length > 0 || attachments?.changed;
+    return differs && !isSending(name) ? { savedAt: readFormDraft(name)?.savedAt } : null;
   });
+  const arrivedId = useDrafts(() => readFormDraft(name)?.arrivedId);
+  const kept = useDrafts(() => readFormDraft(name) !== undefined);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ name: field, values }) => {
-          if (field === undefined) return;
-          draft.current = { ...draft.current, changed: { ...draft.current.changed, [field]: values[field] } };
-          keepDraft(name, draft.current);
-        },
-      }),
-    [form, name],
-  );
+  const startOver = (): void => {
+    reload();
+    setRestored(null);
+    setRound((count) => count + 1);
+  };
+  const noteSent = useEffectEvent((recordId = '') => {
+    startOver();
+    if (isWatched(name)) onLeave?.(recordId);
+  });
+  useEffect(() => onSent((sent, recordId) => sent === name && noteSent(recordId)), [name]);
+  useEffect(() => () => forgetFailure(name), [name]);
 
-  const { run, busy, failure } = useWrite(
-    (values: Checked) => {
-      keepDraft(name, draft.current);
-      return send(values, draft.current.writeKey);
+  const deliver = async (values: Checked, draft: FormDraft, mediaIds: string[]): Promise<string | undefined> => {
+    const changes = Object.fromEntries(Object.entries(values).filter(([field]) => field in draft.changed));
+    const outgoing = { writeKey: draft.writeKey, mediaIds, changes: changes as Partial<Checked> };
+    if (amend && draft.arrivedId !== undefined) {
+      await amend.send(draft.arrivedId, values, outgoing);
+      refreshWritten();
+      return draft.arrivedId;
+    }
+    const result = await send(values, outgoing);
+    onDone(result, values);
+    return result?.id;
+  };
+  const start = (values: Checked): void => {
+    if (isSending(name)) return;
+    save();
+    setRestored(null);
+    void sendDraft({
+      name,
+      replaces,
+      upload: attachments?.upload,
+      deliver: (draft, ids) => deliver(values, draft, ids),
+    });
+  };
+
+  return {
+    ...state,
+    form,
+    restored,
+    arrived: arrivedId === undefined ? null : { amendLabel: amend?.label },
+    kept,
+    round,
+    submit: () => void form.handleSubmit(start)(),
+    discard: () => {
+      dropFormDraft(name);
+      forgetFailure(name);
+      startOver();
     },
-    (result) => {
-      form.reset(defaults);
-      draft.current = { changed: {}, writeKey: newWriteKey() };
-      dropDraft(name);
-      onDone(result);
-    },
-  );
-  return { form, submit: () => void form.handleSubmit((values) => run(values))(), busy, failure };
+  };
 }

@@ -1,14 +1,16 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { MEDIA_RULES } from '@waterspot/core/media/rules';
 import { spotTest } from '@waterspot/core/spots/filter';
 import { likelyDuplicate, newSpotFormSchema } from '@waterspot/core/spots/newSpot';
-import type { spotFactsSchema, SpotReply } from '@waterspot/core/spots/schemas';
 import type { Spot } from '@waterspot/core/spots/spot';
+import { zonesNear, type ZoneNear } from '@waterspot/core/zones/zones';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { sendEditRequest } from '@/api/edits';
 import { publishSpot } from '@/api/memberSpots';
+import { queryClient } from '@/api/queryClient';
 import { showSpotNow, syncCatalogue, useCatalogue } from '@/catalogue/store';
+import { useZones } from '@/catalogue/zones';
 import { clearChoices, dropQueryWords } from '@/stores/finder';
 import { focusMapOn } from '@/stores/mapFocus';
 import { notify } from '@/utils/notify';
@@ -19,22 +21,26 @@ import { useMatches } from '@/hooks/finder/useMatches';
 const DRAFT = 'new-spot';
 export const OWN_SPOTS_KEY = ['me', 'spots'];
 
+type Facts = z.output<typeof newSpotFormSchema>;
+
+/** What lies near the pin, which the member has to answer for before their spot is sent. */
+export type PinWarning = { id: string } & ({ twin: { place: Spot; metres: number } } | { zones: ZoneNear[] });
+
 interface NewSpotForm {
-  draft: DraftForm<z.input<typeof spotFactsSchema>, z.output<typeof spotFactsSchema>>;
+  draft: DraftForm<z.input<typeof newSpotFormSchema>, Facts>;
   attachments: Attachments;
   lacksMedia: boolean;
-  /** The spot within 50 m that the member has to answer for before theirs is sent. */
-  warning: { place: Spot; metres: number; pass: () => void; dismiss: () => void } | null;
+  asking: { warning: PinWarning; pass: () => void; dismiss: () => void } | null;
 }
 
-export function useNewSpot(onPublished: (spot: SpotReply) => void): NewSpotForm {
+export function useNewSpot(onPublished: (spotId: string) => void): NewSpotForm {
   const { t } = useTranslation('spotForm');
-  const queries = useQueryClient();
   const { filter } = useMatches();
+  const allZones = useZones();
   const attachments = useAttachments(DRAFT, MEDIA_RULES.spot);
   const [tried, setTried] = useState(false);
-  const [nearby, setNearby] = useState<{ place: Spot; metres: number } | null>(null);
-  const [passedId, setPassedId] = useState<string>();
+  const [warning, setWarning] = useState<PinWarning>();
+  const [passed, setPassed] = useState<readonly string[]>([]);
 
   const draft = useDraftForm({
     name: DRAFT,
@@ -47,43 +53,60 @@ export function useNewSpot(onPublished: (spot: SpotReply) => void): NewSpotForm 
       hasParking: 'unknown',
       hasToilet: 'unknown',
     },
-    send: async (facts, writeKey) => publishSpot({ ...facts, mediaIds: await attachments.upload() }, writeKey),
+    attachments,
+    send: (facts, { mediaIds, writeKey }) => publishSpot({ ...facts, mediaIds }, writeKey),
     onDone: (spot) => {
-      attachments.clear();
       showSpotNow(spot);
       void syncCatalogue();
-      void queries.invalidateQueries({ queryKey: OWN_SPOTS_KEY });
-      dropQueryWords();
-      if (!spotTest(filter)(spot)) clearChoices();
-      focusMapOn(spot);
+      void queryClient.invalidateQueries({ queryKey: OWN_SPOTS_KEY });
       notify(t('published'));
-      onPublished(spot);
+    },
+    onLeave: (id) => {
+      const spot = useCatalogue.getState().spots.find((each) => each.id === id);
+      if (spot) {
+        dropQueryWords();
+        if (!spotTest(filter)(spot)) clearChoices();
+        focusMapOn(spot);
+      }
+      onPublished(id);
+    },
+    amend: {
+      label: t('amend.action'),
+      send: async (id, changes, { writeKey }) => {
+        await sendEditRequest(id, { changes, reason: t('amend.reason') }, writeKey);
+        notify(t('amend.sent'));
+      },
     },
   });
 
-  const hasMedia = attachments.items.length > 0 || attachments.preparing;
-  // The marked field may be a long scroll away from the button.
-  const pointToFields = (): void => notify(t('checkFields'), 'error');
-  const submit = (): void => {
-    setTried(true);
-    void draft.form.handleSubmit((facts) => {
-      if (!hasMedia) return pointToFields();
-      const found = likelyDuplicate(facts, useCatalogue.getState().spots);
-      if (found && found.place.id !== passedId) setNearby(found);
-      else draft.submit();
-    }, pointToFields)();
+  const warningsFor = (facts: Facts): PinWarning[] => {
+    // After a try that got no reply, the spot at the pin may be this very one.
+    const twin = draft.inDoubt || draft.arrived ? null : likelyDuplicate(facts, useCatalogue.getState().spots);
+    const zones = zonesNear(facts, allZones);
+    return [
+      ...(twin ? [{ id: twin.place.id, twin }] : []),
+      ...(zones.length > 0 ? [{ id: zones.map(({ name }) => name).join(), zones }] : []),
+    ];
   };
 
-  const dismiss = (): void => setNearby(null);
-  const pass = (): void => {
-    setPassedId(nearby?.place.id);
-    dismiss();
-    draft.submit();
+  const hasMedia = attachments.items.length > 0 || attachments.preparing;
+  const submitPast = (answered: readonly string[]): void => {
+    setTried(true);
+    setPassed(answered);
+    void draft.form.handleSubmit((facts) => {
+      if (!hasMedia) return;
+      const next = warningsFor(facts).find(({ id }) => !answered.includes(id));
+      setWarning(next);
+      if (!next) draft.submit();
+    })();
   };
+
   return {
-    draft: { ...draft, submit },
+    draft: { ...draft, submit: () => submitPast(passed) },
     attachments,
     lacksMedia: tried && !hasMedia,
-    warning: nearby && { ...nearby, pass, dismiss },
+    asking: warning
+      ? { warning, pass: () => submitPast([...passed, warning.id]), dismiss: () => setWarning(undefined) }
+      : null,
   };
 }

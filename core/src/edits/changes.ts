@@ -1,3 +1,4 @@
+import { metresBetween, type Position } from '../geo/position';
 import { spotFactsSchema } from '../spots/schemas';
 import { activityBits, type SpotFacts } from '../spots/spot';
 
@@ -23,4 +24,18 @@ export function differingNames(spot: SpotFacts, proposed: FactChanges): FactName
       ? activityBits(spot.activities) !== activityBits(proposed.activities!)
       : spot[name] !== proposed[name],
   );
+}
+
+export interface Move {
+  from: Position;
+  to: Position;
+  metres: number;
+}
+
+/** Null when the pin stays where it is, or `before` does not say where that is. */
+export function moveOf({ lat, lng }: FactChanges, changes: FactChanges): Move | null {
+  if (lat === undefined || lng === undefined) return null;
+  const from = { lat, lng };
+  const to = { lat: changes.lat ?? lat, lng: changes.lng ?? lng };
+  return to.lat === lat && to.lng === lng ? null : { from, to, metres: metresBetween(from, to) };
 }
