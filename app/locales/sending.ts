@@ -28,7 +28,7 @@ export const sending = wording(
     discard: 'Discard',
     check: 'Check: {{fields}}',
     wait: { minutes: 'You can try again in {{minutes}} min.', hours: 'You can try again in {{hours}} h.' },
-    errors: { already_written: 'An earlier try of this has already arrived.' },
+    errors: { cancelled: 'Sending was stopped.', already_written: 'An earlier try of this has already arrived.' },
   },
   {
     kind: {
@@ -57,6 +57,6 @@ export const sending = wording(
     discard: '버리기',
     check: '확인해 주세요: {{fields}}',
     wait: { minutes: '{{minutes}}분 뒤에 다시 할 수 있어요.', hours: '{{hours}}시간 뒤에 다시 할 수 있어요.' },
-    errors: { already_written: '앞서 보낸 내용이 이미 등록됐어요.' },
+    errors: { cancelled: '보내기를 중지했어요.', already_written: '앞서 보낸 내용이 이미 등록됐어요.' },
   },
 );

@@ -1,8 +1,9 @@
-import { namesIn } from '@waterspot/core/edits/changes';
+import { moveOf, namesIn } from '@waterspot/core/edits/changes';
 import { editDecisionSchema, type EditDecision, type PendingEdit } from '@waterspot/core/edits/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchPendingEdits, sendEditDecision } from '@/api/edits';
+import { useSpot } from '@/catalogue/store';
 import { Byline } from '@/components/content/Byline';
 import { DraftNote } from '@/components/forms/DraftNotes';
 import { TextField } from '@/components/forms/TextField';
@@ -15,6 +16,7 @@ import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { usePaged } from '@/hooks/ui/usePaged';
 import { notify } from '@/utils/notify';
 import { EditSummary } from './EditSummary';
+import { MoveMap } from './MoveMap';
 
 function PendingEntry({ edit }: { edit: PendingEdit }): ReactElement {
   const { t } = useTranslation('moderation');
@@ -26,6 +28,8 @@ function PendingEntry({ edit }: { edit: PendingEdit }): ReactElement {
     send: (decision) => refreshAfter(sendEditDecision(edit.id, decision)),
     onDone: (_, { status }) => notify(t(`console.decided.${status}`)),
   });
+  const spot = useSpot(edit.spotId);
+  const move = spot && moveOf(spot, edit.changes);
   const { form, submit } = draft;
   const busy = draft.running !== undefined;
   const answer = (status: EditDecision['status']) => (): void => {
@@ -36,6 +40,7 @@ function PendingEntry({ edit }: { edit: PendingEdit }): ReactElement {
     <Entry>
       <Byline item={{ ...edit, hidden: false }} />
       <EditSummary edit={edit} changedSince={edit.changedSince} />
+      {move && <MoveMap spot={spot} move={move} />}
       {namesIn(edit.changedSince).length > 0 && (
         <Notice tone="accent" icon="warning-outline" text={t('console.changedSince')} />
       )}

@@ -18,7 +18,7 @@ const lastSends = new Map<string, Promise<boolean>>();
 export interface ChatOutbox {
   /** The drafts of the messages that the server does not have yet, oldest first. */
   names: DraftName[];
-  /** Sends the messages that are not on their way, in order. */
+  /** Sends these in order, after any that are on their way. */
   send: (names: readonly DraftName[]) => void;
 }
 
@@ -47,7 +47,8 @@ export function useChatOutbox(roomId: RoomId, { send, connected }: Pick<ChatRoom
 
   const resume = useEffectEvent(() => {
     const isFresh = (name: DraftName): boolean => Date.now() - (readFormDraft(name)?.savedAt ?? 0) < RESEND_WITHIN_MS;
-    names.filter((name) => isFresh(name) && !isRefusal(failureOf(name))).forEach(enqueue);
+    const fresh = names.filter(isFresh);
+    if (!fresh.some((name) => isRefusal(failureOf(name)))) fresh.forEach(enqueue);
   });
   useEffect(() => {
     if (connected) resume();

@@ -48,7 +48,7 @@ async function tryOnce(
   const goOn = (): void => {
     if (watch.signal.aborted) throw new ApiFailure('cancelled');
   };
-  if (after && !(await after)) throw new ApiFailure('cancelled');
+  if (after && !(await after)) throw new ApiFailure('behind');
   goOn();
   if (!isOnline()) throw new ApiFailure('offline');
   if (await learnOfArrival(name, QUICK_QUESTION_MS)) return;
@@ -77,6 +77,7 @@ function noteFailure(name: DraftName, failure: Error): void {
   if (draft === undefined) return;
   if (draft.lapsesAt !== undefined && isRefusal(failure)) dropFormDraft(name);
   noteSend('failures', draftKey(name), failure);
+  if (hasCode(failure, 'cancelled')) return;
   const reason = failureText(failure);
   const what = i18n.t(`sending:kind.${kindOfDraft(name)}`);
   const elsewhere = i18n.t(draft.unanswered ? 'sending:unansweredElsewhere' : 'sending:failedElsewhere', {
@@ -109,7 +110,7 @@ export async function sendDraft(job: SendJob): Promise<boolean> {
     await tryOnce(job, { signal: stopper.signal, onProgress: (share) => uploading && show(share) }, endUpload);
     return true;
   } catch (failure) {
-    if (draftKey(name) === key && !hasCode(failure, 'cancelled')) noteFailure(name, failure as Error);
+    if (draftKey(name) === key && !hasCode(failure, 'behind')) noteFailure(name, failure as Error);
     return false;
   } finally {
     uploading = false;
