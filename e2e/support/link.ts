@@ -2,7 +2,8 @@ import type { Page } from 'playwright-core';
 
 /** Holds back what the phone writes to these paths, until the returned function is called. */
 export async function holdWrites(page: Page, paths: RegExp) {
-  const { promise: released, resolve: release } = Promise.withResolvers<void>();
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
   await page.route(paths, async (route) => {
     if (['POST', 'PUT', 'PATCH'].includes(route.request().method())) await released;
     await route.continue();
