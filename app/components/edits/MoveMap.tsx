@@ -10,20 +10,14 @@ import { Measured } from '@/components/ui/Measured';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SIZE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
+import { pinLook } from '@/utils/map/looks';
 
 const MAP_HEIGHT = 200;
 const CLOSEST_ZOOM = 16;
 const INSETS = { top: SIZE.row, right: SIZE.row, bottom: SIZE.row, left: SIZE.row };
-const ignore = (): void => undefined;
 
 /** Where a spot is, and where a request would put it. */
-export function MoveMap({
-  spot: { id, name, type },
-  move: { from, to },
-}: {
-  spot: Spot;
-  move: Move;
-}): ReactElement | null {
+export function MoveMap({ spot, move: { from, to } }: { spot: Spot; move: Move }): ReactElement | null {
   const { t } = useTranslation('edits');
   const styles = useStyles();
   if (!canDrawMap()) return null;
@@ -32,13 +26,11 @@ export function MoveMap({
       <Measured style={styles.map}>
         {(size) => (
           <MapCanvas
+            still
             size={size}
             firstCamera={cameraFitting(boxAround([from, to])!, size, INSETS, CLOSEST_ZOOM)}
-            markers={[{ ...from, id, kind: 'pin', total: 1, type, name: null, headcount: null, label: name }]}
-            here={null}
+            markers={[pinLook(spot)]}
             flag={to}
-            onCameraChange={ignore}
-            onMarkerPress={ignore}
           />
         )}
       </Measured>
@@ -50,5 +42,11 @@ export function MoveMap({
 }
 
 const useStyles = themedStyles((palette) => ({
-  map: { height: MAP_HEIGHT, overflow: 'hidden', borderRadius: CORNER.md, backgroundColor: palette.sunken },
+  map: {
+    height: MAP_HEIGHT,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    borderRadius: CORNER.md,
+    backgroundColor: palette.sunken,
+  },
 }));

@@ -36,6 +36,9 @@ export function writeKeyOf(request: FastifyRequest): WriteKey {
   return writeKey(memberOf(request).id, { key, draftKey }, [request.url, request.body]);
 }
 
+export const alreadyWritten = (): Refusal =>
+  new Refusal(409, 'already_written', 'An earlier try of this draft, with other content, made a record');
+
 /** False when the receipt was there already. */
 async function claim(trx: Db, id: string, now: number): Promise<boolean> {
   const claimed = await trx
@@ -64,9 +67,7 @@ export async function writeOnce(
   const { tryId, draftId } = key;
   if (!(await claim(trx, tryId, now)))
     return { ...(await receipt(trx, tryId).executeTakeFirstOrThrow()), repeated: true };
-  if (draftId !== null && !(await claim(trx, draftId, now))) {
-    throw new Refusal(409, 'already_written', 'An earlier try of this draft, with other content, made a record');
-  }
+  if (draftId !== null && !(await claim(trx, draftId, now))) throw alreadyWritten();
   const id = await create();
   await trx
     .updateTable('receipts')

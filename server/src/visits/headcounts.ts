@@ -3,7 +3,7 @@ import { MINUTE_MS, REPORT_LIFE_MIN } from '@waterspot/core/spots/crowd';
 import { HEADCOUNT_LIMITS, type HeadcountReport } from '@waterspot/core/visits/headcount';
 import { spendAllowance } from '../accounts/allowances';
 import { accountsOf } from '../accounts/returning';
-import type { WriteKey } from '../content/receipts';
+import { alreadyWritten, type WriteKey } from '../content/receipts';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
@@ -68,7 +68,12 @@ export async function reportHeadcount(
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (added) await startWait(trx, reporterId, spotId, time);
+    if (added) return startWait(trx, reporterId, spotId, time);
+    const same = trx
+      .selectFrom('headcountReports')
+      .select('id')
+      .where((eb) => eb.and(report));
+    if ((await same.executeTakeFirst()) === undefined) throw alreadyWritten();
   });
   return report;
 }
