@@ -4,12 +4,11 @@ import { build } from 'esbuild';
 import { ROOT } from './build-tools.js';
 
 const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
-const outfile = join(ROOT, 'dist/cli.js');
 
 await build({
   absWorkingDir: ROOT,
-  entryPoints: ['server/src/cli/main.ts'],
-  outfile,
+  entryPoints: { cli: 'server/src/cli/main.ts', remux: 'server/src/media/remuxProcess.ts' },
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',
@@ -18,4 +17,4 @@ await build({
   banner: { js: '#!/usr/bin/env node' },
   logLevel: 'warning',
 });
-chmodSync(outfile, 0o755);
+chmodSync(join(ROOT, 'dist/cli.js'), 0o755);

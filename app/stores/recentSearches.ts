@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { savedState } from '@/utils/storage/storage';
+import { dropQueryWords } from './finder';
 import { useSession } from './session';
 
 const KEPT = 8;
@@ -28,5 +29,7 @@ export function forgetSearches(): void {
 }
 
 useSession.subscribe((now, before) => {
-  if (before.member !== null && before.member.id !== now.member?.id) forgetSearches();
+  if (before.member === null || before.member.id === now.member?.id) return;
+  forgetSearches();
+  dropQueryWords();
 });

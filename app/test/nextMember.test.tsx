@@ -1,9 +1,12 @@
-import { afterEach, expect, it } from '@jest/globals';
+import { afterEach, expect, it, jest } from '@jest/globals';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, renderHook, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { http } from '@/api/http';
+import { thumbnailUrl } from '@/api/media';
 import { queryClient } from '@/api/queryClient';
+import { useMediaSource } from '@/hooks/media/useMediaSource';
 import { useFavorite, useFavorites } from '@/hooks/visits/useFavorites';
 import { rememberSearch, useRecentSearches } from '@/stores/recentSearches';
 import { beginSession, endSession } from '@/stores/session';
@@ -75,6 +78,17 @@ it("asks a late read again for the next member, and gives nobody a late write's 
     { reason: { code: 'signed_out' } },
     { value: { data: 'Bearer ana' } },
   ]);
+});
+
+it("sends the token only for our server's files, and leaves the next member no cached picture", async () => {
+  const cleared = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  signIn('ana');
+  const uris = [thumbnailUrl('p1'), 'file:///draft.jpg'];
+  const { result } = renderHook(() => [useMediaSource(uris[0]!), useMediaSource(uris[1]!)]);
+  expect(result.current).toEqual([{ uri: uris[0], headers: { Authorization: 'Bearer ana' } }, { uri: uris[1] }]);
+  expect(cleared).not.toHaveBeenCalled();
+  await switchTo('bo');
+  expect(cleared).toHaveBeenCalled();
 });
 
 it('tells favorites that could not be read from none', async () => {

@@ -6,6 +6,8 @@ const STARTER_SPOTS = 'data/starter-spots.csv';
 
 // This module runs from server/src in tests, and from dist once bundled.
 const here = dirname(fileURLToPath(import.meta.url));
-export const PACKAGE_ROOT = join(here, existsSync(join(here, '..', STARTER_SPOTS)) ? '..' : '../..');
+const isBundled = existsSync(join(here, '..', STARTER_SPOTS));
+export const PACKAGE_ROOT = join(here, isBundled ? '..' : '../..');
 
 export const WEB_DIR = join(PACKAGE_ROOT, 'dist/web');
+export const REMUX_PROGRAM = join(here, isBundled ? 'remux.js' : 'media/remuxProcess.ts');

@@ -5,10 +5,10 @@ import { DAY_MS } from '@waterspot/core/seoulTime';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { UPLOAD_LIMITS } from '../src/media/allowance';
 import { attachMedia, releaseMedia } from '../src/media/attach';
 import { incomingDir, mediaDir, setAsideDir } from '../src/media/folder';
 import { takingTurns } from '../src/media/turns';
-import { UPLOAD_LIMITS } from '../src/media/upload';
 import { writeSpots } from '../src/spots/writeSpots';
 import { locatedVideoBytes, photoBytes, sendFile, uploadPhoto, uploadVideo, videoBytes } from './support/media';
 import { addMember, clientOf, type TestMember } from './support/members';
@@ -220,6 +220,7 @@ describe('clean-up', () => {
       .insertInto('media')
       .values({ ...row, status: 'attached' })
       .execute();
+    await attach('a', [returning]);
     expect(await after(0)).toEqual([`${lost}.mp4`]);
     expect(await Promise.all([returning, `${returning}/thumbnail`].map(statusOf))).toEqual([200, 200]);
     expect(await after(2)).toEqual([]);

@@ -8,17 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { mediaUrl } from '@/api/media';
+import { useMediaSource, type MediaSource } from '@/hooks/media/useMediaSource';
 import { usePalette } from '@/hooks/ui/usePalette';
 
 interface VideoProps {
   playing: boolean;
-  uri: string;
+  source: MediaSource;
   onLoad: () => void;
   onError: () => void;
 }
 
-function Video({ uri, playing, onLoad, onError }: VideoProps): ReactElement {
-  const player = useVideoPlayer(uri, (made) => void (made.loop = true));
+function Video({ source, playing, onLoad, onError }: VideoProps): ReactElement {
+  const player = useVideoPlayer(source, (made) => void (made.loop = true));
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
     if (status === 'readyToPlay') onLoad();
@@ -65,26 +66,26 @@ export function ViewerPage({ id, stage, playing, onError }: Props): ReactElement
     setLoaded('failed');
     onError();
   };
-  const uri = mediaUrl(id);
+  const source = useMediaSource(mediaUrl(id));
   // The zoom pans as far as this view reaches, so it hugs the picture.
   const size = picture ? fitContainer(picture.width / picture.height, stage) : stage;
   return (
     <View style={size}>
       {mediaKind(id) === 'video' ? (
         <Video
-          uri={uri}
+          source={source}
           playing={playing && loaded !== null && loaded !== 'failed'}
           onLoad={() => setLoaded({})}
           onError={fail}
         />
       ) : (
         <Image
-          source={uri}
+          source={source}
           accessible
           accessibilityLabel={t('photo')}
           contentFit="contain"
           allowDownscaling={false}
-          onLoad={({ source }) => setLoaded({ picture: source })}
+          onLoad={(event) => setLoaded({ picture: event.source })}
           onError={fail}
           style={styles.fill}
         />

@@ -35,6 +35,9 @@ export const MEDIA_ID_PREFIX: Record<MediaKind, string> = { photo: 'p', video: '
 export const MEDIA_ID_RANDOM_LENGTH = 25;
 export const mediaIdSchema = z.string().regex(/^[pv][0-9a-z]{25}$/, 'Not the id of an upload');
 
+/** Holds the session token for a browser's requests of hidden files. */
+export const MEDIA_COOKIE = 'media_session';
+
 export function mediaKind(id: string): MediaKind {
   return id.startsWith(MEDIA_ID_PREFIX.video) ? 'video' : 'photo';
 }

@@ -52,8 +52,8 @@ export function postgresRows(trx: Db): RowReader {
   };
 }
 
-/** Who has a room on screen is true only of running servers, and who reported a headcount must not outlast its wait. */
-const LEFT_BEHIND: readonly string[] = ['openRooms', 'headcountWaits'] satisfies (keyof Tables)[];
+/** Who has a room on screen is true only of running servers. The two limits tell who has reported a headcount. */
+const LEFT_BEHIND: readonly string[] = ['openRooms', 'headcountWaits', 'allowances'] satisfies (keyof Tables)[];
 
 /** For a SQLite copy that was made of the whole file. */
 export async function emptyLeftBehind(copy: Db): Promise<void> {

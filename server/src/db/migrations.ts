@@ -7,7 +7,7 @@ import { createContentTables } from '../content/tables';
 import { eraseLeftReasons } from '../edits/reasons';
 import { createEditTables, markEarlierCorrections } from '../edits/tables';
 import { createFavoriteTables } from '../favorites/tables';
-import { createMediaTables } from '../media/tables';
+import { createMediaTables, createUploadTotals } from '../media/tables';
 import { addSuspensions, createModerationTables } from '../moderation/tables';
 import { allowSpareReviews, createReviewTables } from '../reviews/tables';
 import { createVisitTables } from '../visits/tables';
@@ -44,4 +44,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   nicknameLooks: noteNicknameLooks,
   suspensions: addSuspensions,
   leftReasons: eraseLeftReasons,
+  uploadTotals: createUploadTotals,
 };

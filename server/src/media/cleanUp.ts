@@ -4,6 +4,7 @@ import { DAY_MS } from '@waterspot/core/seoulTime';
 import type { Context } from '../context';
 import { ifMissing } from '../files';
 import type { Api } from '../http/api';
+import { forgetPastTotals } from './allowance';
 import { incomingDir, keysOf, mediaDir } from './folder';
 import { bringBackKnown, changedBefore, eraseLongSetAside, setAside, setAsideUnknown } from './setAside';
 
@@ -58,6 +59,7 @@ export function cleanUpMedia(api: Api, context: Context): void {
   api.addHook('onReady', async () => {
     await bringBackKnown(context).catch((err: unknown) => log.error({ err }, 'Media files were not brought back'));
   });
+  chores.add('upload totals', () => forgetPastTotals(context));
   chores.add('files set aside', () => bringBackKnown(context));
   chores.add('unattached uploads', () => expireUnattached(context, startedAt));
   chores.add('released files', () => eraseReleased(context));

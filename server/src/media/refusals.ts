@@ -15,6 +15,16 @@ export function tooLarge(): Refusal {
   return new Refusal(413, 'media_too_large', `A photo may have ${photo}, and a video ${video}`);
 }
 
+export function tooComplex(): Refusal {
+  const message = 'The file takes too much memory or time to read. Make it smaller, or save it as a plain JPEG or MP4.';
+  return new Refusal(413, 'media_too_large', message);
+}
+
+export function cutInside(): Refusal {
+  const message = 'The video still holds footage that was cut from its middle. Export it again from the editor.';
+  return new Refusal(415, 'media_unreadable', message);
+}
+
 export function tooLong(seconds: number): Refusal {
   const message = `A video may last ${MEDIA_LIMITS.videoSeconds} seconds. This one lasts ${seconds.toFixed(1)}.`;
   return new Refusal(400, 'video_too_long', message);

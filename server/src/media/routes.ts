@@ -6,12 +6,14 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { memberOf, MEMBERS } from '../accounts/access';
 import type { Context } from '../context';
-import { notFound, Refusal } from '../errors';
+import { notFound } from '../errors';
 import type { Api } from '../http/api';
+import { checkAllowance, uploadPlaces } from './allowance';
+import { isOwnerOrOperator, isRestricted } from './audience';
 import { cleanUpMedia } from './cleanUp';
 import { mediaDir, thumbnailKey } from './folder';
 import { tooLarge } from './refusals';
-import { checkAllowance, storeUpload, UPLOAD_LIMITS } from './upload';
+import { storeUpload } from './upload';
 
 const tags = ['media'];
 const params = z.object({ id: idSchema });
@@ -27,8 +29,7 @@ async function uploadRoute(api: Api, context: Context): Promise<void> {
     limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MEDIA_LIMITS.videoBytes },
     throwFileSizeLimit: false,
   });
-  /** The member of each upload under way. */
-  const open: string[] = [];
+  const inPlace = uploadPlaces();
 
   api.post(
     '/media',
@@ -46,30 +47,32 @@ async function uploadRoute(api: Api, context: Context): Promise<void> {
         throw tooLarge();
       }
       await checkAllowance(context, ownerId);
-      const own = open.filter((id) => id === ownerId).length;
-      if (own >= UPLOAD_LIMITS.openPerMember || open.length >= UPLOAD_LIMITS.openInAll) {
-        throw new Refusal(429, 'too_many_requests', 'Too many uploads at once', { 'retry-after': '5' });
-      }
-      open.push(ownerId);
-      const media = await storeUpload(context, ownerId, request).finally(() => open.splice(open.indexOf(ownerId), 1));
+      const media = await inPlace(ownerId, () => storeUpload(context, ownerId, request));
       return reply.code(201).send(media);
     },
   );
 }
 
-async function downloadRoutes(api: Api, { db, settings }: Context): Promise<void> {
+async function downloadRoutes(api: Api, context: Context): Promise<void> {
+  const { db, settings } = context;
   await api.register(fastifyStatic, { serve: false, cacheControl: false });
 
   async function send(reply: FastifyReply, id: string, size: 'full' | 'thumbnail'): Promise<FastifyReply> {
+    // A refusal must not be kept either, or it would outlast a Restore.
+    reply.header('cache-control', 'no-store');
     const file = await db
       .selectFrom('media')
-      .select(['kind', 'storageKey'])
+      .select(['kind', 'storageKey', 'ownerId', 'status'])
       .where('id', '=', id)
       .where('status', '!=', 'released')
       .executeTakeFirst();
     if (file === undefined || (size === 'thumbnail' && file.kind === 'video')) throw notFound('file');
-    // Every use is checked with the server, so that a removed file is gone at once. An unchanged one costs a 304.
-    reply.header('cache-control', 'private, no-cache');
+    if (file.status === 'attached' && (await isRestricted(db, id))) {
+      if (!(await isOwnerOrOperator(context, reply.request, file.ownerId))) throw notFound('file');
+    } else {
+      // Every use is checked with the server, so that a file stops at once. An unchanged one costs a 304.
+      reply.header('cache-control', 'private, no-cache');
+    }
     return reply.sendFile(size === 'full' ? file.storageKey : thumbnailKey(id), mediaDir(settings));
   }
 

@@ -23,6 +23,8 @@ export interface MediaTables {
   };
   /** A file can have two uses: a draft that was changed after a lost reply makes a second item with the same uploads. */
   mediaUses: { itemType: MediaHolder['type']; itemId: string; mediaId: string };
+  /** What each member has stored on a Korean date. It outlasts the files, and the account. */
+  uploadTotals: { ownerId: string; date: string; bytes: number };
 }
 
 export async function createMediaTables(db: Db): Promise<void> {
@@ -50,4 +52,14 @@ export async function createMediaTables(db: Db): Promise<void> {
     .addPrimaryKeyConstraint('mediaUsesKey', ['itemType', 'itemId', 'mediaId'])
     .execute();
   await db.schema.createIndex('mediaUsesByFile').on('mediaUses').column('mediaId').execute();
+}
+
+export async function createUploadTotals(db: Db): Promise<void> {
+  await db.schema
+    .createTable('uploadTotals')
+    .addColumn('ownerId', 'text', userColumn)
+    .addColumn('date', 'text', required)
+    .addColumn('bytes', 'bigint', required)
+    .addPrimaryKeyConstraint('uploadTotalsKey', ['ownerId', 'date'])
+    .execute();
 }
