@@ -74,7 +74,7 @@ test('Acceptance 9: Edit review', async () => {
   await sees(desk, 'No pending edit requests');
 
   await page.reload();
-  await sees(page, '5 m at its deepest');
+  await sees(page, /^5 m$/);
   await sees(page, 'Strong current');
   await page.goto('/my');
   await button(page, 'My edit requests').click();

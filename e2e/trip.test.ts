@@ -2,23 +2,10 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { settled } from './support/map';
 import { accessFaults, button, openPhone, screenshot, sees, serverForTest, type PhoneOptions } from './support/phone';
+import { recordingPhone } from './support/recordingPhone';
 
 const HERE = { latitude: 37.12345, longitude: 127.12345, accuracy: 8 };
 const BEACH = { name: 'Blue Hole', type: 'sea', address: '제주시 한림읍', lat: 33.394, lng: 126.2397 } as const;
-
-/** A phone that only records what it would open, so that no test places a call or reaches another host. */
-async function recordingPhone(url: string, options: PhoneOptions = {}) {
-  const opened: string[] = [];
-  const page = await openPhone(url, {
-    ...options,
-    async prepare(context) {
-      await context.exposeFunction('open', (link: string) => void opened.push(link));
-      await options.prepare?.(context);
-    },
-  });
-  expect(await page.evaluate('String(window.open)')).not.toContain('[native code]');
-  return { page, opened };
-}
 
 async function spotPage(options: PhoneOptions = {}) {
   const server = await serverForTest();

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ApiFailure } from '@/api/http';
@@ -7,31 +7,44 @@ import { MediaHero } from '@/components/media/MediaHero';
 import { ItemMenu } from '@/components/moderation/ItemMenu';
 import { ShareMenu } from '@/components/spots/ShareMenu';
 import { SpotActions } from '@/components/spots/SpotActions';
+import { SpotFacts } from '@/components/spots/SpotFacts';
+import { SpotFooter } from '@/components/spots/SpotFooter';
 import { SpotHeading } from '@/components/spots/SpotHeading';
 import { SpotTabs } from '@/components/spots/SpotTabs';
+import { SpotWarnings } from '@/components/spots/SpotWarnings';
+import { UnknownFacts } from '@/components/spots/UnknownFacts';
 import { DirectionsSheet } from '@/components/trip/DirectionsSheet';
+import { FirstLaunchNotice } from '@/components/trip/FirstLaunchNotice';
+import { SosButton } from '@/components/trip/SosButton';
 import { Blank, LoadFailure } from '@/components/ui/Blank';
-import { Button } from '@/components/ui/Button';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Notice } from '@/components/ui/Notice';
 import { Band, Page } from '@/components/ui/Page';
 import { SPACE } from '@/constants/tokens';
 import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
 import { useSpotDetail } from '@/hooks/spots/useSpotDetail';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import type { ScreenProps } from '@/constants/routes';
-import { focusMapOn } from '@/stores/mapFocus';
+import { focusMapOn, highlightSpot } from '@/stores/mapFocus';
+import { shownName } from '@/utils/words/spotWords';
 
 export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactElement {
   const { t } = useTranslation(['spot', 'common']);
   const { spot, hidden, failure, retry } = useSpotDetail(route.params.id);
+  const language = useLanguage();
   const [directing, setDirecting] = useState(false);
-  useCataloguePolling(useIsFocused());
+  const focused = useIsFocused();
+  useCataloguePolling(focused);
+
+  const id = spot?.id;
+  useEffect(() => {
+    if (focused && id !== undefined) highlightSpot(id);
+  }, [focused, id]);
 
   useLayoutEffect(() => {
     if (!spot) return;
     navigation.setOptions({
-      title: spot.name,
-      headerTitle: t('title'),
+      title: shownName(spot, language),
       headerRight: () => (
         <View style={styles.menus}>
           <ShareMenu spot={spot} />
@@ -39,13 +52,13 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
         </View>
       ),
     });
-  }, [navigation, spot, t]);
+  }, [navigation, spot, language]);
 
   const toMap = (): void => navigation.popTo('Tabs', { screen: 'Map' });
   if (!spot) {
     const gone = failure instanceof ApiFailure && failure.status === 404;
     return (
-      <Page>
+      <Page footer={<SosButton />}>
         {gone && (
           <Blank
             icon="map-outline"
@@ -63,17 +76,17 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
     focusMapOn(spot);
     toMap();
   };
-  const footer = (
-    <View style={styles.footer}>
-      <Button kind="secondary" icon="map-outline" label={t('showOnMap')} onPress={showOnMap} style={styles.grow} />
-      <Button icon="navigate" label={t('directions')} onPress={() => setDirecting(true)} style={styles.grow} />
-    </View>
-  );
   return (
-    <Page padded={false} footer={footer}>
+    <Page padded={false} footer={<SpotFooter onShowOnMap={showOnMap} onDirections={() => setDirecting(true)} />}>
       {hidden && <Notice tone="danger" icon="eye-off-outline" title={t('common:hidden')} text={t('hiddenNote')} />}
       <MediaHero ids={spot.mediaIds} />
-      <SpotHeading spot={spot} />
+      <View style={styles.summary}>
+        <FirstLaunchNotice />
+        <SpotHeading spot={spot} />
+        <SpotWarnings spot={spot} />
+        <SpotFacts spot={spot} />
+        <UnknownFacts spot={spot} />
+      </View>
       <SpotActions spot={spot} />
       <Band />
       <SpotTabs spot={spot} />
@@ -84,6 +97,5 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
 
 const styles = StyleSheet.create({
   menus: { flexDirection: 'row' },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  grow: { flexGrow: 1, maxWidth: '100%' },
+  summary: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { KOREA } from '../src/geo/position';
 import { routesTo } from '../src/links/directions';
+import { naverSearch } from '../src/links/naverSearch';
 import { shareText, spotLink } from '../src/links/share';
 import { EMERGENCY_CALL_URL, fixAge, sosSmsUrl, sosText } from '../src/links/sos';
 
@@ -117,4 +118,16 @@ describe('SOS', () => {
   ])('a fix taken %i ms ago is counted in %s', (elapsed, unit, amount, stale) => {
     expect(fixAge(elapsed)).toEqual({ unit, amount, stale });
   });
+});
+
+test.each([
+  [{ name: '명지계곡', address: '경기도 가평군 북면' }, '가평 명지계곡'],
+  [{ name: '가평 K26', address: '경기도 가평군 청평면' }, '가평 K26'],
+  [{ name: '청호해수욕장(아바이마을 해변)', address: '강원특별자치도 속초시' }, '속초 청호해수욕장'],
+  [{ name: '송도 풀', address: '부산광역시 서구' }, '부산 서구 송도 풀'],
+  [{ name: '물웅덩이 #1?&', address: null }, '가평 물웅덩이 #1?&'],
+])('a search on Naver Map for %j asks for %s', (place, words) => {
+  const { deepLink, webUrl } = naverSearch({ ...place, lat: 37.83, lng: 127.51 }, 'ios', 'our.app');
+  expect(Object.fromEntries(new URL(deepLink).searchParams)).toEqual({ query: words, appname: 'our.app' });
+  expect(decodeURIComponent(new URL(webUrl).pathname)).toBe(`/p/search/${words}`);
 });

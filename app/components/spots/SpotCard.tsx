@@ -47,8 +47,9 @@ export const SpotCard = memo(function SpotCard({ spot, origin, note }: Props): R
     ...factTags(spot),
     ...standingTags(spot),
   ];
-  const said = [spot.name, distance, hangul && name, where, favorite && t('spot:favorite')];
-  const label = [...said, ...tags.map((tag) => tag.text), note].filter(Boolean).join(', ');
+  // In the order that they show, for voice control.
+  const said = [name, distance, hangul, where, ...tags.map((tag) => tag.text), note, favorite && t('spot:favorite')];
+  const label = said.filter(Boolean).join(', ');
 
   return (
     <Tap label={label} onPress={() => navigation.navigate('Spot', { id: spot.id })} style={styles.card}>

@@ -12,10 +12,10 @@ import { useLanguage } from '@/hooks/ui/useLanguage';
 import { usePosition } from '@/stores/position';
 import { formatDistance } from '@/utils/words/formatDistance';
 import { secondName, shownName, townText } from '@/utils/words/spotWords';
-import { activityTags, crowdTags, standingTags, typeTag } from './spotTags';
+import { activityTags, crowdTags, standingTags } from './spotTags';
 
 export function SpotHeading({ spot }: { spot: Spot }): ReactElement {
-  const { t } = useTranslation('spot');
+  const { t } = useTranslation(['spot', 'common']);
   const language = useLanguage();
   const fix = usePosition((state) => state.fix);
   const crowd = useCrowd(spot.id);
@@ -27,14 +27,27 @@ export function SpotHeading({ spot }: { spot: Spot }): ReactElement {
         <Txt variant="title" role="heading" selectable>
           {shownName(spot, language)}
         </Txt>
-        {second !== null && <Txt variant="name">{second}</Txt>}
-        <Txt tone="muted">{[townText(spot, language), away].filter(Boolean).join(' · ')}</Txt>
+        {second !== null && (
+          <Txt variant="heading" selectable>
+            {second}
+          </Txt>
+        )}
+        <View style={styles.where}>
+          <Txt
+            tone="muted"
+            style={styles.shrink}
+          >{`${t(`common:type.${spot.type}`)} · ${townText(spot, language)}`}</Txt>
+          {away !== null && <Txt tone="accent">{away}</Txt>}
+        </View>
       </View>
-      <Tags tags={[typeTag(spot), ...activityTags(spot)]} />
-      <Tags tags={[...crowdTags(crowd, { sayNoReport: true }), ...standingTags(spot)]} />
+      <Tags tags={[...activityTags(spot), ...crowdTags(crowd, { sayNoReport: true }), ...standingTags(spot)]} />
       <SavedLine />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACE.sm, padding: SPACE.lg } });
+const styles = StyleSheet.create({
+  heading: { gap: SPACE.sm },
+  where: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  shrink: { flexShrink: 1 },
+});

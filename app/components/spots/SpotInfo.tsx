@@ -1,82 +1,68 @@
 import { formatPosition } from '@waterspot/core/geo/position';
+import { naverSearch } from '@waterspot/core/links/naverSearch';
 import type { Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SpotMap } from '@/components/map/SpotMap';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import type { IconName } from '@/constants/icons';
-import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
+import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/tokens';
-import { useLanguage } from '@/hooks/ui/useLanguage';
-import { townText } from '@/utils/words/spotWords';
+import { APP_ID, openAppOrWeb } from '@/utils/device/mapApps';
+import { thisDevice } from '@/utils/device/outsideApps';
+import { notify } from '@/utils/notify';
+import { NearbySpots } from './NearbySpots';
+import { SpotCredit } from './SpotCredit';
 
-function Fact({ icon, label, value }: { icon: IconName; label: string; value: string | null }): ReactElement {
-  const { t } = useTranslation('spot');
+function Detail({ icon, label, text }: { icon: IconName; label: string; text: string | null }): ReactElement | null {
+  if (text === null) return null;
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.detail}>
       <Icon name={icon} tone="muted" />
       <View style={styles.words}>
         <Txt variant="caption" tone="muted">
           {label}
         </Txt>
-        <Txt selectable tone={value ? 'ink' : 'muted'}>
-          {value || t('info.unknown')}
-        </Txt>
+        <Txt selectable>{text}</Txt>
       </View>
     </View>
   );
 }
 
-/** The Info tab. Hazards come first, and what is not known says so. */
+/** The Info tab: where the spot is, what people wrote of it, and what else is near. */
 export function SpotInfo({ spot }: { spot: Spot }): ReactElement {
   const { t } = useTranslation('spot');
-  const language = useLanguage();
-  const parking = [spot.hasParking !== 'unknown' && t(`parking.${spot.hasParking}`), spot.parking]
-    .filter(Boolean)
-    .join(' · ');
-  const publishers = new Map(Object.entries(t('sources', { returnObjects: true })));
-  const sources = spot.source?.split('|').map((source) => publishers.get(source) ?? source);
+  async function openNaver(): Promise<void> {
+    if (!(await openAppOrWeb(naverSearch(spot, thisDevice(), APP_ID)))) notify(t('naverFailed'), 'error');
+  }
   return (
-    <View style={styles.info}>
-      {spot.hazards === null ? (
-        <Notice icon="warning-outline" title={t('info.hazards')} text={t('info.noHazardText')} />
-      ) : (
-        <Notice icon="warning" tone="danger" title={t('info.hazards')} text={spot.hazards} />
-      )}
-      <Fact
-        icon="depth"
-        label={t('info.depth')}
-        value={spot.depthM === null ? null : t('deepest', { depth: spot.depthM })}
-      />
-      <Fact
-        icon="location-outline"
-        label={t('info.address')}
-        value={spot.address ?? `${townText(spot, language)}\n${formatPosition(spot)}`}
-      />
-      <Fact icon="car-outline" label={t('info.parking')} value={parking} />
-      <Fact
-        icon="water-outline"
-        label={t('info.waterQuality')}
-        value={spot.waterQuality && t(`quality.${spot.waterQuality}`)}
-      />
-      <Fact icon="document-text-outline" label={t('info.description')} value={spot.description} />
-      {spot.verified && (
-        <Txt variant="caption" tone="muted">
-          {t('verifiedMeaning')}
-        </Txt>
-      )}
-      {sources && (
-        <Txt variant="caption" tone="muted">
-          {t('info.source', { names: sources.join(', ') })}
-        </Txt>
-      )}
-    </View>
+    <>
+      <View style={styles.info}>
+        <SpotMap spot={spot} />
+        <Detail
+          icon="location-outline"
+          label={t(spot.address ? 'info.address' : 'info.position')}
+          text={spot.address ?? formatPosition(spot)}
+        />
+        <Detail icon="car-outline" label={t('info.parking')} text={spot.parking} />
+        <Detail icon="document-text-outline" label={t('info.description')} text={spot.description} />
+        <Button kind="secondary" icon="open-outline" label={t('onNaver')} onPress={() => void openNaver()} />
+        {spot.verified && (
+          <Txt variant="caption" tone="muted">
+            {t('verifiedMeaning')}
+          </Txt>
+        )}
+        <SpotCredit spot={spot} />
+      </View>
+      <NearbySpots spot={spot} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  info: { gap: SPACE.lg, padding: SPACE.lg },
-  fact: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.md },
+  info: { gap: SPACE.md, padding: SPACE.lg },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1 },
 });

@@ -3,13 +3,9 @@ import type { Spot } from '@waterspot/core/spots/spot';
 import { isGrave, type DangerZone } from '@waterspot/core/zones/zones';
 import type { TagLook } from '@/components/ui/Tag';
 import { i18n } from '@/locales';
-import { ACTIVITY_ICONS, crowdText, isDanger, YES_NO_FACTS } from '@/utils/words/spotWords';
+import { ACTIVITY_ICONS, crowdText, isDanger, PIN_ICONS, YES_NO_FACTS } from '@/utils/words/spotWords';
 
 const when = (condition: unknown, tag: () => TagLook): TagLook[] => (condition ? [tag()] : []);
-
-export function typeTag({ type }: Spot): TagLook {
-  return { text: i18n.t(`type.${type}`), icon: type, tone: type };
-}
 
 export function activityTags({ activities, type }: Spot): TagLook[] {
   return activities.map((each) => ({ text: i18n.t(`activity.${each}`), icon: ACTIVITY_ICONS[each], tone: type }));
@@ -25,9 +21,7 @@ export function warningTags({ hazards, cautions, pin }: Spot, [gravest]: readonl
       const text = i18n.t(`spot:cautions.${caution}.title`);
       return isDanger(caution) ? danger(text) : { text };
     }),
-    ...(pin === 'offshore' || pin === 'port'
-      ? [{ text: i18n.t(`spot:pins.${pin}.title`), icon: 'boat-outline' } as const]
-      : []),
+    ...(pin && pin !== 'rough' ? [{ text: i18n.t(`spot:pins.${pin}.title`), icon: PIN_ICONS[pin] }] : []),
   ];
 }
 

@@ -10,7 +10,10 @@ interface SpotDetail {
   retry: () => void;
 }
 
-/** From the catalogue at once. The server is asked only for a spot that is not there: a new one, or one's own hidden one. */
+/**
+ * From the catalogue at once. The server is asked only for a spot that is not there: a new one, one's own hidden one, or
+ * a retired one, for which it gives the twin.
+ */
 export function useSpotDetail(id: string): SpotDetail {
   const saved = useSpot(id);
   const { data, error, refetch } = useQuery({
@@ -22,5 +25,11 @@ export function useSpotDetail(id: string): SpotDetail {
     meta: { saved: false },
   });
   const asked = saved === undefined && error === null ? data : undefined;
-  return { spot: saved ?? asked, hidden: asked?.hidden ?? false, failure: error, retry: () => void refetch() };
+  const spot = useSpot(asked?.id ?? id);
+  return {
+    spot: spot ?? asked,
+    hidden: spot === undefined && asked?.hidden === true,
+    failure: error,
+    retry: () => void refetch(),
+  };
 }

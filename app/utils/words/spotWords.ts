@@ -3,7 +3,7 @@ import { localityOf, type Language } from '@waterspot/core/places/locality';
 import { romanName } from '@waterspot/core/search/romanName';
 import type { CrowdReading } from '@waterspot/core/spots/crowd';
 import type { YesNoFactName } from '@waterspot/core/spots/fields';
-import type { Activity, Caution, Spot } from '@waterspot/core/spots/spot';
+import type { Activity, Caution, PinKind, Spot } from '@waterspot/core/spots/spot';
 import type { IconName } from '@/constants/icons';
 import { i18n } from '@/locales';
 
@@ -18,6 +18,12 @@ export const ANSWER_ICONS: Record<YesNoFactName, IconName> = {
   hasParking: 'car-outline',
   hasToilet: 'toilet',
   managed: 'help-buoy-outline',
+};
+
+export const PIN_ICONS: Record<PinKind, IconName> = {
+  offshore: 'boat-outline',
+  port: 'boat-outline',
+  rough: 'location-outline',
 };
 
 export const YES_NO_FACTS = Object.keys(ANSWER_ICONS) as readonly YesNoFactName[];

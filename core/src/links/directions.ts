@@ -7,23 +7,26 @@ export interface Destination extends Position {
   name: string;
 }
 
-export interface Route {
-  app: NavigationApp;
+export interface OutsideLink {
   /** Null where the web address itself opens the app, and in a browser, which cannot tell what is installed. */
   deepLink: string | null;
   /** For when the app is absent. TMAP has no web route, so its one is Kakao's. */
   webUrl: string;
 }
 
+export interface Route extends OutsideLink {
+  app: NavigationApp;
+}
+
 /** Half of a surrogate pair makes `encodeURIComponent` throw. */
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 
-function inQuery(name: string): string {
+export function inQuery(name: string): string {
   return encodeURIComponent(name.replace(LONE_SURROGATE, ''));
 }
 
 /** These sites split their paths at commas and slashes even when those are encoded. */
-function inPath(name: string): string {
+export function inPath(name: string): string {
   return inQuery(name.replace(/[,/\\\s]+/g, ' ').trim()) || inQuery('목적지');
 }
 
