@@ -183,7 +183,6 @@ describe('the map', () => {
     await page
       .getByRole('heading', { name: /<img src=x onerror=alert\(1\)>/i })
       .first()
-      .first()
       .waitFor();
     expect(await page.locator('img[src=x], b').count()).toBe(0);
   });
