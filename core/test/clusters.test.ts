@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { isInBox, KOREA } from '../src/geo/position';
-import { cameraFitting, cameraOf, MAX_ZOOM, regionOf, visibleBox, worldWidth, worldX, worldY } from '../src/map/camera';
-import { clusterLevel, clustersInBox, clusterSpots, isInStack, markerSpacing, openCluster } from '../src/map/clusters';
+import { cameraFitting, cameraOf, MAX_ZOOM, regionOf, visibleBox, worldWidth } from '../src/map/camera';
+import { clusterLevel, clustersInBox, isInStack, markerSpacing, openCluster } from '../src/map/clusters';
+import { groupSpots, markerWidth } from '../src/map/grouping';
+import { pointAt, pointsApart } from '../src/map/rects';
 import { applyFilter } from '../src/spots/filter';
 import { anyCamera, anyFilter, anySpots, idsOf, plainScan, spotLike } from './support/finding';
 import { starterSpots } from './support/starterSpots';
@@ -11,8 +13,10 @@ const PHONE = { width: 390, height: 728 };
 const INSETS = { top: 190, right: 90, bottom: 104, left: 44 };
 const HOME = cameraFitting(KOREA, PHONE, { top: 190, right: 8, bottom: 95, left: 8 });
 
+const someStarterSpots = fc.nat(5).map((step) => starterSpots.filter((_, index) => index % 6 === step));
+
 const drawn = (spots, camera, size = PHONE) =>
-  clustersInBox(clusterSpots(spots, clusterLevel(camera.zoom), markerSpacing(size)), visibleBox(camera, size));
+  clustersInBox(groupSpots(spots, clusterLevel(camera.zoom), markerSpacing(size)), visibleBox(camera, size));
 
 /** Taps the marker that holds the spot until it is a pin or in a list. */
 function tapsToReach(spots, spot) {
@@ -40,30 +44,39 @@ describe('markers', () => {
     );
   });
 
-  test('no two are closer than a thumb, and each spot is within one of its marker', () => {
+  test('no two overlap, each spot is near its marker, and a spot with room for a pin is one', () => {
     fc.assert(
-      fc.property(anySpots, anyCamera, (spots, { zoom }) => {
+      fc.property(fc.oneof(anySpots, someStarterSpots), anyCamera, (spots, { zoom }) => {
         const level = clusterLevel(zoom);
-        const apart = (a, b) =>
-          Math.hypot(worldX(a.lng) - worldX(b.lng), worldY(a.lat) - worldY(b.lat)) * worldWidth(level);
-        const clusters = clusterSpots(spots, level, 48);
-        expect(clusters.some((a) => clusters.some((b) => a !== b && apart(a.anchor, b.anchor) < 47.99))).toBe(false);
-        expect(clusters.every(({ anchor, members }) => members.every((spot) => apart(anchor, spot) < 48.01))).toBe(
-          true,
-        );
+        const apart = (a, b) => pointsApart(pointAt(a, level), pointAt(b, level));
+        const clusters = clustersInBox(groupSpots(spots, level, 48), KOREA);
+        const radius = ({ members }) => markerWidth(members.length) / 2;
+        const overlapping = (a, b) => a !== b && apart(a.anchor, b.anchor) < radius(a) + radius(b);
+        expect(clusters.filter((a) => clusters.some((b) => overlapping(a, b)))).toEqual([]);
+
+        for (const { anchor, members } of clusters.filter((cluster) => cluster.members.length > 1)) {
+          expect(members.filter((spot) => apart(anchor, spot) > 48 + markerWidth(1))).toEqual([]);
+          const hasRoom = (spot) => members.every((other) => other === spot || apart(spot, other) >= 37);
+          expect(members.filter(hasRoom)).toEqual([]);
+        }
       }),
     );
   });
 
+  test('a row of spots that only just fit side by side is all pins', () => {
+    const row = Array.from({ length: 10 }, (_, index) => ({ lat: 36, lng: 127 + (index * 32 * 360) / worldWidth(12) }));
+    expect(drawn(row, { ...row[5], zoom: 12 }).map(({ members }) => members.length)).toEqual(Array(10).fill(1));
+  });
+
   test('panning keeps the place and key of every marker that stays in view', () => {
-    const before = { lat: 37.6, lng: 127.5, zoom: 8.7 };
-    const after = { ...before, lat: 37.4, lng: 127.8 };
-    const staying = drawn(starterSpots, before).filter(
-      ({ anchor }) => isInBox(visibleBox(after, PHONE), anchor) && isInBox(visibleBox(before, PHONE), anchor),
-    );
-    expect(staying.length).toBeGreaterThan(10);
-    expect(drawn(starterSpots, after).map(({ anchor }) => anchor)).toEqual(
-      expect.arrayContaining(staying.map(({ anchor }) => anchor)),
+    fc.assert(
+      fc.property(anyCamera, fc.integer({ min: -200, max: 200 }), ({ zoom }, points) => {
+        const before = { lat: 37.8, lng: 127.5, zoom: Math.min(zoom, 12) };
+        const after = { ...before, lng: before.lng + (points * 360) / worldWidth(before.zoom) };
+        const inBoth = (place) => [before, after].every((camera) => isInBox(visibleBox(camera, PHONE), place));
+        const [was, is] = [before, after].map((camera) => drawn(starterSpots, camera).map(({ anchor }) => anchor));
+        expect(is.filter(inBoth)).toEqual(was.filter(inBoth));
+      }),
     );
   });
 

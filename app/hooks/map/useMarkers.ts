@@ -1,6 +1,7 @@
 import { isInBox, type Box } from '@waterspot/core/geo/position';
 import type { Size } from '@waterspot/core/map/camera';
-import { clusterLevel, clustersInBox, clusterSpots, markerSpacing, type Cluster } from '@waterspot/core/map/clusters';
+import { clusterLevel, clustersInBox, markerSpacing, type Cluster } from '@waterspot/core/map/clusters';
+import { groupSpots, markerWidth } from '@waterspot/core/map/grouping';
 import { pointAt, pointsApart } from '@waterspot/core/map/rects';
 import { readCrowd } from '@waterspot/core/spots/crowd';
 import type { Spot } from '@waterspot/core/spots/spot';
@@ -10,7 +11,6 @@ import { useCatalogue } from '@/catalogue/store';
 import { useNow } from '@/hooks/device/useNow';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import type { MarkerLook } from '@/utils/map/canvasProps';
-import { clusterWidth } from '@/utils/map/frames';
 import { pinLook, typesHeld } from '@/utils/map/looks';
 import { headcountText, shownName } from '@/utils/words/spotWords';
 
@@ -44,7 +44,7 @@ function useClusters(
     () => (leftOut === undefined ? spots : spots.filter((spot) => spot.id !== leftOut)),
     [spots, leftOut],
   );
-  const everywhere = useMemo(() => clusterSpots(rest, level, spacing), [rest, level, spacing]);
+  const everywhere = useMemo(() => groupSpots(rest, level, spacing), [rest, level, spacing]);
   const clusters = useMemo(() => clustersInBox(everywhere, box), [everywhere, box]);
   return { clusters, heldHighlighted: rest.length < spots.length };
 }
@@ -52,7 +52,7 @@ function useClusters(
 function clearOf(others: readonly Cluster<Spot>[], zoom: number): (cluster: Cluster<Spot>) => boolean {
   const discOf = ({ anchor, members }: Cluster<Spot>) => ({
     at: pointAt(anchor, zoom),
-    radius: clusterWidth(members.length) / 2,
+    radius: markerWidth(members.length) / 2,
   });
   const discs = others.map(discOf);
   return (cluster) => {

@@ -1,10 +1,11 @@
 import type { Size } from '@waterspot/core/map/camera';
+import { markerWidth } from '@waterspot/core/map/grouping';
 import { centredFrame, type Frame } from '@waterspot/core/map/rects';
 import type { MarkerLook } from './canvasProps';
 
 // A phone's map clips whatever sticks out of a frame and takes taps on all of it, so each is as tight as its face.
 
-export const PIN = 28;
+export const PIN = markerWidth(1);
 export const BALLOON = { head: 38, height: 46 } as const;
 /** Holds a four-digit headcount above a pin. */
 export const BADGE = { width: 52, rise: 12 } as const;
@@ -16,10 +17,8 @@ export const HALO_FRAME = centredFrame(48);
 export const SIGN_FRAME = centredFrame(18);
 export const FLAG_FRAME: Frame = { width: 48, height: 48, x: 24, y: 45 };
 
-export const clusterWidth = (total: number): number => (total < 10 ? PIN : total < 100 ? 34 : 40);
-
 export function markerFrame({ kind, total, highlighted, headcount }: MarkerLook): Frame {
-  if (kind === 'cluster') return centredFrame(clusterWidth(total) + 2 * RIM);
+  if (kind === 'cluster') return centredFrame(markerWidth(total) + 2 * RIM);
   const body = highlighted
     ? { width: BALLOON.head + 2 * RIM, height: BALLOON.height + RIM, y: BALLOON.height + RIM }
     : centredFrame(PIN + 2 * RIM);
