@@ -89,3 +89,46 @@ export async function toggleFilters(page: Page, ...names: string[]) {
   for (const name of names) await chip(page, name).click();
   await button(page, /^(Close|닫기)$/).click();
 }
+
+/** Types a query and presses Enter. */
+export async function ask(page: Page, query: string) {
+  await page.getByRole('textbox').fill(query);
+  await page.keyboard.press('Enter');
+}
+
+export const cardLabels = (page: Page) => expect.poll(() => labelsOf(cards(page)));
+export const firstCard = (page: Page) => expect.poll(async () => (await labelsOf(cards(page)))[0]);
+
+/** The part of the screen between the chips and the sheet. */
+export async function mapInSight(page: Page) {
+  const chips = (await page.getByRole('checkbox').first().boundingBox())!;
+  const head = (await foldButton(page).or(openButton(page)).boundingBox())!;
+  return { top: chips.y + chips.height, bottom: head.y - 12 };
+}
+
+/** Whether the middle of each element can be seen and tapped, with nothing over it. */
+export const uncovered = (locator: ReturnType<typeof markers>) =>
+  locator.evaluateAll((elements) =>
+    elements.map((element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const over = document.elementFromPoint(x + width / 2, y + height / 2);
+      // Markers' thumb-sized targets may overlap where their faces do not.
+      return element.contains(over) || Boolean(element.closest('.leaflet-pane') && over?.closest('.leaflet-pane'));
+    }),
+  );
+
+/** Scrolls the list until the row shows. */
+export async function scrollListTo(page: Page, row: ReturnType<typeof markers>) {
+  const list = page.getByRole('group', { name: /^(List of spots|장소 목록)$/ });
+  await expect
+    .poll(async () => (await row.count()) > 0 || (await list.evaluate((rows) => void (rows.scrollTop += 300))))
+    .toBe(true);
+  await row.first().evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+export async function holdMap(page: Page, x: number, y: number, until: ReturnType<typeof markers>) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await until.waitFor();
+  await page.mouse.up();
+}

@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
@@ -55,6 +55,8 @@ export function ListSheet({ heights, stop, onStop, head, children }: Props): Rea
         enableContentPanningGesture={false}
         // Without some give, a drag that ends on the top stop settles without a move, and is never reported.
         enableOverDrag
+        // Leaves the clipping to the screen, since a browser would scroll the sheet's own container.
+        detached={Platform.OS === 'web'}
         handleComponent={Handle}
         backgroundComponent={null}
         style={[styles.sheet, !folded && styles.raised]}

@@ -46,6 +46,8 @@ export interface FinderMoves {
   measureFromMe: () => void;
   /** Opens the list, and moves the map only if it shows no match. */
   showMatches: () => void;
+  /** Frames the list's origin with the nearest of these spots or, with no origin, all of them. */
+  showNearest: (spots: readonly Spot[]) => void;
   locate: () => void;
   pressMap: () => void;
   holdMap: (position: Position) => void;
@@ -72,6 +74,11 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
     view.show(subject);
   };
 
+  const showNearest = (spots: readonly Spot[]): void => {
+    const from = useFinder.getState().origin ?? userInKorea();
+    answer(from ? withNearest(from, spots, TOWNSHIP_ZOOM) : allOf(spots));
+  };
+
   const pickPlace = (place: PickedPlace): void => {
     dropQueryWords();
     measureFrom(place);
@@ -81,17 +88,15 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
 
   const ask = (query: SubmittedQuery): void => {
     applyQuery(query);
-    const from = useFinder.getState().origin ?? userInKorea();
     // Words such as a region ask for all their matches. Conditions alone ask for the nearest ones.
-    const wantsNearest = from !== null && (query.origin !== null || query.words === null);
-    answer(wantsNearest ? withNearest(from, matchesNow(), TOWNSHIP_ZOOM) : allOf(matchesNow()));
+    if (query.words !== null && query.origin === null) answer(allOf(matchesNow()));
+    else showNearest(matchesNow());
   };
 
   const showMatches = (): void => {
     const matches = matchesNow();
-    if (matches.some((spot) => isInBox(view.box, spot))) return sheet.showList(sheet.scope);
-    const from = useFinder.getState().origin ?? userInKorea();
-    answer(from ? withNearest(from, matches, TOWNSHIP_ZOOM) : allOf(matches));
+    if (matches.some((spot) => isInBox(view.box, spot))) sheet.showList(sheet.scope);
+    else showNearest(matches);
   };
 
   const holdMap = ({ lat, lng }: Position): void => {
@@ -102,8 +107,7 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
 
   const measureFromMe = (): void => {
     measureFrom(null);
-    const me = userInKorea();
-    if (me && sheet.scope === 'near') answer(withNearest(me, matchesNow(), TOWNSHIP_ZOOM));
+    if (userInKorea() && sheet.scope === 'near') showNearest(matchesNow());
   };
 
   const target = useMapFocus((state) => state.target);
@@ -147,6 +151,7 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
     ask,
     measureFromMe,
     showMatches,
+    showNearest,
     locate: useLocate((me) => view.show(centredOn(me, matchesNow(), Math.max(TOWN_ZOOM, zoom)))),
     pressMap: () => {
       if (!sheet.searching) highlightSpot(null);

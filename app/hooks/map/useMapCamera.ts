@@ -1,6 +1,5 @@
-import { KOREA, type Box } from '@waterspot/core/geo/position';
+import type { Box } from '@waterspot/core/geo/position';
 import {
-  cameraFitting,
   clampZoom,
   isSameView,
   slidUp,
@@ -9,9 +8,8 @@ import {
   type Size,
 } from '@waterspot/core/map/camera';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
-import { SPACE } from '@/constants/tokens';
 import { useFinder } from '@/stores/finder';
-import { cameraShowing, type Subject } from '@/utils/finder/framing';
+import { cameraShowing, wholeCountry, type Subject } from '@/utils/finder/framing';
 import type { MapWindow } from '@/utils/finder/layout';
 import type { CanvasHandle } from '@/utils/map/canvasProps';
 
@@ -29,9 +27,7 @@ export interface MapCamera {
 export function useMapCamera(canvas: RefObject<CanvasHandle | null>, size: Size, window: MapWindow): MapCamera {
   const { top, bottom } = window.covered;
   const saved = useFinder((state) => state.camera);
-  const [opening] = useState(
-    () => saved ?? cameraFitting(KOREA, size, { top, right: SPACE.sm, bottom: top / 2, left: SPACE.sm }),
-  );
+  const [opening] = useState(() => saved ?? wholeCountry(size, window.covered));
   const [wasRemembered] = useState(saved !== null);
   const camera = saved ?? opening;
   const box = useMemo(() => visibleBox(camera, size, bottom), [camera, size, bottom]);
@@ -40,15 +36,19 @@ export function useMapCamera(canvas: RefObject<CanvasHandle | null>, size: Size,
 
   // A tap often moves the sheet too, so the subject is framed only after the render that knows the sheet's new stop.
   const [subject, setSubject] = useState<Subject | null>(null);
+  const isUnmoved = !wasRemembered && subject === null && isSameView(opening, camera);
   const framed = useRef<{ subject: Subject; camera: Camera } | null>(null);
-  const lastBottom = useRef(bottom);
+  const lastCovered = useRef(window.covered);
   const keepInSight = useEffectEvent(() => {
-    const sheetRise = bottom - lastBottom.current;
-    lastBottom.current = bottom;
+    const before = lastCovered.current;
+    lastCovered.current = window.covered;
     if (subject && (framed.current?.subject !== subject || isSameView(framed.current.camera, camera))) {
       framed.current = { subject, camera: cameraShowing(subject, size, window) };
       moveTo(framed.current.camera);
-    } else if (sheetRise !== 0) moveTo(slidUp(camera, sheetRise / 2));
+    } else if (bottom !== before.bottom) {
+      const showsCountry = isUnmoved || isSameView(wholeCountry(size, before), camera);
+      moveTo(showsCountry ? wholeCountry(size, window.covered) : slidUp(camera, (bottom - before.bottom) / 2));
+    }
   });
   useEffect(() => keepInSight(), [subject, top, bottom]);
 
@@ -59,7 +59,7 @@ export function useMapCamera(canvas: RefObject<CanvasHandle | null>, size: Size,
   return {
     camera,
     box,
-    isUnmoved: !wasRemembered && subject === null && isSameView(opening, camera),
+    isUnmoved,
     show: (next) => next && setSubject(next),
     zoomBy,
   };

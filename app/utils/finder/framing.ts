@@ -1,5 +1,6 @@
-import { boxAround, metresBetween, nearestTo, type Box, type Position } from '@waterspot/core/geo/position';
+import { boxAround, KOREA, metresBetween, nearestTo, type Box, type Position } from '@waterspot/core/geo/position';
 import { cameraFitting, type Camera, type Size } from '@waterspot/core/map/camera';
+import { SIZE, SPACE } from '@/constants/tokens';
 import type { MapWindow } from './layout';
 
 export const SPOT_ZOOM = 13;
@@ -24,6 +25,10 @@ export function cameraShowing(
     .map((insets) => cameraFitting(box, size, insets, maxZoom))
     .reduce((closest, camera) => (camera.zoom > closest.zoom ? camera : closest));
   return fitting.zoom < minZoom ? { ...fitting, zoom: minZoom } : fitting;
+}
+
+export function wholeCountry(size: Size, { top, bottom }: MapWindow['covered']): Camera {
+  return cameraFitting(KOREA, size, { top, right: SPACE.sm, bottom: Math.max(bottom, SIZE.row), left: SPACE.sm });
 }
 
 export function onePlace({ lat, lng }: Position, zoom: number): Subject {

@@ -66,13 +66,13 @@ export interface MapWindow {
   clearings: [Insets, ...Insets[]];
 }
 
-/** `linesHeight` is that of whatever stands under the chips. The full sheet leaves nothing to frame, so counts as half. */
+/** `notesHeight` is that of whatever stands under the chips. The full sheet leaves nothing to frame, so counts as half. */
 export function mapWindow(
   { panel, short, mapSize, sheet, safeTop }: FinderLayout,
   stop: SheetStop,
-  linesHeight: number,
+  notesHeight: number,
 ): MapWindow {
-  const top = panel ? 0 : safeTop + BAR_HEIGHT + linesHeight;
+  const top = panel ? 0 : safeTop + BAR_HEIGHT + notesHeight;
   const bottom = panel || stop === 'folded' ? 0 : sheet.half - FOLDED_HEIGHT;
   const aboveButtons = {
     top: top + PIN_REACH.above,

@@ -26,7 +26,7 @@ export interface Region {
   longitudeDelta: number;
 }
 
-export const MIN_ZOOM = 5.5;
+export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 17;
 
 export const worldWidth = (zoom: number): number => 256 * 2 ** zoom;
