@@ -100,6 +100,20 @@ test('damaged storage loses no spot', async () => {
   await expect.poll(() => spotsOnMap(page)).toBe(2);
 });
 
+test('when a saved chunk is lost offline, the map says that spots are missing until they are back', async () => {
+  const { page: first, context } = await loadOnce('block', 600);
+  const chunk = (await savedKeys(first)).findLast((key) => /chunk/.test(key));
+  await cutOffApi(context);
+  await onSavedValues(first, `return table.put('[[', '${chunk}')`);
+  const page = await reopen(context);
+  const missing = page.getByText(/^Some spots are missing/);
+  await missing.waitFor();
+  expect(await spotsOnMap(page)).toBeLessThan(602);
+  await context.unroute(API);
+  await missing.waitFor({ state: 'detached' });
+  await expect.poll(() => spotsOnMap(page)).toBe(602);
+});
+
 test('20,000 spots stay whole while two tabs save', async () => {
   const { server, page: first, context } = await loadOnce('block', 19_997);
   await server.addSpots([{ lat: 36, lng: 128 }]);
