@@ -47,9 +47,54 @@ it('shows 0 as a value, and never a missing value as 0', async () => {
 
 it('offers a retry when nothing could be loaded', async () => {
   await show('offline');
-  expect(screen.getAllByText('Weather unavailable')).toHaveLength(2);
+  expect(screen.getAllByText(/^(Weather|Sea conditions) unavailable$/)).toHaveLength(2);
   serveApi(() => ({ body: report }));
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('0.0°C')).toBeTruthy();
+});
+
+const wavesAt = (time) => ({
+  ...report,
+  marine: { ...report.marine, waveM: 0.4, waveStation: { name: '망상', distanceM: 3000, time } },
+});
+
+it.each([
+  ['2027-01-17T12:00+09:00', '600', null],
+  ['2027-01-17T08:00+09:00', '400', '4 hours old'],
+])('sets a wave height of %s in weight %s', async (time, fontWeight, age) => {
+  await show({ body: wavesAt(time) });
+  expect(screen.getByText('0.4 m')).toHaveStyle({ fontWeight });
+  expect(screen.queryByText(/ old$/)?.props.children ?? null).toBe(age);
+});
+
+it('makes a three-day-old reading a footnote', async () => {
+  const time = '2027-01-14T12:00+09:00';
+  await show({ body: { ...wavesAt(time), current: { ...report.current, observedAt: time } } });
+  expect(screen.queryByText(/^(0\.4 m|0\.0°C)$/)).toBeNull();
+  expect(screen.getAllByText('No recent reading')).toHaveLength(2);
+  expect(screen.getAllByText('3 days old')).toHaveLength(2);
+  expect(screen.getByText('The last was 0.4 m.')).toBeTruthy();
+});
+
+it('says that a coast has no buoy, and names the sea when only its agency fails', async () => {
+  const noSea = { waveM: null, waterTempC: null, tides: [] };
+  await show({ body: { ...report, marine: { ...noSea, noStation: { waves: true } } } });
+  expect(screen.getByText(/No buoy measures this stretch of coast/)).toBeTruthy();
+  serveApi(() => ({ body: { ...report, marine: noSea } }));
+  await act(() => queryClient.refetchQueries());
+  expect(await screen.findByText('Sea conditions unavailable')).toBeTruthy();
+  expect(screen.queryByText('Weather unavailable')).toBeNull();
+});
+
+it.each([
+  ['slow', { pending: true }, /will show here by itself/, 2000],
+  ['failing', { retryAfterS: 90 }, /asked again within 2 min/, 91_000],
+])('says that an agency is %s, and asks again when the server will know more', async (_, progress, words, waitMs) => {
+  await show({ body: { current: null, daily: [], marine: null, ...progress } });
+  expect(screen.getByText(words)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  serveApi(() => ({ body: report }));
+  await act(() => jest.advanceTimersByTimeAsync(waitMs));
   expect(await screen.findByText('0.0°C')).toBeTruthy();
 });
 

@@ -41,6 +41,8 @@ describe('a report', () => {
     expect(report).toEqual({
       spotId: beach.id,
       fetchedAt: iso('17T12:20'),
+      pending: false,
+      retryAfterS: null,
       ashore: null,
       current: { observedAt: iso('17T12:00'), condition: 'clear', tempC: 24.3, humidity: 64, windMs: 2.4, rainMm: 0 },
       marine: {
@@ -55,6 +57,7 @@ describe('a report', () => {
           { time: iso('17T22:05'), type: 'low', heightM: -0.04 },
         ],
         tideStation: { name: '강릉항', distanceM: expect.closeTo(5250, -3), time: iso('17T12:20') },
+        noStation: { waves: false, waterTemp: false, tides: false },
       },
     });
     expect(daily.map((day) => [day.date, day.condition, day.minC, day.maxC, day.rainChance, day.wind])).toEqual([
@@ -160,6 +163,31 @@ describe('a report', () => {
       marine: { waveStation: { name: '망상해수욕장' }, waterTempStation: { name: '경포대해수욕장' } },
     });
   });
+
+  test('leaves out values that cannot be, and readings from the future', async () => {
+    const { weather, agencies } = await setUp();
+    const broken = { T1H: '-99', TMX: '99.9', POP: '250' };
+    const breaking = (row) =>
+      broken[row.category] && { obsrValue: broken[row.category], fcstValue: broken[row.category] };
+    agencies.editRows((rows) => rows.map((row) => ({ ...row, wvhgt: 99.9, predcTdlvVl: 9999, ...breaking(row) })));
+    agencies.editRows((rows) => [{ ...rows[0], obsrvnDt: '2027-07-19 12:00', wtem: 30 }, ...rows], 'twRecent');
+    const { current, daily, marine } = await weather();
+    expect([current, daily[1].maxC, daily[1].rainChance, marine.waveM, marine.tides[0].heightM]).toEqual(
+      Array(5).fill(null),
+    );
+    expect(marine.waterTempC).toBe(22.4);
+  });
+
+  test("says that Jeju's north-west has no buoy, and takes its tides from the north coast", async () => {
+    const { weather, server } = await setUp();
+    const [hyeopjae] = await server.addSpots([{ ...BEACH, lat: 33.394, lng: 126.2397 }]);
+    expect((await weather(hyeopjae)).marine).toMatchObject({
+      waveM: null,
+      tideStation: { name: '제주' },
+      waterTempStation: { name: '제주' },
+      noStation: { waves: true, waterTemp: false, tides: false },
+    });
+  });
 });
 
 describe('the cache', () => {
@@ -248,12 +276,19 @@ describe('failures', () => {
     const { weather, agencies, server } = await setUp();
     agencies.answer(canned, OBSERVED);
     const report = await weather();
-    expect(report).toMatchObject({ current: null, daily: { length: 7 }, marine: { waveM: 0.7 } });
+    expect(report).toMatchObject({
+      pending: false,
+      retryAfterS: 120,
+      current: null,
+      daily: { length: 7 },
+      marine: { waveM: 0.7 },
+    });
     expect(server.logs.join()).toContain(`${reason}"`);
     expect(server.logs.join() + JSON.stringify(report)).not.toContain('standIn');
 
     agencies.clear();
-    expect((await weather()).current).toBeNull();
+    server.clock.advance(30_000);
+    expect(await weather()).toMatchObject({ current: null, retryAfterS: 90 });
     expect(agencies.callsTo(OBSERVED)).toHaveLength(1);
     server.clock.advance(10 * MINUTE_MS);
     expect((await weather()).current?.tempC).toBe(24.3);
@@ -311,12 +346,16 @@ describe('failures', () => {
     const { weather, agencies } = await setUp();
     const release = agencies.hang('twRecent');
     expect(await weather()).toMatchObject({
+      pending: true,
       current: { tempC: 24.3 },
       daily: { length: 7 },
       marine: { waveM: null, tides: { length: 4 } },
     });
     release();
-    await vi.waitFor(async () => expect((await weather()).marine?.waveM).toBe(0.7), 20_000);
+    await vi.waitFor(
+      async () => expect(await weather()).toMatchObject({ pending: false, marine: { waveM: 0.7 } }),
+      20_000,
+    );
     expect(agencies.callsTo('twRecent')).toHaveLength(1);
   });
 
@@ -325,6 +364,6 @@ describe('failures', () => {
     const before = await weather();
     agencies.hang();
     server.clock.advance(HOUR_MS);
-    expect(await weather()).toEqual(before);
+    expect(await weather()).toEqual({ ...before, pending: true });
   });
 });

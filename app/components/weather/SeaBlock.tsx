@@ -1,4 +1,5 @@
 import { romanName } from '@waterspot/core/search/romanName';
+import { freshnessOf } from '@waterspot/core/weather/age';
 import type { Marine, StationNote } from '@waterspot/core/weather/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { formatDistance } from '@/utils/words/formatDistance';
 import { formatMoment } from '@/utils/words/formatTime';
-import { Figure, Footnote, WeatherBlock } from './WeatherBlock';
+import { AgeTag, Figure, Footnote, WeatherBlock } from './WeatherBlock';
 import { clockText, withUnit } from './weatherText';
 
 function StationLine({ note, words }: { note: StationNote; words: 'measuredAt' | 'predictedFor' }): ReactElement {
@@ -19,22 +20,61 @@ function StationLine({ note, words }: { note: StationNote; words: 'measuredAt' |
   return <Footnote text={t(words, { station, distance: formatDistance(note.distanceM), time })} />;
 }
 
-export function SeaBlock({ marine }: { marine: Marine | null }): ReactElement {
-  const { t } = useTranslation('weather');
-  if (!marine?.waveStation && !marine?.waterTempStation && !marine?.tideStation)
-    return <WeatherBlock title={t('sea')} />;
+interface ReadingProps {
+  label: string;
+  value: string | null;
+  station: StationNote | null;
+  missing: string | undefined;
+  now: number;
+}
 
-  const { waveM, waveStation, waterTempC, waterTempStation, tides, tideStation } = marine;
+function Reading({ label, value, station, missing, now }: ReadingProps): ReactElement {
+  const { t } = useTranslation('weather');
+  if (!station) return <Figure label={label} value={null} missing={missing} />;
+  const freshness = freshnessOf(station.time, now);
+  const expired = freshness === 'expired';
+  return (
+    <View style={styles.part}>
+      <Figure label={label} value={expired ? null : value} missing={t('noRecent')} old={freshness === 'old'} />
+      {freshness !== 'fresh' && <AgeTag time={station.time} now={now} />}
+      {expired && <Footnote text={t('lastWas', { value })} />}
+      <StationLine note={station} words="measuredAt" />
+    </View>
+  );
+}
+
+interface Props {
+  marine: Marine | null;
+  now: number;
+  pending: boolean;
+}
+
+export function SeaBlock({ marine, now, pending }: Props): ReactElement {
+  const { t } = useTranslation('weather');
+  const hasNews = marine?.waveStation || marine?.waterTempStation || marine?.tideStation;
+  if (!marine || (!hasNews && !Object.values(marine.noStation).includes(true))) {
+    return <WeatherBlock title={t('sea')} missing={t(pending ? 'waiting' : 'missing.sea')} />;
+  }
+
+  const { waveM, waveStation, waterTempC, waterTempStation, tides, tideStation, noStation } = marine;
+  const whyMissing = (part: keyof typeof noStation): string | undefined =>
+    noStation[part] ? t(`noStation.${part}`) : pending ? t('waiting') : undefined;
   return (
     <WeatherBlock title={t('sea')}>
-      <View style={styles.part}>
-        <Figure label={t('waves')} value={withUnit(waveM, ' m', 1)} />
-        {waveStation && <StationLine note={waveStation} words="measuredAt" />}
-      </View>
-      <View style={styles.part}>
-        <Figure label={t('water')} value={withUnit(waterTempC, '°C', 1)} />
-        {waterTempStation && <StationLine note={waterTempStation} words="measuredAt" />}
-      </View>
+      <Reading
+        label={t('waves')}
+        value={withUnit(waveM, ' m', 1)}
+        station={waveStation}
+        missing={whyMissing('waves')}
+        now={now}
+      />
+      <Reading
+        label={t('water')}
+        value={withUnit(waterTempC, '°C', 1)}
+        station={waterTempStation}
+        missing={whyMissing('waterTemp')}
+        now={now}
+      />
       {tideStation ? (
         <View style={styles.part}>
           <Footnote text={t('tides')} />
@@ -49,7 +89,7 @@ export function SeaBlock({ marine }: { marine: Marine | null }): ReactElement {
           <StationLine note={tideStation} words="predictedFor" />
         </View>
       ) : (
-        <Figure label={t('tides')} value={null} />
+        <Figure label={t('tides')} value={null} missing={whyMissing('tides')} />
       )}
     </WeatherBlock>
   );

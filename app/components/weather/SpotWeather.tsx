@@ -26,14 +26,18 @@ import { WeekBlock } from './WeekBlock';
 
 const WARNINGS_URL = 'https://www.weather.go.kr/w/special-report/overall.do';
 
+function InsetNotice({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.notice}>
+      <Notice text={text} />
+    </View>
+  );
+}
+
 function AshoreNote({ name, distanceM }: NonNullable<WeatherReport['ashore']>): ReactElement {
   const { t } = useTranslation('weather');
   const town = useLanguage() === 'ko' ? name : romanName(name);
-  return (
-    <View style={styles.inset}>
-      <Notice text={t('ashore', { town, distance: formatDistance(distanceM) })} />
-    </View>
-  );
+  return <InsetNotice text={t('ashore', { town, distance: formatDistance(distanceM) })} />;
 }
 
 function Sources(): ReactElement {
@@ -59,32 +63,38 @@ export function SpotWeather({ spot }: { spot: Spot }): ReactElement {
   const retry = (): void => void refetch();
   const report = data && asOf(data, now);
   const hasWeather = report !== undefined && (report.current !== null || report.daily.length > 0);
+  // Without a reply, what a saved report said of its agencies no longer holds.
+  const pending = !error && report?.pending === true;
+  const retryAfterS = error || pending ? null : report?.retryAfterS;
+  const retrying = retryAfterS ? t('retrying', { minutes: Math.ceil(retryAfterS / 60) }) : null;
   return (
     <>
       {error && report?.fetchedAt && <StaleNotice failure={error} onRetry={retry} />}
       {hasWeather ? (
         <>
+          {retrying && <InsetNotice text={retrying} />}
           {report.ashore && <AshoreNote {...report.ashore} />}
-          <CurrentBlock current={report.current} now={now} />
+          <CurrentBlock current={report.current} now={now} pending={pending} />
         </>
       ) : (
         <Blank
-          icon="cloud-offline-outline"
-          title={t('unavailable')}
-          hint={error ? failureText(error) : t('unavailableHint')}
-          action={{ label: t('common:retry'), onPress: retry }}
+          icon={pending ? 'time-outline' : 'cloud-offline-outline'}
+          title={t(pending ? 'waiting' : 'unavailable')}
+          hint={error ? failureText(error) : pending ? t('waitingHint') : (retrying ?? t('unavailableHint'))}
+          // The server asks an agency again in its own time, so only a request that failed is worth repeating.
+          action={error ? { label: t('common:retry'), onPress: retry } : undefined}
         />
       )}
       {spot.type === 'sea' && (
         <>
           <Band />
-          <SeaBlock marine={report?.marine ?? null} />
+          <SeaBlock marine={report?.marine ?? null} now={now} pending={pending} />
         </>
       )}
       {hasWeather && (
         <>
           <Band />
-          <WeekBlock days={report.daily} />
+          <WeekBlock days={report.daily} now={now} pending={pending} />
         </>
       )}
       <Sources />
@@ -92,4 +102,7 @@ export function SpotWeather({ spot }: { spot: Spot }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ inset: { gap: SPACE.md, padding: SPACE.lg } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
+  inset: { gap: SPACE.md, padding: SPACE.lg },
+});

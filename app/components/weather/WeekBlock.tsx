@@ -1,3 +1,4 @@
+import { OLD_FORECAST_MS } from '@waterspot/core/weather/age';
 import type { ForecastDay } from '@waterspot/core/weather/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { themedStyles } from '@/hooks/ui/usePalette';
 import { formatMoment } from '@/utils/words/formatTime';
-import { Footnote, WeatherBlock } from './WeatherBlock';
+import { AgeTag, Footnote, WeatherBlock } from './WeatherBlock';
 import { CONDITION_ICONS, dayText, withUnit } from './weatherText';
 
 function DayRow({ name, day }: { name: string; day: ForecastDay }): ReactElement {
@@ -40,17 +41,25 @@ function DayRow({ name, day }: { name: string; day: ForecastDay }): ReactElement
   );
 }
 
-/** `days` starts with today. */
-export function WeekBlock({ days }: { days: ForecastDay[] }): ReactElement {
+interface Props {
+  /** From today. */
+  days: ForecastDay[];
+  now: number;
+  pending: boolean;
+}
+
+export function WeekBlock({ days, now, pending }: Props): ReactElement {
   const { t } = useTranslation('weather');
   const language = useLanguage();
-  if (days.length === 0) return <WeatherBlock title={t('week')} />;
+  if (days.length === 0) return <WeatherBlock title={t('week')} missing={t(pending ? 'waiting' : 'missing.week')} />;
 
   // The near and the far days come from different issues.
   const issues = days.flatMap(({ issuedAt }) => issuedAt ?? []).sort();
   const span = new Set([issues[0]!, issues.at(-1)!].map((issue) => formatMoment(issue, language)));
+  const soonest = days.find(({ issuedAt }) => issuedAt !== null)!.issuedAt!;
   return (
     <WeatherBlock title={t('week')}>
+      {now - Date.parse(soonest) > OLD_FORECAST_MS && <AgeTag time={soonest} now={now} />}
       <View role="list">
         {days.map((day, index) => (
           <DayRow key={day.date} day={day} name={index === 0 ? t('today') : dayText(day.date, language)} />

@@ -33,6 +33,12 @@ export function asOf(report: WeatherReport, now: number): WeatherReport {
   return {
     ...report,
     daily: mergeForecasts(today, [daily]),
-    marine: marine && { ...marine, tides, tideStation: tides.length > 0 ? marine.tideStation : null },
+    marine: marine && {
+      ...marine,
+      tides,
+      tideStation: tides.length > 0 ? marine.tideStation : null,
+      // Release 0.1.0 saved reports without it.
+      noStation: marine.noStation ?? { waves: false, waterTemp: false, tides: false },
+    },
   };
 }

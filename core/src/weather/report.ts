@@ -53,6 +53,8 @@ const marineSchema = z.object({
   /** Today's, in order. */
   tides: z.array(tideSchema),
   tideStation: stationSchema.nullable(),
+  /** What no station on the spot's own stretch of coast gives. */
+  noStation: z.object({ waves: z.boolean(), waterTemp: z.boolean(), tides: z.boolean() }),
 });
 
 /** What `GET /spots/:id/weather` gives. Each block is there or not on its own. */
@@ -60,6 +62,10 @@ export const weatherReportSchema = z.object({
   spotId: z.string(),
   /** When the newest part came from an agency; null when there is none. */
   fetchedAt: moment.nullable(),
+  /** An agency is slow and still being asked. Asking again in a few seconds gives more. */
+  pending: z.boolean(),
+  /** Set when an agency has failed: the seconds until it is asked again. Until then the reply stays the same. */
+  retryAfterS: z.number().nullable(),
   /** The town whose weather stands in, for a spot in a grid cell of open sea. */
   ashore: z.object({ name: z.string(), distanceM: z.number() }).nullable(),
   current: currentSchema.nullable(),

@@ -59,9 +59,3 @@ export function readEnvelope(status: number, text: string): { rows: Row[]; total
   const rows = [(data.body?.items || undefined)?.item ?? []].flat();
   return { rows, total: data.body?.totalCount ?? rows.length };
 }
-
-/** Null for anything but a number, and for the agencies' markers of a missing one, such as -999. */
-export function measured(value: unknown): number | null {
-  const number = typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
-  return typeof number === 'number' && Math.abs(number) < 900 ? number : null;
-}

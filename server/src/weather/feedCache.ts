@@ -21,6 +21,15 @@ export interface Fetched<T> {
 /** The newest answer there is, however old. It does not reject when an agency fails. */
 export type ReadFeed = <T>(feed: Feed<T>) => Promise<Fetched<T> | undefined>;
 
+/** How the feeds of one reply fared. */
+export interface Progress {
+  /** When the newest answer came. */
+  fetchedAt: number | null;
+  pending: boolean;
+  /** When the first feed that failed is due again. */
+  retryAt: number | null;
+}
+
 const FRESH_MS = 30 * MINUTE_MS;
 const FAILURE_REMEMBERED_MS = 2 * MINUTE_MS;
 const KEPT_MS = 7 * DAY_MS;
@@ -31,6 +40,8 @@ const REFRESH_LIMIT_MS = 25_000;
 const LEASE_MS = 30_000;
 const LEASE_POLL_MS = 100;
 
+const lifeOf = (feed: Pick<Feed<unknown>, 'final'>): number => (feed.final ? DAY_MS : FRESH_MS);
+
 export class FeedCache {
   private readonly refreshes = new Map<string, { done: Promise<void>; limit: AbortController }>();
 
@@ -39,8 +50,8 @@ export class FeedCache {
     private readonly serviceKey: string,
   ) {}
 
-  /** A reader for one reply. Once its patience has run out, it gives only what is stored. */
-  reader(): ReadFeed {
+  /** A reader for one reply. Once its patience has run out, it gives only what is stored. It keeps `progress` up to date. */
+  reader(progress: Progress): ReadFeed {
     let patient = true;
     const timeUp = sleep(PATIENCE_MS, undefined, { ref: false }).then(() => void (patient = false));
     return async <T>(feed: Feed<T>) => {
@@ -49,7 +60,14 @@ export class FeedCache {
         await Promise.race([this.refreshOnce(feed), timeUp]);
         row = await this.rowOf(feed.key);
       }
-      return row?.value ? { value: JSON.parse(row.value) as T, fetchedAt: row.fetchedAt! } : undefined;
+      if (row === undefined || row.leased || row.dueAt <= this.context.now()) progress.pending = true;
+      else if ((row.fetchedAt ?? 0) + lifeOf(feed) <= this.context.now()) {
+        // Its answer has run out and yet it is not due, so the last try failed.
+        progress.retryAt = Math.min(progress.retryAt ?? Infinity, row.dueAt);
+      }
+      if (!row?.value) return undefined;
+      progress.fetchedAt = Math.max(progress.fetchedAt ?? 0, row.fetchedAt!);
+      return { value: JSON.parse(row.value) as T, fetchedAt: row.fetchedAt! };
     };
   }
 
@@ -114,7 +132,8 @@ export class FeedCache {
     const { now, log } = this.context;
     try {
       const value = JSON.stringify(await feed.load(openGateway(this.context, this.serviceKey, signal), previous));
-      return { value, fetchedAt: now(), dueAt: now() + (feed.final ? DAY_MS : FRESH_MS) };
+      const fetchedAt = now();
+      return { value, fetchedAt, dueAt: fetchedAt + lifeOf(feed) };
     } catch (err) {
       const reason = signal.aborted ? 'no answer in time' : err instanceof FeedFailure && err.reason;
       if (!reason) log.error({ err, feed: feed.key }, 'A weather feed failed');

@@ -1,9 +1,11 @@
 import { DAY_MS, seoulClock } from '@waterspot/core/seoulTime';
+import { MINUTE_MS } from '@waterspot/core/spots/crowd';
 import { READING_LIFE_MS, type Tide } from '@waterspot/core/weather/report';
-import { FeedFailure, measured, type Row } from './envelope';
+import { FeedFailure, type Row } from './envelope';
 import type { Feed } from './feedCache';
 import { isoTime, stampOf } from './issues';
 import type { Sensor, Station } from './places';
+import { measured, type Quantity } from './ranges';
 
 export interface Reading {
   value: number;
@@ -16,6 +18,7 @@ const TIDE_TABLE = '1192136/tideFcstHghLw/GetTideFcstHghLwApiService';
 /** Both list their newest rows first. */
 const LATEST = { buoy: '1192136/twRecent/GetTWRecentApiService', gauge: '1192136/dtRecent/GetDTRecentApiService' };
 const COMMON = { type: 'json', numOfRows: 30 };
+const CLOCK_SLACK_MS = 15 * MINUTE_MS;
 /** Morning and afternoon have a code each. */
 const TIDE_TYPES: Record<string, Tide['type']> = { 1: 'high', 2: 'low', 3: 'high', 4: 'low' };
 
@@ -24,27 +27,27 @@ const momentOf = (text: unknown): number => Date.parse(`${String(text).replace('
 
 export function readTides(rows: Row[]): Tide[] {
   return rows
-    .flatMap(({ predcDt, predcTdlvVl: centimetres, extrSe }) => {
+    .flatMap(({ predcDt, predcTdlvVl, extrSe }) => {
       const at = momentOf(predcDt);
       const type = TIDE_TYPES[String(extrSe)];
-      // Not `measured`: Incheon's spring tides pass 900 cm.
-      const heightM = typeof centimetres === 'number' ? measured(Math.round(centimetres) / 100) : null;
+      const centimetres = measured(predcTdlvVl, 'tideCm');
+      const heightM = centimetres === null ? null : Math.round(centimetres) / 100;
       return type === undefined || Number.isNaN(at) ? [] : [{ time: isoTime(at), type, heightM }];
     })
     .sort((a, b) => a.time.localeCompare(b.time));
 }
 
-function newestReading(rows: Row[], field: string, least: number): Reading | undefined {
+function newestReading(rows: Row[], field: string, quantity: Quantity): Reading | undefined {
   return rows
-    .map((row) => ({ value: measured(row[field]), at: momentOf(row.obsrvnDt) }))
-    .filter((reading): reading is Reading => reading.value !== null && reading.value >= least && reading.at > 0)
+    .map((row) => ({ value: measured(row[field], quantity), at: momentOf(row.obsrvnDt) }))
+    .filter((reading): reading is Reading => reading.value !== null && reading.at > 0)
     .sort((a, b) => b.at - a.at)[0];
 }
 
 export function readSensor(rows: Row[], previous: Readings = {}): Readings {
   return {
-    waveM: newestReading(rows, 'wvhgt', 0) ?? previous.waveM,
-    waterTempC: newestReading(rows, 'wtem', -5) ?? previous.waterTempC,
+    waveM: newestReading(rows, 'wvhgt', 'waveM') ?? previous.waveM,
+    waterTempC: newestReading(rows, 'wtem', 'waterC') ?? previous.waterTempC,
   };
 }
 
@@ -73,7 +76,9 @@ export function sensorFeed({ code, kind }: Sensor, now: number): Feed<Readings> 
         if (rows.length === 0) rows = await gateway.firstPage(LATEST[kind], { ...COMMON, obsCode: code, reqDate });
       }
       const recent = Object.entries(previous).filter(([, { at }]) => at > now - DAY_MS);
-      return readSensor(rows, Object.fromEntries(recent));
+      // A reading from a station whose clock runs ahead would look fresh for as long as it does.
+      const taken = rows.filter((row) => momentOf(row.obsrvnDt) <= now + CLOCK_SLACK_MS);
+      return readSensor(taken, Object.fromEntries(recent));
     },
   };
 }

@@ -7,8 +7,9 @@ import {
   type CurrentWeather,
   type ForecastDay,
 } from '@waterspot/core/weather/report';
-import { measured, type Row } from './envelope';
+import type { Row } from './envelope';
 import { isoTime, stampOf } from './issues';
+import { measured, type Quantity } from './ranges';
 
 export interface ShortRange {
   days: ForecastDay[];
@@ -57,31 +58,32 @@ export function readObservation(rows: Row[], issue: number): CurrentWeather {
   return {
     observedAt: isoTime(issue),
     condition: FALLING[String(valueOf('PTY'))] ?? null,
-    tempC: measured(valueOf('T1H')),
-    humidity: measured(valueOf('REH')),
-    windMs: measured(valueOf('WSD')),
-    rainMm: measured(valueOf('RN1')),
+    tempC: measured(valueOf('T1H'), 'airC'),
+    humidity: measured(valueOf('REH'), 'percent'),
+    windMs: measured(valueOf('WSD'), 'windMs'),
+    rainMm: measured(valueOf('RN1'), 'rainMmAnHour'),
   };
 }
 
 /** After midnight on an issue's last day, wind comes as its band's number in place of a speed. */
 function windBand({ fcstTime, fcstValue }: Row, isLastDay: boolean): number | null {
-  const wind = measured(fcstValue);
+  const wind = measured(fcstValue, 'windMs');
   if (wind === null || (isLastDay && fcstTime !== '0000')) return wind;
   return 1 + Number(wind >= 4) + Number(wind >= 9);
 }
 
 function summariseDay(rows: Row[], isLastDay: boolean): Omit<ForecastDay, 'date' | 'issuedAt'> {
   const rowsOf = (category: string): Row[] => rows.filter((row) => row.category === category);
-  const highestOf = (category: string) => highest(rowsOf(category).map((row) => measured(row.fcstValue)));
+  const highestOf = (category: string, quantity: Quantity) =>
+    highest(rowsOf(category).map((row) => measured(row.fcstValue, quantity)));
   const named = (category: string, names: Record<string, Condition>) =>
     given(rowsOf(category).map((row) => names[String(row.fcstValue)]));
   const band = highest(rowsOf('WSD').map((row) => windBand(row, isLastDay)));
   return {
     condition: severest(named('PTY', FALLING)) ?? commonest(named('SKY', SKY)),
-    minC: highestOf('TMN'),
-    maxC: highestOf('TMX'),
-    rainChance: highestOf('POP'),
+    minC: highestOf('TMN', 'airC'),
+    maxC: highestOf('TMX', 'airC'),
+    rainChance: highestOf('POP', 'percent'),
     wind: band === null ? null : (WINDS[band - 1] ?? null),
   };
 }
@@ -112,9 +114,9 @@ export function readMidTerm([row = {}]: Row[], issue: number): ForecastDay[] {
     const outlooks = halves('wf').map((text) => OUTLOOK_WORDS.find(([word]) => word.test(String(text)))?.[1]);
     const values = {
       condition: severest(given(outlooks)),
-      rainChance: highest(halves('rnSt').map(measured)),
-      minC: measured(row[`taMin${day}`]),
-      maxC: measured(row[`taMax${day}`]),
+      rainChance: highest(halves('rnSt').map((chance) => measured(chance, 'percent'))),
+      minC: measured(row[`taMin${day}`], 'airC'),
+      maxC: measured(row[`taMax${day}`], 'airC'),
     };
     if (given(Object.values(values)).length === 0) return [];
     return [{ ...blankDay(addDays(seoulClock(issue).date, day)), issuedAt: isoTime(issue), ...values }];

@@ -1,5 +1,6 @@
+import { nearestOf } from '@waterspot/core/geo/flat';
 import { metresBetween, type Position } from '@waterspot/core/geo/position';
-import { townAt } from '@waterspot/core/places/towns';
+import { TOWNS } from '@waterspot/core/places/towns';
 import { seoulClock } from '@waterspot/core/seoulTime';
 import { HOUR_MS } from '@waterspot/core/spots/crowd';
 import { mergeForecasts } from '@waterspot/core/weather/days';
@@ -39,7 +40,7 @@ async function cellWeather(read: ReadFeed, position: Position, now: number) {
 async function nearbyWeather(read: ReadFeed, spot: Position, now: number) {
   const own = await cellWeather(read, spot, now);
   if (!own.isMasked) return { ...own, ashore: null };
-  const town = townAt(spot);
+  const town = nearestOf(spot, TOWNS);
   const ashore = { name: town.name, distanceM: Math.round(metresBetween(spot, town)) };
   return { ...(await cellWeather(read, town, now)), ashore };
 }

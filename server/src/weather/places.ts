@@ -1,6 +1,7 @@
 import { metresBetween, nearestTo, type Position } from '@waterspot/core/geo/position';
 import { FORECAST_TOWNS } from './forecastTowns';
 import { BUOY_ROWS, GAUGE_ROWS, TIDE_ONLY_ROWS, type StationRow } from './seaStations';
+import { sharesCoast, sharesWater } from './shores';
 
 export interface Station extends Position {
   code: string;
@@ -13,8 +14,9 @@ export interface Sensor extends Station {
 
 export type Nearby<T> = T & { distanceM: number };
 
-/** Dokdo is this far from its nearest buoy. A station further away says nothing about a spot. */
-const REACH_M = 100_000;
+/** A station further away says nothing about a spot. Tides and temperature change more slowly along a coast. */
+const WAVE_REACH_M = 30_000;
+const REACH_M = 40_000;
 const SENSORS_TRIED = 3;
 
 const stationOf = ([code, name, lat, lng]: StationRow): Station => ({ code, name, lat, lng });
@@ -40,19 +42,27 @@ export function regionsOf(position: Position): { temperature: string; land: stri
   return { temperature: code, land: `${LAND_REGIONS[prefix] ?? prefix}0000` };
 }
 
-function withinReach<T extends Station>(position: Position, stations: readonly T[], count: number): Nearby<T>[] {
+function withinReach<T extends Station>(position: Position, stations: readonly T[], reachM: number): Nearby<T>[] {
   return stations
     .map((station) => ({ ...station, distanceM: Math.round(metresBetween(position, station)) }))
-    .filter(({ distanceM }) => distanceM <= REACH_M)
-    .sort((a, b) => a.distanceM - b.distanceM)
-    .slice(0, count);
+    .filter(({ distanceM }) => distanceM <= reachM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+}
+
+function onOwnCoast<T extends Station>(position: Position, stations: readonly T[]): Nearby<T>[] {
+  const nearby = withinReach(position, stations, REACH_M);
+  return nearby.filter((station) => sharesCoast(position, station) || sharesWater(position, station));
 }
 
 export function tideStationOf(position: Position): Nearby<Station> | undefined {
-  return withinReach(position, TIDE_STATIONS, 1)[0];
+  return onOwnCoast(position, TIDE_STATIONS)[0];
 }
 
-/** Nearest first. Any of them may be silent or lack the instrument. */
+/** Best first. Any of them may be silent or lack the instrument. Waves behind a peninsula are another sea's. */
 export function sensorsOf(position: Position, measure: 'waveM' | 'waterTempC'): Nearby<Sensor>[] {
-  return withinReach(position, measure === 'waveM' ? BUOYS : [...BUOYS, ...GAUGES], SENSORS_TRIED);
+  const sensors =
+    measure === 'waveM'
+      ? withinReach(position, BUOYS, WAVE_REACH_M).filter((buoy) => sharesWater(position, buoy))
+      : onOwnCoast(position, [...BUOYS, ...GAUGES]);
+  return sensors.slice(0, SENSORS_TRIED);
 }

@@ -6,24 +6,29 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { requireVisibleSpot } from '../spots/lookup';
 import { forgetPastCalls } from './allowance';
-import { FeedCache, type ReadFeed } from './feedCache';
+import { FeedCache, type Progress, type ReadFeed } from './feedCache';
 import { isoTime } from './issues';
 import { landWeather } from './landWeather';
 import { seaWeather } from './seaWeather';
 
-/** Without `source`, every block is empty. */
-async function reportFor(spot: Spot, source: ReadFeed | undefined, now: number): Promise<WeatherReport> {
-  let newest = 0;
-  const read: ReadFeed = async (feed) => {
-    const fetched = await source?.(feed);
-    newest = Math.max(newest, fetched?.fetchedAt ?? 0);
-    return fetched;
-  };
+/** Without a cache, every block is empty. */
+async function reportFor(spot: Spot, cache: FeedCache | undefined, clock: () => number): Promise<WeatherReport> {
+  const progress: Progress = { fetchedAt: null, pending: false, retryAt: null };
+  const read: ReadFeed = cache?.reader(progress) ?? (async () => undefined);
+  const now = clock();
   const [land, marine] = await Promise.all([
     landWeather(read, spot, now),
     spot.type === 'sea' ? seaWeather(read, spot, now) : null,
   ]);
-  return { spotId: spot.id, fetchedAt: newest > 0 ? isoTime(newest) : null, ...land, marine };
+  const { fetchedAt, pending, retryAt } = progress;
+  return {
+    spotId: spot.id,
+    fetchedAt: fetchedAt === null ? null : isoTime(fetchedAt),
+    pending,
+    retryAfterS: retryAt === null ? null : Math.max(1, Math.ceil((retryAt - clock()) / 1000)),
+    ...land,
+    marine,
+  };
 }
 
 export function weatherRoutes(api: Api, context: Context): void {
@@ -47,7 +52,7 @@ export function weatherRoutes(api: Api, context: Context): void {
     },
     async ({ params, viewer }) => {
       const spot = await requireVisibleSpot(context, viewer, params.id);
-      return reportFor(spot, cache?.reader(), context.now());
+      return reportFor(spot, cache, context.now);
     },
   );
 }

@@ -3,16 +3,16 @@ import { READING_LIFE_MS, type Marine, type StationNote } from '@waterspot/core/
 import type { ReadFeed } from './feedCache';
 import { isoTime } from './issues';
 import { sensorFeed, tideFeed, type Readings } from './khoaFeeds';
-import { sensorsOf, tideStationOf, type Nearby, type Station } from './places';
+import { sensorsOf, tideStationOf, type Nearby, type Sensor, type Station } from './places';
 
 function noteOf({ name, distanceM }: Nearby<Station>, moment: number): StationNote {
   return { name, distanceM, time: isoTime(moment) };
 }
 
 /** From the nearest station with a recent reading, or else the nearest with an old one. */
-async function nearestReading(read: ReadFeed, spot: Position, measure: keyof Readings, now: number) {
+async function nearestReading(read: ReadFeed, sensors: Nearby<Sensor>[], measure: keyof Readings, now: number) {
   let old: { value: number; station: StationNote } | undefined;
-  for (const sensor of sensorsOf(spot, measure)) {
+  for (const sensor of sensors) {
     const reading = (await read(sensorFeed(sensor, now)))?.value[measure];
     if (reading === undefined) continue;
     const found = { value: reading.value, station: noteOf(sensor, reading.at) };
@@ -24,9 +24,10 @@ async function nearestReading(read: ReadFeed, spot: Position, measure: keyof Rea
 
 export async function seaWeather(read: ReadFeed, spot: Position, now: number): Promise<Marine> {
   const station = tideStationOf(spot);
+  const [buoys, thermometers] = [sensorsOf(spot, 'waveM'), sensorsOf(spot, 'waterTempC')];
   const [wave, water, tides] = await Promise.all([
-    nearestReading(read, spot, 'waveM', now),
-    nearestReading(read, spot, 'waterTempC', now),
+    nearestReading(read, buoys, 'waveM', now),
+    nearestReading(read, thermometers, 'waterTempC', now),
     station && read(tideFeed(station, now)),
   ]);
   return {
@@ -36,5 +37,6 @@ export async function seaWeather(read: ReadFeed, spot: Position, now: number): P
     waterTempStation: water?.station ?? null,
     tides: tides?.value ?? [],
     tideStation: station && tides ? noteOf(station, tides.fetchedAt) : null,
+    noStation: { waves: buoys.length === 0, waterTemp: thermometers.length === 0, tides: station === undefined },
   };
 }
