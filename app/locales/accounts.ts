@@ -65,43 +65,6 @@ export const accounts = wording(
       confirm: 'Delete for good',
       done: 'Your account has been deleted.',
     },
-    credits: {
-      spots: {
-        title: 'Starter spots',
-        lines: {
-          kto: 'Beaches and valleys: Korea Tourism Organization (한국관광공사) TourAPI, August 2026.',
-          mois: 'Managed valley sites, depths, accident records and danger zones: Ministry of the Interior and Safety (행정안전부), 2025.',
-          khoa: 'Scuba areas: the skin-scuba index of the Korea Hydrographic and Oceanographic Agency (국립해양조사원). They mark where it forecasts, not where to enter the water.',
-          community:
-            'Diving pools and east-coast snorkeling: the public repositories pungdong/Pungdong-Backend, freediving-community/api-server and ygbsss-collab/snorky.',
-          model: 'The snorkeling tag on 15 well-known beaches is model-labelled: it comes from a language model.',
-        },
-      },
-      limits: {
-        title: 'What to keep in mind',
-        lines: {
-          unchecked:
-            'The starter facts were read from public copies of these sources. Nobody has checked them on site.',
-          play: 'Every beach and valley is tagged for water play by default. A pin does not mean that going in is allowed or safe.',
-          freedive: 'The starter spots have no open-water freediving site, only pools, until members add some.',
-          terms: "TourAPI's records are said to be free to reuse. The other spot sources' terms are not confirmed.",
-        },
-      },
-      map: {
-        title: 'Map',
-        lines: {
-          towns: 'Town names and positions: Korea Meteorological Administration (기상청), October 2025.',
-          coast: 'The coast on the web map: © OpenStreetMap contributors, under the Open Database License (ODbL).',
-        },
-      },
-      weather: {
-        title: 'Weather and sea',
-        lines: {
-          agencies:
-            'Korea Meteorological Administration (KMA) and Korea Hydrographic and Oceanographic Agency (KHOA), under the Korea Open Government License (KOGL) type 1.',
-        },
-      },
-    },
     errors: {
       invalid_token: 'The server could not confirm this sign-in.',
       provider_not_set_up: 'This way of signing in has not been set up. Try another one.',
@@ -177,39 +140,6 @@ export const accounts = wording(
         '재가입으로 채팅 금지나 이용 제한이 풀리지 않도록, 로그인 식별자를 알아볼 수 없게 바꾼 값을 30일 동안 보관해요.',
       confirm: '탈퇴하기',
       done: '탈퇴가 완료되었어요.',
-    },
-    credits: {
-      spots: {
-        title: '기본 장소',
-        lines: {
-          kto: '해수욕장과 계곡: 한국관광공사 TourAPI, 2026년 8월.',
-          mois: '물놀이 관리지역, 수심, 사고 이력, 위험구역: 행정안전부, 2025년.',
-          khoa: '스쿠버 해역: 국립해양조사원 스킨스쿠버 지수. 입수 지점이 아니라 예보 지점이에요.',
-          community:
-            '다이빙 풀과 동해안 스노클링: 공개 저장소 pungdong/Pungdong-Backend, freediving-community/api-server, ygbsss-collab/snorky.',
-          model: '잘 알려진 해변 15곳의 스노클링 표시는 언어 모델이 붙였어요.',
-        },
-      },
-      limits: {
-        title: '알아 둘 점',
-        lines: {
-          unchecked: '기본 장소 정보는 위 자료의 공개 사본에서 가져왔고, 현장에서 확인하지 않았어요.',
-          play: '모든 해변과 계곡에 물놀이 표시를 기본으로 붙였어요. 지도에 있다고 입수가 허용되거나 안전한 것은 아니에요.',
-          freedive: '기본 장소에는 야외에서 프리다이빙할 곳이 없어요. 회원이 등록하기 전까지는 다이빙 풀만 나와요.',
-          terms: 'TourAPI 자료는 이용 제한이 없다고 알려져 있어요. 나머지 장소 자료의 이용 조건은 확인하지 못했어요.',
-        },
-      },
-      map: {
-        title: '지도',
-        lines: {
-          towns: '시군구 이름과 위치: 기상청, 2025년 10월.',
-          coast: '웹 지도의 해안선: © OpenStreetMap contributors, Open Database License(ODbL).',
-        },
-      },
-      weather: {
-        title: '날씨와 바다',
-        lines: { agencies: '기상청, 국립해양조사원. 공공누리 제1유형(출처 표시)에 따라 이용해요.' },
-      },
     },
     errors: {
       invalid_token: '서버가 로그인 정보를 확인하지 못했어요.',

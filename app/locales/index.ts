@@ -6,6 +6,7 @@ import { alerts } from './alerts';
 import { board } from './board';
 import { chat } from './chat';
 import { common } from './common';
+import { credits } from './credits';
 import { edits } from './edits';
 import { map } from './map';
 import { markers } from './markers';
@@ -27,6 +28,7 @@ const WORDS = {
   board,
   chat,
   common,
+  credits,
   edits,
   map,
   markers,

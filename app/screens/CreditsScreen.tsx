@@ -5,18 +5,18 @@ import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 
-const SECTIONS = ['spots', 'limits', 'map', 'weather'] as const;
+const SECTIONS = ['spots', 'limits', 'zones', 'map', 'weather'] as const;
 
 export function CreditsScreen(): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation('credits');
   return (
     <Page>
       {SECTIONS.map((section) => (
         <View key={section} style={styles.section}>
           <Txt variant="heading" role="heading">
-            {t(`credits.${section}.title`)}
+            {t(`${section}.title`)}
           </Txt>
-          {Object.values(t(`credits.${section}.lines`, { returnObjects: true })).map((line) => (
+          {Object.values(t(`${section}.lines`, { returnObjects: true })).map((line) => (
             <Txt key={line}>{line}</Txt>
           ))}
         </View>
