@@ -104,7 +104,7 @@ test.each(['light', 'dark'] as const)('SOS and directions are accessible at 320 
 
 test('place names on the drawn map never overlap, and its source is credited', async () => {
   const page = await openPhone((await serverForTest({ starterSpots: true })).url);
-  await sees(page, '© OpenStreetMap contributors');
+  await sees(page, '© OpenStreetMap');
   for (let step = 0; step < 3; step++) {
     const boxes = await page
       .locator('.leaflet-placeNames-pane span')

@@ -1,17 +1,14 @@
+import type { Rect } from '@waterspot/core/map/rects';
 import type { Language } from '@waterspot/core/places/locality';
-import L from 'leaflet';
+import type L from 'leaflet';
+import { MARKERS_CHANGED, takenBoxes } from '../markerBoxes.web';
+import { arrangeNames, NAME_LINE, NAME_LOOKS, type ArrangedName } from './arrangeNames';
 import type { MapInks } from './inks';
-import { placeNames } from './placeNames';
+import type { PlaceName } from './placeNames';
 
 const PANE = 'placeNames';
-const LINE_HEIGHT = 16;
-const GAP = 4;
-/** A name steps this far to clear a pin or another name, or is left out. Under a pin it reads as a caption. */
-const NUDGES = [0, 10, -10, 20, 28];
-const PIN_REACH = L.point(17, 18);
-const SHIFT = { above: -11, below: 11 };
-const fontOf = (major: boolean) => `${major ? '600 13px' : '500 12px'}/${LINE_HEIGHT}px system-ui, sans-serif`;
-const around = (centre: L.Point, reach: L.Point) => L.bounds(centre.subtract(reach), centre.add(reach));
+/** Names out of view take their room too, so that a pan seldom swaps one name for another. */
+const BEYOND_VIEW = 0.5;
 
 /** Writes place names between the land and the pins, and returns their remover. */
 export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): () => void {
@@ -22,63 +19,56 @@ export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): ()
     zIndex: '250',
     pointerEvents: 'none',
     whiteSpace: 'nowrap',
-    color: inks.name,
-    textShadow: `0 0 2px ${inks.land}, 0 0 3px ${inks.land}`,
+    textAlign: 'center',
+    font: `12px/${NAME_LINE}px system-ui, sans-serif`,
   });
 
-  const ruler = document.createElement('canvas').getContext('2d')!;
-  const names = placeNames(language).map((name) => {
-    const element = document.createElement('span');
-    element.textContent = name.text;
-    element.style.position = 'absolute';
-    element.style.font = ruler.font = fontOf(name.major);
-    return { ...name, element, half: L.point(ruler.measureText(name.text).width / 2, LINE_HEIGHT / 2) };
-  });
-
-  function pinRooms(): L.Bounds[] {
-    const rooms: L.Bounds[] = [];
-    map.eachLayer((layer) => {
-      if (layer instanceof L.Marker) rooms.push(around(map.latLngToLayerPoint(layer.getLatLng()), PIN_REACH));
+  function write({ name, text }: ArrangedName): HTMLElement {
+    const { fontSize, fontWeight, ink } = NAME_LOOKS[name.kind];
+    const element = pane.appendChild(document.createElement('span'));
+    element.textContent = text;
+    Object.assign(element.style, {
+      position: 'absolute',
+      color: inks[ink],
+      fontSize: `${fontSize}px`,
+      fontWeight,
+      webkitTextStroke: `3px ${inks.halo}`,
+      paintOrder: 'stroke',
     });
-    return rooms;
+    return element;
   }
 
-  // Names out of view take their room too, so that a pan seldom swaps one name for another.
-  function arrange() {
-    const zoom = map.getZoom();
-    const view = map.getBounds().pad(0.75);
-    const taken = pinRooms();
-    const shown: HTMLElement[] = [];
-    for (const { lat, lng, fromZoom, untilZoom, side, element, half } of names) {
-      if (zoom < fromZoom || zoom >= untilZoom) continue;
-      const home = map.latLngToLayerPoint([lat, lng]).add([0, side ? SHIFT[side] : 0]);
-      const room = NUDGES.map((nudge) => around(home.add([0, nudge]), half.add([GAP, 0]))).find(
-        (tried) => !taken.some((other) => other.overlaps(tried)),
-      );
-      if (!room) continue;
-      taken.push(room.pad(0.1));
-      if (!view.contains([lat, lng])) continue;
-      const corner = room.getCenter().subtract(half).round();
-      element.style.left = `${corner.x}px`;
-      element.style.top = `${corner.y}px`;
-      shown.push(element);
+  let shown = new Map<PlaceName, HTMLElement>();
+
+  function arrange(): void {
+    const origin = map.getPixelOrigin();
+    const taken = takenBoxes(map).map((box): Rect => {
+      const [low, high] = [box.getTopLeft().add(origin), box.getBottomRight().add(origin)];
+      return { left: low.x, top: low.y, right: high.x, bottom: high.y };
+    });
+    const view = map.getBounds().pad(BEYOND_VIEW);
+    const box = { west: view.getWest(), south: view.getSouth(), east: view.getEast(), north: view.getNorth() };
+    const before = shown;
+    shown = new Map();
+    for (const arranged of arrangeNames(box, map.getZoom(), language, taken)) {
+      const { name, room } = arranged;
+      const element = before.get(name) ?? write(arranged);
+      before.delete(name);
+      shown.set(name, element);
+      Object.assign(element.style, {
+        left: `${Math.round(room.left - origin.x)}px`,
+        top: `${Math.round(room.top - origin.y)}px`,
+        width: `${Math.round(room.right - room.left)}px`,
+      });
     }
-    pane.replaceChildren(...shown);
+    for (const element of before.values()) element.remove();
   }
 
-  // Pins come and go by the dozen, so the names follow once a frame.
-  let frame = 0;
-  function arrangeSoon() {
-    cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(arrange);
-  }
-
-  const events = { zoom: arrange, moveend: arrangeSoon, layeradd: arrangeSoon, layerremove: arrangeSoon };
-  map.on(events);
+  const events = `zoom moveend ${MARKERS_CHANGED}`;
+  map.on(events, arrange);
   arrange();
   return () => {
-    map.off(events);
-    cancelAnimationFrame(frame);
+    map.off(events, arrange);
     pane.replaceChildren();
   };
 }

@@ -1,23 +1,25 @@
-import { nearestTo } from '@waterspot/core/geo/position';
-import { provinceLabel, townLabel, type Language } from '@waterspot/core/places/locality';
-import { TOWNS } from '@waterspot/core/places/towns';
+import type { Language } from '@waterspot/core/places/locality';
 import L from 'leaflet';
-import { CORNER, SPACE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
+import { townText } from '@/utils/words/spotWords';
 import type { MapInks } from './inks';
 
-/** The map's bottom edge runs under the sheet's rounded corners. */
-export const ABOVE_SHEET = `${CORNER.sheet + SPACE.hair}px`;
+/** From here in, a screen often holds no name. */
+const CAPTION_FROM_ZOOM = 12.5;
 
-/** From here in, a screen often holds no town's name. */
-const CAPTION_FROM_ZOOM = 11;
+const SCALE_AND_CREDIT_WIDTH = 176;
 
-/** A scale bar and, close in, the town nearest the middle of the map. Returns their remover. */
-export function addWhereabouts(map: L.Map, language: Language, inks: MapInks): () => void {
-  const scale = L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+/** A scale bar and, close in, the township at the middle of the map, if given a language. Returns their remover. */
+export function addWhereabouts(map: L.Map, language: Language | null, inks: MapInks): () => void {
+  const scale = L.control.scale({ imperial: false, maxWidth: 64 }).addTo(map);
   const box = scale.getContainer()!;
   box.setAttribute('aria-hidden', 'true');
   Object.assign(box.style, {
-    marginBottom: ABOVE_SHEET,
+    // One low row, under the buttons that float over the map.
+    display: 'flex',
+    alignItems: 'flex-end',
+    gap: `${SPACE.xs}px`,
+    marginBottom: `${SPACE.xs}px`,
     pointerEvents: 'none',
     color: inks.name,
     textShadow: `0 0 3px ${inks.land}`,
@@ -31,15 +33,20 @@ export function addWhereabouts(map: L.Map, language: Language, inks: MapInks): (
     borderWidth: '1px',
   });
   const caption = document.createElement('div');
-  box.prepend(caption);
+  Object.assign(caption.style, {
+    background: inks.halo,
+    fontSize: '11px',
+    whiteSpace: 'nowrap',
+    overflow: 'hidden',
+    textOverflow: 'ellipsis',
+  });
+  box.append(caption);
 
   function describe() {
     caption.hidden = map.getZoom() < CAPTION_FROM_ZOOM;
-    if (caption.hidden) return;
-    const { place: town, metres } = nearestTo(map.getCenter(), TOWNS)!;
-    const [province, name] = [provinceLabel(town.province, language), townLabel(town, language)];
-    const km = Math.max(1, Math.round(metres / 1000));
-    caption.textContent = language === 'ko' ? `${province} ${name}에서 약 ${km} km` : `About ${km} km from ${name}`;
+    if (caption.hidden || language === null) return;
+    caption.style.maxWidth = `${map.getSize().x - SCALE_AND_CREDIT_WIDTH}px`;
+    caption.textContent = townText(map.getCenter(), language);
   }
 
   map.on('moveend', describe);

@@ -6,6 +6,7 @@ import MapView, { type MapViewProps } from 'react-native-maps';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useScheme } from '@/hooks/ui/usePalette';
 import { useSteady } from '@/hooks/ui/useSteady';
+import { OfflineLand } from '../base/OfflineLand';
 import { MarkerTaps, toPosition } from './nativeMap';
 import type { HostProps } from './shapes';
 import { useNativeCamera } from './useNativeCamera';
@@ -61,7 +62,10 @@ export function Surface(props: HostProps): ReactElement {
       }}
       onLongPress={({ nativeEvent }) => onLongPress?.(toPosition(nativeEvent.coordinate))}
     >
-      <MarkerTaps value={markerTapped}>{children}</MarkerTaps>
+      <MarkerTaps value={markerTapped}>
+        <OfflineLand camera={props.camera} size={props.size} taken={props.taken} />
+        {children}
+      </MarkerTaps>
     </MapView>
   );
 }
