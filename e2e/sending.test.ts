@@ -72,6 +72,9 @@ test.each(EVERY_FORM.filter(([name]) => name !== 'review'))(
       expect((await site.member.get('/posts?mine=true')).body.items).toMatchObject([
         { title: second, mediaIds: [expect.any(String)] },
       ]);
+    } else if (name === 'comment') {
+      await button(page, 'Update').click();
+      await expect.poll(() => form.stored(site)).toEqual([second]);
     } else if (name === 'spot') {
       await button(page, 'Request these changes').click();
       await button(page, 'Open photo 1 of 1').waitFor();

@@ -43,6 +43,8 @@ export const board = wording(
       editing: 'Edit your comment',
       send: 'Send',
       sent: 'Your comment was added.',
+      amend: 'Update',
+      separate: 'It is a new one',
       signIn: 'Sign in to comment',
     },
     chooser: {
@@ -96,6 +98,8 @@ export const board = wording(
       editing: '댓글 수정',
       send: '등록',
       sent: '댓글을 남겼어요.',
+      amend: '수정',
+      separate: '새 댓글로 쓰기',
       signIn: '로그인하고 댓글 쓰기',
     },
     chooser: {

@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement {
-  const { t } = useTranslation(['board', 'common']);
+  const { t } = useTranslation(['board', 'common', 'sending']);
   const draft = useDraftForm({
     name: editing ? `comment/edit/${editing.id}` : `comment/new/${postId}`,
     schema: commentFormSchema,
@@ -37,6 +37,7 @@ export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement 
       if (!editing) notify(t('comments.sent'));
     },
     onLeave: onEditEnd,
+    amend: { label: t('comments.amend'), send: (id, { body }) => sendCommentChange(id, body) },
   });
   const {
     field: { value, onChange },
@@ -49,6 +50,15 @@ export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement 
     draft.discard();
     onEditEnd();
   };
+  const { arrived } = draft;
+  const note = (): ReactElement => {
+    if (error?.message !== undefined) return <FormNote tone="danger" text={error.message} />;
+    if (!arrived || busy || draft.failure) return <DraftNote draft={draft} />;
+    // The box may by now hold another comment altogether.
+    const separate = { label: t('comments.separate'), onPress: arrived.separate };
+    return <FormNote tone="ink" text={t('sending:changesWaiting')} action={separate} />;
+  };
+  const action = arrived?.amendLabel ?? t(editing ? 'composer.save' : 'comments.send');
   return (
     <>
       {editing && (
@@ -57,7 +67,7 @@ export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement 
           <Button kind="plain" label={t('common:cancel')} disabled={busy} onPress={cancel} />
         </View>
       )}
-      {error?.message === undefined ? <DraftNote draft={draft} /> : <FormNote tone="danger" text={error.message} />}
+      {note()}
       <View style={styles.box}>
         <Input
           label={label}
@@ -70,7 +80,7 @@ export function CommentBox({ postId, editing, onEditEnd }: Props): ReactElement 
           invalid={error !== undefined}
           style={styles.input}
         />
-        <Button label={t(editing ? 'composer.save' : 'comments.send')} busy={busy} onPress={draft.submit} />
+        <Button label={action} busy={busy} onPress={draft.submit} />
       </View>
     </>
   );

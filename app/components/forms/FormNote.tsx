@@ -15,7 +15,7 @@ interface Props {
 export function FormNote({ text, tone = 'muted', action }: Props): ReactElement {
   return (
     <View style={styles.note}>
-      <Txt variant="caption" tone={tone} aria-live="polite" style={styles.text}>
+      <Txt variant="caption" tone={tone} role={tone === 'danger' ? 'alert' : undefined} style={styles.text}>
         {text}
       </Txt>
       {action && <Button kind="plain" {...action} />}

@@ -45,6 +45,7 @@ async function tryOnce(
   lock: () => void,
 ): Promise<void> {
   const key = draftKey(name);
+  const writeKey = readFormDraft(name)?.writeKey;
   const goOn = (): void => {
     if (watch.signal.aborted) throw new ApiFailure('cancelled');
   };
@@ -58,7 +59,8 @@ async function tryOnce(
   lock();
 
   const earlier = readFormDraft(name);
-  if (earlier === undefined) return;
+  // News of an earlier try may have come in meanwhile.
+  if (earlier === undefined || earlier.writeKey !== writeKey) return;
   // Saved before the request leaves, since the app may not live to see the reply.
   const draft = amendFormDraft(name, replaces ? {} : { unanswered: { content: contentOf(name), at: Date.now() } });
   try {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDrafts } from '@/stores/drafts';
-import { dropFormDraft, readFormDraft, type FormDraft } from '@/stores/formDrafts';
+import { amendFormDraft, contentOf, dropFormDraft, readFormDraft, type FormDraft } from '@/stores/formDrafts';
 import { failureOf, forgetFailure, isSending, isWatched, onSent } from '@/stores/sends';
 import { changesFrom } from '@/utils/draftChanges';
 import { refreshWritten } from './arrival';
@@ -38,10 +38,10 @@ interface Options<Values extends FieldValues, Checked extends FieldValues, Resul
 export interface DraftState extends SendState {
   submit: () => void;
   discard: () => void;
-  /** Set while the form shows a draft that it was opened with. */
+  /** Set when the form opens with a draft, until the member goes on with it. */
   restored: { savedAt: number | undefined } | null;
   /** Set when an earlier try has arrived, without the changes since. */
-  arrived: { amendLabel: string | undefined } | null;
+  arrived: { amendLabel: string | undefined; separate: () => void } | null;
   kept: boolean;
   /** Counts the times that the form was emptied. */
   round: number;
@@ -59,12 +59,20 @@ export function useDraftForm<
 >(options: Options<Values, Checked, Result>): DraftForm<Values, Checked> {
   const { name, defaults, attachments, replaces, send, onDone, onLeave, amend } = options;
   const state = useSend(name);
-  // A refusal was of other values, but a send that was cut off is still to be tried again.
-  const { form, save, reload } = useDraftValues(options, () => isRefusal(failureOf(name)) && forgetFailure(name));
   const [round, setRound] = useState(0);
   const [restored, setRestored] = useState(() => {
-    const differs = Object.keys(changesFrom(defaults, form.getValues()).changed).length > 0 || attachments?.changed;
-    return differs && !isSending(name) ? { savedAt: readFormDraft(name)?.savedAt } : null;
+    const draft = readFormDraft(name);
+    const { changed } = changesFrom(defaults, draft?.changed ?? {});
+    const differs = Object.keys(changed).length > 0 || attachments?.changed;
+    return differs && !isSending(name) ? { savedAt: draft?.savedAt } : null;
+  });
+  const separate = (): void => void amendFormDraft(name, { arrivedId: undefined });
+  const { form, save, reload } = useDraftValues(options, (byMember) => {
+    // A refusal was of other values, but a send that was cut off is still to be tried again.
+    if (isRefusal(failureOf(name))) forgetFailure(name);
+    // What is written into an emptied form is something new.
+    if (contentOf(name) === '') separate();
+    if (byMember) setRestored(null);
   });
   const arrivedId = useDrafts(() => readFormDraft(name)?.arrivedId);
   const kept = useDrafts(() => readFormDraft(name) !== undefined);
@@ -109,7 +117,7 @@ export function useDraftForm<
     ...state,
     form,
     restored,
-    arrived: arrivedId === undefined ? null : { amendLabel: amend?.label },
+    arrived: arrivedId === undefined ? null : { amendLabel: amend?.label, separate },
     kept,
     round,
     submit: () => void form.handleSubmit(start)(),

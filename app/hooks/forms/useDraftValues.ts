@@ -27,7 +27,7 @@ interface DraftValues<Values extends FieldValues, Checked extends FieldValues> {
 /** A form's fields, saved as they are typed. */
 export function useDraftValues<Values extends FieldValues, Checked extends FieldValues>(
   { name, schema, defaults, lifeMs }: ValueOptions<Values, Checked>,
-  onChange: () => void,
+  onChange: (byMember: boolean) => void,
 ): DraftValues<Values, Checked> {
   const saved = (): FieldValues => withChanges(defaults, readFormDraft(name) ?? { changed: {} });
   const [defaultValues] = useState(() => saved() as DefaultValues<Values>);
@@ -48,12 +48,16 @@ export function useDraftValues<Values extends FieldValues, Checked extends Field
     form.reset(Object.fromEntries([...blanks, ...filled]) as Values);
   };
 
-  const noteChange = useEffectEvent(() => {
+  const noteChange = useEffectEvent((byMember: boolean) => {
     save();
-    onChange();
+    onChange(byMember);
   });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ name: field }) => field && noteChange() }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name: field, type }) => field && noteChange(type === 'change'),
+      }),
     [form],
   );
 
