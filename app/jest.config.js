@@ -11,6 +11,8 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@waterspot/core/(.*)$': '<rootDir>/../core/src/$1',
+    // Its ES module ends in .mjs, which the preset does not compile.
+    '^emoji-regex$': require.resolve('emoji-regex'),
     '\\.css$': '<rootDir>/test/support/stylesheet.ts',
   },
   transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${ALSO_TRANSFORMED.join('|')}|`), ...otherUntransformed],

@@ -62,7 +62,7 @@ test('Acceptance 9: Edit review', async () => {
   // Someone else's change while the form is open must not be undone.
   await server.updateSpot(spot!.id, { hazards: 'Strong current' });
   await depth.fill('5');
-  await button(page, 'Try again').click();
+  await button(page, 'Submit request').click();
   await sees(page, /Request sent/);
 
   const desk = await openConsole(server.url, await addMember(server, { role: 'operator' }), 'Edit requests');
