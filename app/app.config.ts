@@ -9,6 +9,7 @@ const ENGLISH = {
   name: 'Water Play Spot Map',
   location: 'Your location sorts spots by distance, places a spot that you add, and fills in an SOS text.',
   camera: 'The camera takes the photos and videos that you attach to spots, reviews and posts.',
+  // Never shown, since the system's picker needs no permission, but the App Store asks for it.
   photos: 'Choose photos and videos to attach to spots, reviews and posts.',
   microphone: 'The microphone records the sound of the videos that you take.',
 };
@@ -96,7 +97,11 @@ const config: ExpoConfig = {
     ['./plugins/withStorageRoom.ts', 256],
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: kakaoAppKey ? ['https://devrepo.kakao.com/nexus/content/groups/public/'] : [] } },
+      {
+        // An app built with the iOS 27 SDK is closed at launch without it.
+        ios: { enableSceneSupport: true },
+        android: { extraMavenRepos: kakaoAppKey ? ['https://devrepo.kakao.com/nexus/content/groups/public/'] : [] },
+      },
     ],
     [
       'expo-splash-screen',

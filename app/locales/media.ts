@@ -23,7 +23,6 @@ export const media = wording(
     notShown: 'This could not be loaded. It may have been removed, or you may be offline.',
     problem: {
       cameraDenied: 'The camera is not allowed. Allow it in Settings to take photos and videos.',
-      libraryDenied: 'Your photos are not allowed. Allow them in Settings to choose from your library.',
       tooMany: 'Some were left out. {{allowed}}',
       tooLong: 'That video is too long. Choose one of {{seconds}} seconds or less.',
       noLength:
@@ -65,7 +64,6 @@ export const media = wording(
     notShown: '불러오지 못했어요. 삭제되었거나 오프라인 상태일 수 있어요.',
     problem: {
       cameraDenied: '카메라 권한이 꺼져 있어요. 설정에서 허용하면 촬영할 수 있어요.',
-      libraryDenied: '사진 권한이 꺼져 있어요. 설정에서 허용하면 앨범에서 고를 수 있어요.',
       tooMany: '일부는 첨부하지 못했어요. {{allowed}}',
       tooLong: '영상이 너무 길어요. {{seconds}}초 이하인 영상을 골라 주세요.',
       noLength: '영상 길이를 읽지 못했어요. 이 기기에서 재생되는 {{seconds}}초 이하 영상을 골라 주세요.',

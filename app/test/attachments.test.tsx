@@ -128,12 +128,19 @@ test("the copies go with their file, and with their member's drafts", async () =
   expect(mockKept.size).toBe(0);
 });
 
-test.each(['Choose from library', 'Take a photo'])('a denied permission offers the settings: %s', async (source) => {
+test('the library opens without a permission, which would also stop iOS from converting videos', async () => {
+  permit(false);
+  await picked([]);
+  expect(picker.launchImageLibraryAsync).toHaveBeenCalled();
+  expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a denied camera offers the settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const Form = () => <MediaField attachments={useAttachments('draft', MEDIA_RULES.spot)} />;
   permit(false);
   render(<Form />);
-  fireEvent.press(screen.getByRole('button', { name: source }));
+  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }, { timeout: 20_000 }));
   expect(openSettings).toHaveBeenCalled();
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();

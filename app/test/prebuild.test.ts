@@ -51,7 +51,7 @@ beforeAll(async () => {
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 describe.each(['none', 'all'])('with %s of the keys', (keys) => {
-  test('iOS asks for four permissions, each with a reason in English and Korean', () => {
+  test('iOS declares four permissions, each with a reason in English and Korean', () => {
     const { plist, read } = built[keys];
     const asked = plist.match(/NS\w+UsageDescription/g).sort();
     expect(asked).toEqual([
@@ -90,6 +90,13 @@ describe.each(['none', 'all'])('with %s of the keys', (keys) => {
     expect(manifest).toContain('android:screenOrientation="portrait"');
     expect(plist).toContain('EXDefaultScreenOrientationMask</key><string>UIInterfaceOrientationMaskPortrait<');
     expect(plist.match(/UISupportedInterfaceOrientations<.*?<\/array>/)[0]).toContain('LandscapeLeft');
+  });
+
+  test('iOS starts in a scene, as the iOS 27 SDK demands', () => {
+    const { plist, read } = built[keys];
+    expect(plist).toMatch(/UIApplicationSceneManifest.*UISceneDelegateClassName/s);
+    expect(read(`${IOS}/AppDelegate.swift`)).toContain('ExpoReactNativeFactoryProvider');
+    expect(read(`${IOS}/AppDelegate.swift`)).not.toContain('UIWindow(frame');
   });
 
   test('there is room for the catalogue, and Apple sign-in is on', () => {

@@ -50,7 +50,7 @@ export function MediaSources({ attachments, onPicked }: Props): ReactElement {
             tone="accent"
             icon="alert-circle-outline"
             text={problemText(problem, rule)}
-            action={problem.endsWith('Denied') ? settings : undefined}
+            action={problem === 'cameraDenied' ? settings : undefined}
           />
         </View>
       ))}

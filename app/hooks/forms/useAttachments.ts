@@ -61,7 +61,7 @@ export function useAttachments(draftName: string, rule: MediaRule, initialIds = 
 
   const pickAndAttach = async (source: Source): Promise<Problem[]> => {
     const assets = await pickFrom(source, rule, heldKinds());
-    if (assets === 'denied') return [source === 'library' ? 'libraryDenied' : 'cameraDenied'];
+    if (assets === 'denied') return ['cameraDenied'];
     setPreparing(true);
     const attaching = attachAll(assets).finally(() => setPreparing(false));
     preparation.current = attaching;

@@ -21,7 +21,7 @@ export async function pickFrom(
     const options = { mediaTypes: [PICKER_TYPE[source]], videoMaxDuration: MEDIA_LIMITS.videoSeconds };
     return (await Picker.launchCameraAsync(options)).assets ?? [];
   }
-  if (!(await Picker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+  // The system's picker needs no permission. With one, iOS would hand over a video without converting it.
   const room = (rule.mixed ? rule.photo + rule.video : Math.max(rule.photo, rule.video)) - held.length;
   const { assets } = await Picker.launchImageLibraryAsync({
     mediaTypes: kindsWithRoom(rule, held).map((kind) => PICKER_TYPE[kind]),

@@ -4,8 +4,7 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 /** Why something that was picked is not attached. Each is worded under `problem` in the media locale. */
-export type Problem =
-  'cameraDenied' | 'libraryDenied' | 'tooMany' | 'tooLong' | 'noLength' | 'tooLarge' | 'unreadable' | 'notSaved';
+export type Problem = 'cameraDenied' | 'tooMany' | 'tooLong' | 'noLength' | 'tooLarge' | 'unreadable' | 'notSaved';
 
 export const kindOf = ({ type }: ImagePickerAsset): MediaKind => (type === 'video' ? 'video' : 'photo');
 
