@@ -1,7 +1,7 @@
 const preset = require('jest-expo/jest-preset');
 
 // These ship only as ES modules.
-const ALSO_TRANSFORMED = ['supercluster', 'kdbush', '@gorhom'];
+const ALSO_TRANSFORMED = ['supercluster', 'kdbush', '@gorhom', 'emoji-regex'];
 const [untransformed, ...otherUntransformed] = preset.transformIgnorePatterns;
 
 module.exports = {
@@ -11,10 +11,10 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@waterspot/core/(.*)$': '<rootDir>/../core/src/$1',
-    // Its ES module ends in .mjs, which the preset does not compile.
-    '^emoji-regex$': require.resolve('emoji-regex'),
     '\\.css$': '<rootDir>/test/support/stylesheet.ts',
   },
+  // The preset leaves .mjs files out.
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${ALSO_TRANSFORMED.join('|')}|`), ...otherUntransformed],
   // A test that is first to load a screen also pays for compiling it.
   testTimeout: 120_000,
