@@ -1,6 +1,7 @@
 import { seoulClock } from '@waterspot/core/seoulTime';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
+import { startSession } from '../server/src/accounts/sessions';
 import { grantOperator } from '../server/src/accounts/users';
 import { addMember } from '../server/test/support/members';
 import type { TestServer } from '../server/test/support/server';
@@ -151,7 +152,35 @@ it('shows a new role, keeps the session offline, and signs out', async () => {
   await button(page, 'Sign In').waitFor();
 });
 
-it("deletes the account and the phone's personal data", async () => {
+it('tells the server of an offline sign-out after a restart, and signs out everywhere', async () => {
+  const server = await serverForTest();
+  const member = await addMember(server);
+  const another = async () => ({ ...member, token: await startSession(server.context.db, member.id, Date.now()) });
+  const [page, tablet] = [
+    await openPhoneAs(server.url, member, { path: '/my' }),
+    await openPhoneAs(server.url, await another(), { path: '/my' }),
+  ];
+  await another();
+  await button(page, 'Settings').click();
+  server.faults.offline();
+  await button(page, 'Sign out').click();
+  await sees(page, 'Signed out');
+  await page.goto('/my');
+  await button(page, 'Sign In').waitFor();
+  expect(await rowsOf(server, 'sessions')).toHaveLength(3);
+  server.faults.clear();
+  await expect.poll(() => rowsOf(server, 'sessions'), { timeout: 30_000 }).toHaveLength(2);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.token);
+
+  await tablet.reload();
+  await button(tablet, 'Settings').click();
+  await button(tablet, 'Sign out everywhere').click();
+  await button(tablet, 'Sign out of all').click();
+  await sees(tablet, 'Signed out everywhere');
+  expect(await rowsOf(server, 'sessions')).toEqual([]);
+});
+
+it.each(['comes', 'is lost'])("deletes the account and the phone's personal data when the reply %s", async (reply) => {
   const server = await serverForTest();
   const member = await addMember(server);
   const page = await openPhoneAs(server.url, member, { path: '/my' });
@@ -168,7 +197,10 @@ it("deletes the account and the phone's personal data", async () => {
   await button(page, 'Settings').click();
   await button(page, 'Delete account').click();
   await sees(page, 'kept for 30 days');
+  if (reply === 'is lost') server.faults.loseReplies('/me');
   await button(page, 'Delete for good').click();
+  if (reply === 'is lost') await sees(page, 'the account may already be deleted');
+  server.faults.clear();
   await sees(page, 'Your account has been deleted.');
   expect(await rowsOf(server, 'users')).toMatchObject([{ deleted: 1, nickname: null }]);
   await expect

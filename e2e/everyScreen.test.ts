@@ -114,13 +114,17 @@ describe.each(LOOKS)('every screen, $name', ({ name, language, colorScheme, view
     for (const screen of ['Favorites', 'MySpots', 'MyReservations', 'MyEdits'] as const)
       await visit(screens[screen], screen, /달빛소/);
     await visit(screens.MyPosts, 'MyPosts', '주말 시야');
+    await visit(screens.MyReviews, 'MyReviews');
+    await visit(screens.MyComments, 'MyComments');
     await visit(screens.Blocks, 'Blocks', '광고쟁이');
 
     const tools = moderation[language].console.tabs;
-    await press(screens.Console);
+    await press(new RegExp(`^${screens.Console}`));
     await check('Console', '직접 재');
     await tab(page, tools.queue).click();
     await check('Console-queue', 'Cheap fins');
+    await tab(page, tools.suspended).click();
+    await check('Console-suspended');
     await tab(page, tools.badges).click();
     await check('Console-badges');
     await press(back);

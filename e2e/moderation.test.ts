@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { addComment, addPost } from '../server/test/support/board';
 import { uploadPhoto } from '../server/test/support/media';
 import { addMember } from '../server/test/support/members';
-import { reportByMany } from '../server/test/support/moderation';
+import { report, reportByMany } from '../server/test/support/moderation';
+import { publishSpot } from '../server/test/support/people';
 import { cards } from './support/map';
 import { openPhoneAs } from './support/members';
 import { accessFaults, button, openPhone, screenshot, sees, serverForTest, tab } from './support/phone';
@@ -15,7 +16,7 @@ async function looksRight(page: Page, name: string) {
 
 async function openConsole(url: string, operator: Awaited<ReturnType<typeof addMember>>, tool: string) {
   const page = await openPhoneAs(url, operator, { path: '/my' });
-  await button(page, 'Operator Console').click();
+  await button(page, /^Operator Console/).click();
   await tab(page, tool).click();
   return page;
 }
@@ -93,6 +94,7 @@ test('blocking hides a member’s words, and unblocking brings them back', async
   await button(page, /Any tips/).click();
   await button(page, 'More about this comment').click();
   await button(page, 'Block user').click();
+  await sees(page, 'Block pest?');
   await looksRight(page, 'block');
   await button(page, 'Block').click();
   await sees(page, 'No comments yet');
@@ -136,7 +138,7 @@ test('an operator restores one item, removes another and unmutes a member', asyn
   for (const { id } of [fair, foul]) await reportByMany(server, { type: 'post', id });
   await reportByMany(server, { type: 'user', id: author.id });
 
-  const page = await openConsole(server.url, await addMember(server, { role: 'operator' }), 'Hidden queue');
+  const page = await openConsole(server.url, await addMember(server, { role: 'operator' }), 'Reports');
   await sees(page, 'Spam or advertising × 5');
   await looksRight(page, 'queue');
   await button(page, 'Restore').first().click();
@@ -145,8 +147,100 @@ test('an operator restores one item, removes another and unmutes a member', asyn
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await page.getByText('A foul post').waitFor({ state: 'detached' });
   await button(page, 'Unmute').click();
-  await sees(page, 'Nothing is hidden');
+  await sees(page, 'Nothing is reported');
   expect((await server.get('/posts')).body.items).toMatchObject([{ title: 'A fair post' }]);
+});
+
+test('an operator sees a first report as it was made, and a double tap decides one item', async () => {
+  const server = await serverForTest();
+  const [author, reader] = [await addMember(server), await addMember(server)];
+  const operator = await addMember(server, { role: 'operator' });
+  for (const body of ['Dive head first', 'Dive at night']) {
+    const { id } = await addPost(author, { body });
+    await report(reader, { type: 'post', id }, 'danger');
+    await author.patch(`/posts/${id}`, { body: 'Take care' });
+  }
+  const page = await openPhoneAs(server.url, operator, { path: '/my' });
+  await button(page, 'Operator Console, Reported: 2 · Edit requests: 0').click();
+  await tab(page, 'Reports').click();
+  await sees(page, 'When it was reported');
+  await sees(page, 'Dive head first');
+  await looksRight(page, 'rewritten');
+
+  // The second tap comes the moment that the next item is under the finger.
+  await page.evaluate(`new MutationObserver((_, observer) => {
+    if (document.body.textContent.includes('Dive head first')) return;
+    observer.disconnect();
+    document.querySelector('[aria-label="Dismiss reports"]').click();
+  }).observe(document.body, { childList: true, subtree: true })`);
+  await button(page, 'Dismiss reports').first().click();
+  await page.getByText('Dive head first').waitFor({ state: 'detached' });
+  await button(page, 'Dismiss reports').click({ trial: true });
+  expect((await operator.get('/operator/queue')).body.items).toHaveLength(1);
+});
+
+test('an operator removes an unreported post, suspends a spot’s author, and undoes that', async () => {
+  const server = await serverForTest();
+  const spammer = await addMember(server, { nickname: 'spammer' });
+  const { body: spot } = await publishSpot(spammer);
+  await addPost(spammer, { title: 'Cheap fins' });
+  const page = await openPhoneAs(server.url, await addMember(server, { role: 'operator' }), { path: '/board' });
+  await button(page, /Cheap fins/).click();
+  await button(page, 'More about this post').click();
+  await button(page, 'Remove').click();
+  await sees(page, 'Remove this for good?');
+  await button(page, 'Remove').click();
+  await button(page, 'Go to the board').waitFor();
+
+  await page.goto(`/spot/${spot.id}`);
+  await button(page, 'More about this spot').click();
+  await button(page, 'Suspend author, spammer').click();
+  await sees(page, 'Suspend spammer?');
+  await button(page, 'Suspend').click();
+  await sees(page, 'Suspended. Their items are hidden.');
+  expect((await server.get('/spots')).body.spots).toEqual([]);
+  await sees(await openPhoneAs(server.url, spammer, { path: '/my' }), 'An operator has suspended your account');
+
+  await page.goto('/my');
+  await button(page, /^Operator Console/).click();
+  await tab(page, 'Suspended').click();
+  await sees(page, 'Items taken down: 1');
+  await looksRight(page, 'suspended');
+  await button(page, 'Lift suspension').click();
+  await sees(page, 'Nobody is suspended');
+  expect((await server.get('/spots')).body.spots).toHaveLength(1);
+});
+
+test('a member takes back their spot, review and comment', async () => {
+  const server = await serverForTest();
+  const member = await addMember(server);
+  const { body: spot } = await publishSpot(member);
+  await member.put(`/spots/${spot.id}/reviews/mine`, { stars: 4, text: 'Cold and clear' });
+  await addComment(member, (await addPost(await addMember(server))).id, 'See you there');
+  const page = await openPhoneAs(server.url, member, { path: '/my' });
+  for (const [kind, text] of [
+    ['review', 'Cold and clear'],
+    ['comment', 'See you there'],
+  ]) {
+    await button(page, `My ${kind}s`).click();
+    await sees(page, text);
+    await looksRight(page, kind);
+    await button(page, `More about this ${kind}`).click();
+    await button(page, 'Delete').click();
+    await sees(page, 'Delete this?');
+    await button(page, 'Delete').click();
+    await sees(page, `No ${kind}s yet`);
+    await button(page, 'Back').click();
+  }
+
+  await page.goto(`/spot/${spot.id}`);
+  await button(page, 'More about this spot').click();
+  await button(page, 'Withdraw my spot').waitFor();
+  expect(await button(page, 'Report spot').count()).toBe(0);
+  await button(page, 'Withdraw my spot').click();
+  await button(page, 'Withdraw').click();
+  await sees(page, 'Your spot was withdrawn.');
+  await button(page, 'More about this spot').waitFor({ state: 'detached' });
 });
 
 test('a badge reaches another phone’s map at its next poll', async () => {
@@ -178,10 +272,10 @@ test('the console fits a narrow, dark phone in Korean', async () => {
 
   const look = { locale: 'ko-KR', colorScheme: 'dark', viewport: { width: 320, height: 640 } } as const;
   const page = await openPhoneAs(server.url, operator, { path: '/my', ...look });
-  await button(page, '운영자 콘솔').click();
+  await button(page, /^운영자 콘솔/).click();
   await sees(page, '현재: 4m');
   await looksRight(page, 'pending-ko');
-  await tab(page, '숨김 목록').click();
+  await tab(page, '신고').click();
   await sees(page, '스팸·광고 × 5');
   await looksRight(page, 'queue-ko');
 });

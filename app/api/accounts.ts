@@ -42,6 +42,10 @@ export async function sendSignOut(token: string): Promise<void> {
   await http.post('/auth/logout', {}, withToken(token));
 }
 
-export async function eraseAccount(): Promise<void> {
-  await http.delete('/me');
+export async function sendSignOutEverywhere(token: string): Promise<void> {
+  await http.delete('/me/sessions', withToken(token));
+}
+
+export async function eraseAccount(token: string): Promise<void> {
+  await http.delete('/me', withToken(token));
 }

@@ -30,14 +30,14 @@ export const http = axios.create({
 });
 
 let authorization: string | null = null;
-const unauthorizedListeners = new Set<() => void>();
+const unauthorizedListeners = new Set<(code: string) => void>();
 
 export function setBearer(token: string | null): void {
   authorization = token === null ? null : `Bearer ${token}`;
 }
 
-/** Calls `listener` when the server refuses the current token with a 401. Returns a function that stops it. */
-export function onUnauthorized(listener: () => void): () => void {
+/** Calls `listener` with the code when the server refuses the current token with a 401. Returns a function that stops it. */
+export function onUnauthorized(listener: (code: string) => void): () => void {
   unauthorizedListeners.add(listener);
   return () => void unauthorizedListeners.delete(listener);
 }
@@ -59,7 +59,7 @@ function refusal({ data, status, headers, config }: AxiosResponse<unknown>): Api
   noteReachable(true);
   // A late 401 for an earlier token must not end the session that replaced it.
   if (status === 401 && authorization !== null && config.headers.Authorization === authorization) {
-    unauthorizedListeners.forEach((listener) => listener());
+    unauthorizedListeners.forEach((listener) => listener(data.code));
   }
   return new ApiFailure(data.code, status, retryAfterS, data.message);
 }

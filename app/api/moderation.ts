@@ -1,6 +1,8 @@
+import type { Target } from '@waterspot/core/content/authored';
 import type { Block } from '@waterspot/core/moderation/blocks';
-import type { QueueEntry, Verdict } from '@waterspot/core/moderation/queue';
+import type { Backlog, Decision, Inspected, QueueEntry } from '@waterspot/core/moderation/queue';
 import type { ReportInput } from '@waterspot/core/moderation/reports';
+import type { Suspension } from '@waterspot/core/moderation/suspensions';
 import type { Paged } from '@waterspot/core/paging';
 import { http } from './http';
 
@@ -24,8 +26,28 @@ export async function fetchQueue(cursor?: string): Promise<Paged<QueueEntry>> {
   return (await http.get<Paged<QueueEntry>>('/operator/queue', { params: { cursor } })).data;
 }
 
-export async function sendVerdict({ targetType, targetId }: QueueEntry, verdict: Verdict): Promise<void> {
-  await http.post(`/operator/queue/${targetType}/${encodeURIComponent(targetId)}`, { verdict });
+export async function fetchBacklog(): Promise<Backlog> {
+  return (await http.get<Backlog>('/operator/backlog')).data;
+}
+
+export async function fetchInspected({ type, id }: Target): Promise<Inspected> {
+  return (await http.get<Inspected>(`/operator/items/${type}/${encodeURIComponent(id)}`)).data;
+}
+
+export async function sendVerdict({ type, id }: Target, decision: Decision): Promise<void> {
+  await http.post(`/operator/queue/${type}/${encodeURIComponent(id)}`, decision);
+}
+
+export async function fetchSuspensions(cursor?: string): Promise<Paged<Suspension>> {
+  return (await http.get<Paged<Suspension>>('/operator/suspensions', { params: { cursor } })).data;
+}
+
+export async function suspendAuthor({ type, id }: Target): Promise<void> {
+  await http.post('/operator/suspensions', { targetType: type, targetId: id });
+}
+
+export async function liftSuspension(id: string): Promise<void> {
+  await http.delete(`/operator/suspensions/${encodeURIComponent(id)}`);
 }
 
 export async function sendBadge(spotId: string, verified: boolean): Promise<void> {

@@ -29,6 +29,8 @@ export type StackRoutes = {
   MyReservations: undefined;
   MyEdits: undefined;
   MyPosts: undefined;
+  MyReviews: undefined;
+  MyComments: undefined;
   Blocks: undefined;
   Console: undefined;
 };

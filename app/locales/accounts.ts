@@ -53,19 +53,43 @@ export const accounts = wording(
       signOut: 'Sign out',
       signedOut: 'Signed out',
     },
+    everywhere: {
+      row: 'Sign out everywhere',
+      title: 'Sign out everywhere?',
+      text: 'You will be signed out on every phone and browser, this one too.',
+      confirm: 'Sign out of all',
+      done: 'Signed out everywhere',
+    },
+    writings: {
+      review: {
+        none: 'No reviews yet',
+        noneHint: 'Open a spot and choose Reviews to write one.',
+        unseen: 'A spot that is not on the map now',
+      },
+      comment: {
+        none: 'No comments yet',
+        noneHint: 'Open a post on the board to comment on it.',
+        unseen: 'A post that you cannot see now',
+      },
+    },
     leave: {
       row: 'Delete account',
       title: 'Delete your account?',
       erased:
         'This erases your nickname, birth year, favorites, reservations, likes, open reports and blocks, and the drafts and searches on this phone. It cannot be undone.',
       stays:
-        'Your spots stay on the map. Your reviews, posts, comments and messages stay under "deleted user", so delete first any review, post or comment that should go.',
+        'Your spots and their files stay on the map. Your reviews, posts, comments and messages stay under "deleted user". My lists your spots, posts, reviews and comments, so that you can first take back any that should go.',
       remembered:
-        'A scrambled form of your sign-in id is kept for 30 days, only so that signing up again does not reset a mute or a limit.',
+        'A scrambled form of your sign-in id is kept for 30 days, or while you are suspended, only so that signing up again does not reset a mute, a suspension or a limit.',
       confirm: 'Delete for good',
       done: 'Your account has been deleted.',
     },
     errors: {
+      suspended:
+        'An operator has suspended your account. You can read, but not write, and others do not see what you wrote.',
+      account_deleted: 'Your account has been deleted.',
+      deletion_unknown:
+        'No answer came, so the account may already be deleted. The app will tell you when it reaches the server, or you can try again.',
       invalid_token: 'The server could not confirm this sign-in.',
       provider_not_set_up: 'This way of signing in has not been set up. Try another one.',
       provider_unreachable: 'The server could not reach the sign-in provider. Try again in a moment.',
@@ -129,19 +153,41 @@ export const accounts = wording(
       signOut: '로그아웃',
       signedOut: '로그아웃했어요',
     },
+    everywhere: {
+      row: '모든 기기에서 로그아웃',
+      title: '모든 기기에서 로그아웃할까요?',
+      text: '이 기기를 포함해 모든 휴대폰과 브라우저에서 로그아웃돼요.',
+      confirm: '모두 로그아웃',
+      done: '모든 기기에서 로그아웃했어요',
+    },
+    writings: {
+      review: {
+        none: '아직 쓴 리뷰가 없어요',
+        noneHint: '장소 화면의 리뷰 탭에서 쓸 수 있어요.',
+        unseen: '지금은 지도에 없는 장소',
+      },
+      comment: {
+        none: '아직 쓴 댓글이 없어요',
+        noneHint: '게시판에서 글을 열어 댓글을 달아 보세요.',
+        unseen: '지금은 볼 수 없는 글',
+      },
+    },
     leave: {
       row: '회원 탈퇴',
       title: '정말 탈퇴할까요?',
       erased:
         '닉네임, 출생 연도, 즐겨찾기, 예약, 좋아요, 처리 전 신고, 차단 목록과 이 휴대폰의 임시 저장 글, 검색 기록이 지워져요. 되돌릴 수 없어요.',
       stays:
-        '등록한 장소는 지도에 남아요. 리뷰, 게시글, 댓글, 채팅은 "탈퇴한 사용자"의 글로 남으니, 지우고 싶은 리뷰, 게시글, 댓글은 먼저 삭제해 주세요.',
+        '등록한 장소와 그 사진, 동영상은 지도에 남아요. 리뷰, 게시글, 댓글, 채팅은 "탈퇴한 사용자"의 글로 남아요. 지우고 싶은 장소, 글, 리뷰, 댓글은 마이 페이지의 목록에서 먼저 지워 주세요.',
       remembered:
-        '재가입으로 채팅 금지나 이용 제한이 풀리지 않도록, 로그인 식별자를 알아볼 수 없게 바꾼 값을 30일 동안 보관해요.',
+        '재가입으로 채팅 제한, 이용 정지, 하루 한도가 풀리지 않도록, 로그인 식별자를 알아볼 수 없게 바꾼 값을 30일 동안(이용 정지 중에는 풀릴 때까지) 보관해요.',
       confirm: '탈퇴하기',
       done: '탈퇴가 완료되었어요.',
     },
     errors: {
+      suspended: '운영자가 이용을 정지했어요. 읽을 수는 있지만 올릴 수 없고, 올린 것은 다른 회원에게 보이지 않아요.',
+      account_deleted: '탈퇴가 완료되었어요.',
+      deletion_unknown: '응답이 없어서 탈퇴되었는지 아직 몰라요. 서버에 연결되면 알려 드릴게요. 다시 시도해도 돼요.',
       invalid_token: '서버가 로그인 정보를 확인하지 못했어요.',
       provider_not_set_up: '이 로그인 방법은 아직 설정되지 않았어요. 다른 방법을 이용해 주세요.',
       provider_unreachable: '서버가 로그인 서비스에 연결하지 못했어요. 잠시 후 다시 시도해 주세요.',

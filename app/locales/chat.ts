@@ -15,7 +15,7 @@ export const chat = wording(
     noReply: 'No reply yet. It may have arrived, and will not be sent twice.',
     photoNeedsText: 'Add a few words to send the photo.',
     errors: {
-      muted: 'You are muted in chat until an operator reviews the reports about you.',
+      muted: 'You are muted in chat. Only an operator can end that.',
       reconnecting: 'Chat is not connected. Try again in a moment.',
     },
   },
@@ -33,7 +33,7 @@ export const chat = wording(
     noReply: '아직 응답이 없어요. 이미 전달됐다면 다시 보내지 않아요.',
     photoNeedsText: '사진을 보내려면 짧은 글을 함께 적어 주세요.',
     errors: {
-      muted: '신고가 접수되어 운영자가 확인할 때까지 채팅을 보낼 수 없어요.',
+      muted: '채팅이 제한되었어요. 운영자가 제한을 풀면 다시 보낼 수 있어요.',
       reconnecting: '채팅에 연결되지 않았어요. 잠시 후 다시 시도해 주세요.',
     },
   },

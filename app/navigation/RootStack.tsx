@@ -10,9 +10,11 @@ import { ConsoleScreen } from '@/screens/ConsoleScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { FavoritesScreen } from '@/screens/FavoritesScreen';
 import { HeadcountScreen } from '@/screens/HeadcountScreen';
+import { MyCommentsScreen } from '@/screens/MyCommentsScreen';
 import { MyEditsScreen } from '@/screens/MyEditsScreen';
 import { MyPostsScreen } from '@/screens/MyPostsScreen';
 import { MyReservationsScreen } from '@/screens/MyReservationsScreen';
+import { MyReviewsScreen } from '@/screens/MyReviewsScreen';
 import { MySpotsScreen } from '@/screens/MySpotsScreen';
 import { PostScreen } from '@/screens/PostScreen';
 import { RequestEditScreen } from '@/screens/RequestEditScreen';
@@ -76,6 +78,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="MyReservations" component={MyReservationsScreen} />
         <Stack.Screen name="MyEdits" component={MyEditsScreen} />
         <Stack.Screen name="MyPosts" component={MyPostsScreen} />
+        <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
+        <Stack.Screen name="MyComments" component={MyCommentsScreen} />
         <Stack.Screen name="Blocks" component={BlocksScreen} />
         <Stack.Screen name="Console" component={ConsoleScreen} />
       </Stack.Group>

@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingEdits } from '@/components/edits/PendingEdits';
 import { BadgeTool } from '@/components/moderation/BadgeTool';
-import { HiddenQueue } from '@/components/moderation/HiddenQueue';
+import { ReportQueue } from '@/components/moderation/ReportQueue';
+import { Suspensions } from '@/components/moderation/Suspensions';
 import { Blank } from '@/components/ui/Blank';
 import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { useMember } from '@/stores/session';
 
-const TOOLS = ['edits', 'queue', 'badges'] as const;
+const TOOLS = ['edits', 'queue', 'suspended', 'badges'] as const;
 
 export function ConsoleScreen(): ReactElement {
   const { t } = useTranslation('moderation');
@@ -28,7 +29,8 @@ export function ConsoleScreen(): ReactElement {
         onChange={setTool}
       />
       {tool === 'edits' && <PendingEdits />}
-      {tool === 'queue' && <HiddenQueue />}
+      {tool === 'queue' && <ReportQueue />}
+      {tool === 'suspended' && <Suspensions />}
       {tool === 'badges' && <BadgeTool />}
     </Page>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileCard } from '@/components/accounts/ProfileCard';
+import { ConsoleRow } from '@/components/moderation/ConsoleRow';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Band, Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -13,8 +14,9 @@ const ICONS = {
   MyReservations: 'calendar-outline',
   MyEdits: 'create-outline',
   MyPosts: 'document-text-outline',
+  MyReviews: 'star-outline',
+  MyComments: 'chatbubble-outline',
   Blocks: 'ban-outline',
-  Console: 'shield-checkmark-outline',
   Settings: 'settings-outline',
 } as const;
 
@@ -39,13 +41,15 @@ export function MyScreen(): ReactElement {
             <LinkRow to="MyReservations" />
             <LinkRow to="MyEdits" />
             <LinkRow to="MyPosts" />
+            <LinkRow to="MyReviews" />
+            <LinkRow to="MyComments" />
           </RowGroup>
           <Band />
         </>
       )}
       <RowGroup caption={t('my.manage')}>
         {member && <LinkRow to="Blocks" />}
-        {member?.role === 'operator' && <LinkRow to="Console" />}
+        {member?.role === 'operator' && <ConsoleRow />}
         <LinkRow to="Settings" />
       </RowGroup>
     </Page>

@@ -25,6 +25,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
           <ItemMenu
             target={{ type: 'post', id: post.id }}
             authorId={post.authorId}
+            nickname={post.nickname}
             onEdit={() => navigation.navigate('WritePost', { postId: post.id })}
             onDelete={async () => {
               await withdrawPost(post.id);

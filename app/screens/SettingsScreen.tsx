@@ -36,7 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       {member && (
         <>
           <Band />
-          <AccountRows memberId={member.id} />
+          <AccountRows />
         </>
       )}
     </Page>

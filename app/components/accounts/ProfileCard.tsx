@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
@@ -27,6 +28,7 @@ export function ProfileCard({ member }: { member: Member | null }): ReactElement
           </Txt>
         </View>
       </View>
+      {member?.suspended && <Notice tone="danger" icon="ban-outline" text={t('errors.suspended')} />}
       {member === null && <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}
     </View>
   );

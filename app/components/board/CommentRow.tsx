@@ -32,6 +32,7 @@ export function CommentRow({ comment, onEdit }: { comment: PostComment; onEdit: 
       <ItemMenu
         target={{ type: 'comment', id: comment.id }}
         authorId={comment.authorId}
+        nickname={comment.nickname}
         onEdit={onEdit}
         onDelete={remove}
       />

@@ -34,7 +34,12 @@ export function MessageRow({ message, onDelete }: Props): ReactElement {
         {mediaId !== null && <MediaStrip ids={[mediaId]} />}
         <Bubble text={text} own={own} testID="chat-text" />
       </View>
-      <ItemMenu target={{ type: 'chat', id }} authorId={authorId} onDelete={() => onDelete(id)} />
+      <ItemMenu
+        target={{ type: 'chat', id }}
+        authorId={authorId}
+        nickname={message.nickname}
+        onDelete={() => onDelete(id)}
+      />
     </View>
   );
 }

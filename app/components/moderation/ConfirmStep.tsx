@@ -5,15 +5,15 @@ import { Txt } from '@/components/ui/Txt';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { FailureLine } from './FailureLine';
 
-interface Props {
+interface Props<Output> {
   text: string;
   action: string;
-  send: () => Promise<unknown>;
-  onDone: () => void;
+  send: () => Promise<Output>;
+  onDone: (output: Output) => void;
   onCancel: () => void;
 }
 
-export function ConfirmStep({ text, action, send, onDone, onCancel }: Props): ReactElement {
+export function ConfirmStep<Output>({ text, action, send, onDone, onCancel }: Props<Output>): ReactElement {
   const { t } = useTranslation();
   const { run, busy, failure } = useWrite(send, onDone);
   return (

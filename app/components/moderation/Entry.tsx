@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import type { Action } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
+import { useRowsSettling } from '@/hooks/ui/useRowsSettling';
 
 /** One request or hidden item in a list. */
 export function Entry({ children }: { children: ReactNode }): ReactElement {
@@ -13,10 +14,11 @@ export function Entry({ children }: { children: ReactNode }): ReactElement {
 /** An operator's two answers, side by side while they fit. */
 export function Answers({ yes, no, busy }: { yes: Action; no?: Action; busy: boolean }): ReactElement {
   const styles = useStyles();
+  const held = useRowsSettling() || busy;
   return (
     <View style={styles.answers}>
-      {no && <Button kind="secondary" disabled={busy} style={styles.answer} {...no} />}
-      <Button disabled={busy} style={styles.answer} {...yes} />
+      {no && <Button kind="secondary" disabled={held} style={styles.answer} {...no} />}
+      <Button disabled={held} style={styles.answer} {...yes} />
     </View>
   );
 }

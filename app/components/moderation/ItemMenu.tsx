@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMember } from '@/stores/session';
-import { MenuModal, type MenuItem, type MenuStep } from './MenuModal';
+import { MenuModal } from './MenuModal';
+import type { MenuItem, MenuStep } from './menuSteps';
 
-/** The overflow menu of every item: edit and delete on one's own, report and block on other people's. */
+/** Every item's overflow menu: edit and delete on one's own; report, block and an operator's tools on other people's. */
 export function ItemMenu(item: MenuItem): ReactElement | null {
   const { t } = useTranslation('moderation');
   const { target, authorId, onEdit, onDelete } = item;
@@ -19,8 +20,7 @@ export function ItemMenu(item: MenuItem): ReactElement | null {
         tone="muted"
         onPress={() => setStep('choose')}
       />
-      {/* A guest may turn out to be the author once they have signed in. */}
-      {step && <MenuModal {...item} own={own} step={own && step !== 'delete' ? 'choose' : step} onStep={setStep} />}
+      {step && <MenuModal item={item} step={step} onStep={setStep} />}
     </>
   );
 }

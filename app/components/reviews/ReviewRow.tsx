@@ -36,6 +36,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
         <ItemMenu
           target={{ type: 'review', id }}
           authorId={authorId}
+          nickname={review.nickname}
           onEdit={() => navigation.navigate('WriteReview', { spotId })}
           onDelete={remove}
         />
