@@ -63,6 +63,9 @@ it('asks about the birthday at 14, and for another nickname when it is taken', a
   await addMember(server, { nickname: 'otter' });
   const page = await openSignIn(server);
   await enterTrial(page);
+  await signUp(page, 9190, 'Ot\u200bter');
+  await sees(page, `It must be ${THIS_YEAR} or less.`);
+  await sees(page, 'Use only visible characters');
   await signUp(page, THIS_YEAR - 14);
   await sees(page, 'Choose an answer.');
   await page.getByRole('radio', { name: 'Yes' }).click();
