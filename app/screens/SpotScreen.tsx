@@ -42,7 +42,7 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
   }, [focused, id]);
 
   useLayoutEffect(() => {
-    if (!spot) return;
+    if (!spot) return navigation.setOptions({ headerRight: undefined });
     navigation.setOptions({
       title: shownName(spot, language),
       headerRight: () => (

@@ -20,6 +20,10 @@ jest.mock('@/catalogue/store', () => ({ syncCatalogue: jest.fn() }));
 
 const target = { type: 'post', id: 'p1' } as const;
 const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+async function confirm(name) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled(), { timeout: 20_000 });
+  await press(name);
+}
 const sent = (requests) => requests.map(({ url, data }) => [url, JSON.parse(data)]);
 
 function show(element) {
@@ -63,17 +67,17 @@ test('a refused block says why and stays open', async () => {
   serveApi(() => ({ status: 404, body: { code: 'not_found', message: '' } }));
   await openMenu({ authorId: 'them' });
   await press('Block user');
-  await press('Block');
+  await confirm('Block');
   expect(await screen.findByText('This is no longer there.')).toBeTruthy();
 });
 
-test('one’s own item offers no report, and is deleted only after a question', async () => {
+test('one’s own item offers no report, and is deleted only after a question, which a double tap does not answer', async () => {
   const onDelete = jest.fn(async () => {});
   await openMenu({ authorId: 'me', onDelete });
   expect(screen.queryByText(/Report|Block/)).toBeNull();
   await press('Delete');
-  expect(onDelete).not.toHaveBeenCalled();
-  await press('Delete');
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  await confirm('Delete');
   await waitFor(() => expect(onDelete).toHaveBeenCalledTimes(1));
 });
 

@@ -113,12 +113,17 @@ describe("Apple's token", () => {
     expect(await users()).toMatchObject([{ appleRefreshToken: 'refresh-sub-otter' }]);
   });
 
-  it('does not hold up a deletion when Apple is down', async () => {
+  it('does not hold up a deletion when Apple is down, and is revoked once Apple is back', async () => {
     const { server, register, providers } = await serverWithProviders({ env: APPLE_KEY });
     const otter = await register('otter', 'apple', { authorizationCode: 'sub-otter' });
     providers.down = true;
     expect((await otter.delete('/me')).status).toBe(204);
     expect(server.logs.join()).toContain('Could not revoke an Apple token');
+    providers.down = false;
+    server.clock.advance(DAY_MS);
+    await server.context.chores.run();
+    expect(providers.revoked).toEqual(['refresh-sub-otter']);
+    expect(await server.context.db.selectFrom('appleRevocations').selectAll().execute()).toEqual([]);
   });
 
   it('needs the whole key or none of it', async () => {

@@ -17,6 +17,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { usePaged } from '@/hooks/ui/usePaged';
+import { dropFormDraft } from '@/stores/formDrafts';
 
 const KINDS = {
   review: { icon: 'star-outline', screen: 'Spot', erase: deleteReview },
@@ -28,6 +29,10 @@ function WritingEntry({ type, writing }: { type: WritingType; writing: Writing }
   const navigation = useNavigation();
   const { screen, erase } = KINDS[type];
   const { id, authorId, place, stars, text } = writing;
+  const remove = async (): Promise<void> => {
+    await refreshAfter(erase(id));
+    dropFormDraft(type === 'review' ? `review/${place?.id}` : `comment/edit/${id}`);
+  };
   return (
     <Entry>
       <View style={styles.head}>
@@ -42,7 +47,7 @@ function WritingEntry({ type, writing }: { type: WritingType; writing: Writing }
             {t(`writings.${type}.unseen`)}
           </Txt>
         )}
-        <ItemMenu target={{ type, id }} authorId={authorId} onDelete={() => refreshAfter(erase(id))} />
+        <ItemMenu target={{ type, id }} authorId={authorId} onDelete={remove} />
       </View>
       {stars !== null && <Stars stars={stars} />}
       {text !== '' && <Txt>{text}</Txt>}

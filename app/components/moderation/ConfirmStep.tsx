@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { useWrite } from '@/hooks/forms/useWrite';
+import { useRowsSettling } from '@/hooks/ui/useRowsSettling';
 import { FailureLine } from './FailureLine';
 
 interface Props<Output> {
@@ -16,11 +17,12 @@ interface Props<Output> {
 export function ConfirmStep<Output>({ text, action, send, onDone, onCancel }: Props<Output>): ReactElement {
   const { t } = useTranslation();
   const { run, busy, failure } = useWrite(send, onDone);
+  const settling = useRowsSettling();
   return (
     <>
       <Txt>{text}</Txt>
       <FailureLine failure={failure} />
-      <Button kind="danger" label={action} busy={busy} onPress={run} />
+      <Button kind="danger" label={action} busy={busy} disabled={settling} onPress={run} />
       <Button kind="secondary" label={t('cancel')} onPress={onCancel} />
     </>
   );

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { useAsMember } from '@/hooks/accounts/useAsMember';
 import { useWrite } from '@/hooks/forms/useWrite';
+import { useRowsSettling } from '@/hooks/ui/useRowsSettling';
 import { notify } from '@/utils/notify';
 import { failureText } from '@/utils/words/failureText';
 import type { MenuItem, MenuStep } from './menuSteps';
@@ -56,6 +57,8 @@ export function MenuChoices({
   const { t } = useTranslation(['moderation', 'common']);
   const { target, authorId, onEdit, onDelete } = item;
   const asMember = useAsMember();
+  // The question's red button comes up where the row that asked it was.
+  useRowsSettling();
   const goTo = (step: MenuStep) => (): void => {
     // For a guest the menu makes way for Sign In, and comes back afterwards.
     onStep(null);

@@ -14,7 +14,8 @@ const exchangeReplySchema = z.object({ refresh_token: z.string(), id_token: z.st
 export interface AppleTokens {
   /** Turns the one-time code of a sign-in into a refresh token. */
   exchange: (code: string, subject: string) => Promise<string | undefined>;
-  revoke: (refreshToken: string) => Promise<void>;
+  /** False when it failed. */
+  revoke: (refreshToken: string) => Promise<boolean>;
 }
 
 /** Null when the operator has given no key. */
@@ -56,9 +57,13 @@ export function appleTokens({ settings, now, log }: Context): AppleTokens | null
       }
     },
     async revoke(token) {
-      await post('revoke', { token, token_type_hint: 'refresh_token' }).catch((err: unknown) =>
-        log.error({ err }, 'Could not revoke an Apple token'),
-      );
+      try {
+        await post('revoke', { token, token_type_hint: 'refresh_token' });
+        return true;
+      } catch (err) {
+        log.error({ err }, 'Could not revoke an Apple token');
+        return false;
+      }
     },
   };
 }

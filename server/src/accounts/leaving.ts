@@ -3,6 +3,7 @@ import { writeSpots } from '../spots/writeSpots';
 import type { AppleTokens } from './appleTokens';
 import { orphanSessions } from './endSessions';
 import { rememberDeparture } from './returning';
+import { oweRevocation, revokeOwed } from './revocations';
 
 const ERASED = {
   deleted: 1,
@@ -38,8 +39,9 @@ export async function eraseMember(context: Context, apple: AppleTokens | null, u
       .where((eb) => eb('blockerId', '=', userId).or('blockedId', '=', userId))
       .execute();
     await rememberDeparture(trx, userId, { provider, subject }, now());
+    if (appleRefreshToken !== null) await oweRevocation(trx, appleRefreshToken, now());
     return appleRefreshToken;
   });
   await events.tell('memberLeft', { userId });
-  if (appleRefreshToken !== null) await apple?.revoke(appleRefreshToken);
+  if (appleRefreshToken !== null) await revokeOwed(context.db, apple, appleRefreshToken);
 }

@@ -10,6 +10,7 @@ import { verifyIdentity } from './identity';
 import { eraseMember } from './leaving';
 import { providerIssuers } from './providers';
 import { forgetOldDepartures } from './returning';
+import { retryRevocation } from './revocations';
 import { signIn, signUp } from './signIn';
 import { unsealApplicant } from './signUpToken';
 import { openTrialIssuer } from './trial';
@@ -23,6 +24,7 @@ export function accountRoutes(api: Api, context: Context): void {
   const apple = appleTokens(context);
   chores.add('old departures', () => forgetOldDepartures(db, now()));
   chores.add('spent allowances', () => forgetSpentAllowances(db, now()));
+  chores.add('owed revocations', () => retryRevocation(context, apple));
   chores.add('idle sessions', () => closeIdleSessions(context));
 
   api.post(

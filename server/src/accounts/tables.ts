@@ -35,6 +35,8 @@ export interface AccountTables {
   sessions: { id: string; userId: string; createdAt: number; usedAt: number | null };
   /** The sessions of deleted accounts, tied to nobody, so that their phones can be told why they ended. */
   orphanedSessions: { id: string; endedAt: number };
+  /** Deleted accounts' refresh tokens, tied to nobody, until Apple has revoked them. */
+  appleRevocations: { token: string; owedSince: number; dueAt: number };
   /** What a member has spent of a daily limit. `endings` is a JSON array of when each use stops counting. */
   allowances: { userId: string; kind: string; endings: string; endsAt: number };
   /**
@@ -99,6 +101,13 @@ export async function addAccountLimits(db: Db): Promise<void> {
     .addColumn('endedAt', 'bigint', required)
     .execute();
   await db.schema.createIndex('orphanedSessionsByAge').on('orphanedSessions').column('endedAt').execute();
+
+  await db.schema
+    .createTable('appleRevocations')
+    .addColumn('token', 'text', primaryKey)
+    .addColumn('owedSince', 'bigint', required)
+    .addColumn('dueAt', 'bigint', required)
+    .execute();
 
   await db.schema
     .createTable('allowances')
