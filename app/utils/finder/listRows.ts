@@ -37,7 +37,7 @@ export function orderSpots(spots: readonly Spot[], origin: Position | null, orde
 export type ListRow = Spot | 'moreMatches' | 'mayMatchHeading';
 
 /** Past this many certain matches the rest wait behind a row, so that "May match" is not hundreds of cards down. */
-export const MATCHES_BEFORE_MAY_MATCH = 8;
+export const MATCHES_BEFORE_MAY_MATCH = 5;
 
 interface Groups {
   matches: readonly Spot[];
