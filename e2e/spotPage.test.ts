@@ -92,6 +92,19 @@ test('directions to a pin at sea say what the pin is before they offer a route',
   await expect.poll(() => opened).toEqual([expect.stringContaining('map.kakao.com')]);
 });
 
+test("a long name ends before the header's buttons", async () => {
+  const server = await serverForTest();
+  const [{ id }] = await server.addSpots([{ name: 'The second pool under the long waterfall' }]);
+  const page = await openPhone(server.url, { path: `/spot/${id}`, viewport: { width: 320, height: 568 } });
+  const share = await button(page, 'Share').boundingBox();
+  const title = await page
+    .getByRole('heading', { name: /^The second/ })
+    .first()
+    .boundingBox();
+  expect(title.y).toBeLessThan(share.y + share.height);
+  expect(title.x + title.width).toBeLessThanOrEqual(share.x);
+});
+
 test("a retired spot's link opens its twin", async () => {
   const server = await serverForTest();
   const [spots, retired] = ['name,type,activities,lat,lng\nTwin,sea,play,37.5,127.5', 'name,lat,lng,sameAs'];

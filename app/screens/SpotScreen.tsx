@@ -20,13 +20,16 @@ import { Blank, LoadFailure } from '@/components/ui/Blank';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Notice } from '@/components/ui/Notice';
 import { Band, Page } from '@/components/ui/Page';
-import { SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
 import { useSpotDetail } from '@/hooks/spots/useSpotDetail';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import type { ScreenProps } from '@/constants/routes';
 import { focusMapOn, highlightSpot } from '@/stores/mapFocus';
 import { shownName } from '@/utils/words/spotWords';
+
+/** The browser's header leaves a title room for one button, and this one has two. Phones lay it out themselves. */
+const ROOM_FOR_MENUS = { headerTitleContainerStyle: { paddingEnd: SIZE.target } };
 
 export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactElement {
   const { t } = useTranslation(['spot', 'common']);
@@ -44,6 +47,7 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactEle
   useLayoutEffect(() => {
     if (!spot) return navigation.setOptions({ headerRight: undefined });
     navigation.setOptions({
+      ...ROOM_FOR_MENUS,
       title: shownName(spot, language),
       headerRight: () => (
         <View style={styles.menus}>

@@ -41,11 +41,14 @@ export function SpotWarnings({ spot }: { spot: Spot }): ReactElement {
   const { hazards, cautions, pin } = spot;
   const cautionWords = (caution: (typeof cautions)[number]) => t(`cautions.${caution}`, { returnObjects: true });
   const warnings = [
-    ...zones.map((zone) => ({
-      title: t(`zones:near.${zone.kind}`),
-      text: `${zone.name} · ${zoneDistance(zone)}`,
-      credit: zoneCredit(zone),
-    })),
+    ...[...new Set(zones.map(({ kind }) => kind))].map((kind) => {
+      const ofKind = zones.filter((zone) => zone.kind === kind);
+      return {
+        title: t(`zones:near.${kind}`),
+        text: ofKind.map((zone) => `${zone.name} · ${zoneDistance(zone)}`).join('\n'),
+        credit: [...new Set(ofKind.map(zoneCredit))].join(' · '),
+      };
+    }),
     ...cautions.filter(isDanger).map(cautionWords),
     ...(hazards === null ? [] : [{ title: t('info.hazards'), text: hazards }]),
   ];
