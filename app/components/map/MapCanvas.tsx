@@ -23,9 +23,10 @@ export function MapCanvas(props: CanvasProps): ReactElement {
   const { size, firstCamera, covered, onCameraChange, onMapPress } = surface;
   const [camera, setCamera] = useState(firstCamera);
   const zones = useZones();
+  const coveredTop = covered?.top ?? 0;
   const scene = useMemo(
-    () => arrangeScene({ markers, zones, here, flag }, camera, size),
-    [markers, zones, here, flag, camera, size],
+    () => arrangeScene({ markers, zones, here, flag, coveredTop }, camera, size),
+    [markers, zones, here, flag, coveredTop, camera, size],
   );
 
   const [asked, setAsked] = useState<{ zone: DangerZone; at: Position } | null>(null);

@@ -1,6 +1,6 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/tokens';
@@ -33,11 +33,16 @@ export function Page({ children, footer, scroll = true, padded = true }: Props):
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
+  // The offset is how far down the window the page starts. In an iPhone's sheet, that is more than its header.
+  const [height, setHeight] = useState<number | null>(null);
+  const windowHeight = useWindowDimensions().height;
+  const measured = Platform.OS === 'ios' && !aboveTabs;
   return (
     <KeyboardAvoidingView
       style={styles.page}
       behavior={Platform.OS === 'web' ? undefined : 'padding'}
-      keyboardVerticalOffset={headerHeight}
+      keyboardVerticalOffset={height === null ? headerHeight : windowHeight - height}
+      onLayout={measured ? ({ nativeEvent }) => setHeight(nativeEvent.layout.height) : undefined}
     >
       <View style={[styles.column, { paddingBottom: aboveTabs ? 0 : bottom }]}>
         {scroll ? (

@@ -25,6 +25,8 @@ interface Shown {
   size: Size;
 }
 
+/** A cluster this small is one place with its neighbours, and is named after it. */
+const MOST_NAMED_TOGETHER = 5;
 const NO_SPOTS: readonly Spot[] = [];
 
 /** Voice control finds a pin by the bare number on its badge only where that is a word of the label. */
@@ -77,7 +79,11 @@ export function useMarkers(shown: Shown): { clusters: Cluster<Spot>[]; markers: 
     const doubt = standing === 'match' ? [] : [t(`markers:${standing}`)];
     if (!isPin(cluster)) {
       const label = [t('cluster', { total: members.length }), ...doubt].join(', ');
-      return { ...look, ...typesHeld(members), kind: 'cluster', total: members.length, label };
+      const few = members.length > 1 && members.length <= MOST_NAMED_TOGETHER;
+      const name = few
+        ? t('markers:andOthers', { name: shownName(anchor, language), others: members.length - 1 })
+        : null;
+      return { ...look, ...typesHeld(members), kind: 'cluster', total: members.length, name, label };
     }
     const { headcount } = readCrowd(crowds.get(anchor.id), now);
     const name = shownName(anchor, language);

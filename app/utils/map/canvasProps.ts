@@ -16,7 +16,7 @@ export interface MarkerLook extends Position {
   type: SpotType;
   secondType: SpotType | null;
   thirdType: SpotType | null;
-  /** A pin's name, which is written beside it where there is room. */
+  /** Written beside a pin or a small cluster, where there is room. */
   name: string | null;
   headcount: number | null;
   label: string;

@@ -34,7 +34,7 @@ export const NAME_TEXT = {
 /** In ems, on the generous side. */
 function letterWidth(letter: string): number {
   if (letter > '\u2e7f' || /[mwMW@%]/.test(letter)) return 1;
-  if (/[ iljtfrI.,:'()·-]/.test(letter)) return 0.38;
+  if (/[\siljtfrI.,:'()·-]/.test(letter)) return 0.38;
   return /[A-Z]/.test(letter) ? 0.74 : 0.62;
 }
 

@@ -39,6 +39,7 @@ interface Contents {
   zones: readonly DangerZone[];
   here: Position | null;
   flag: Position | null;
+  coveredTop: number;
 }
 
 /** Further out, a name is as long as a county, and is worth that only among a few markers. */
@@ -47,13 +48,14 @@ const FEW_MARKERS = 12;
 /** Each is a native view. */
 const MOST_NAMES = 40;
 /** A sign under a marker steps this far aside, which takes it out of reach of the marker's taps. */
-const SIGN_STEPS: readonly Point[] = [
-  { x: 0, y: 0 },
+const ASIDE: readonly Point[] = [
   { x: 25, y: -12 },
   { x: -25, y: -12 },
   { x: 25, y: 12 },
   { x: -25, y: 12 },
 ];
+/** Further out, that step is a kilometre or more, and would put the danger where there is none. */
+const ASIDE_FROM_ZOOM = 12;
 
 function positionOf(point: Point, camera: Camera): Position {
   const middle = pointAt(camera, camera.zoom);
@@ -67,22 +69,37 @@ function boxOf({ left, top, right, bottom }: Rect, camera: Camera): Box {
   return { west, south, east, north };
 }
 
-/** Of zones too close to sign apart, the gravest gets the sign. */
-function placeSigns(zones: readonly DangerZone[], taken: readonly Rect[], camera: Camera): SceneSign[] {
-  const signs: SceneSign[] = [];
-  for (const zone of zones) {
+/** Adds a sign at the first of `steps` that is free. Of zones too close to sign apart, the gravest has the sign. */
+function placeSigns(scene: Scene, steps: readonly Point[], taken: Rect[], camera: Camera): void {
+  const homes = new Map(scene.signs.map(({ zone }) => [zone, pointAt(zone, camera.zoom)]));
+  for (const zone of scene.zones) {
     const home = pointAt(zone, camera.zoom);
-    const at = SIGN_STEPS.map(({ x, y }) => ({ x: home.x + x, y: home.y + y })).find(
-      (tried) => !taken.some((other) => overlap(rectOf(SIGN_FRAME, tried), other)),
-    );
-    if (at === undefined || signs.some((sign) => pointsApart(sign.at, at) < SIGN_FRAME.width)) continue;
-    const position = pointsApart(at, home) === 0 ? zone : positionOf(at, camera);
-    signs.push({ zone, position, at, rect: rectOf(SIGN_FRAME, at) });
+    if ([...homes.values()].some((other) => pointsApart(other, home) < SIGN_FRAME.width)) continue;
+    const at = steps
+      .map(({ x, y }) => ({ x: home.x + x, y: home.y + y }))
+      .find((tried) => !taken.some((other) => overlap(rectOf(SIGN_FRAME, tried), other)));
+    if (at === undefined) continue;
+    const rect = rectOf(SIGN_FRAME, at);
+    scene.signs.push({ zone, position: pointsApart(at, home) === 0 ? zone : positionOf(at, camera), at, rect });
+    homes.set(zone, home);
+    taken.push(rect);
   }
-  return signs;
 }
 
-const precedence = ({ highlighted, standing }: MarkerLook): number => (highlighted ? 0 : standing === 'match' ? 1 : 2);
+/** What lies beyond the sides of the map and under its top, where a name would be cut off. */
+function outOfSight(camera: Camera, { width, height }: Size, coveredTop: number): Rect[] {
+  const { x, y } = pointAt(camera, camera.zoom);
+  const all = { left: -Infinity, top: -Infinity, right: Infinity, bottom: Infinity };
+  return [
+    { ...all, right: x - width / 2 },
+    { ...all, left: x + width / 2 },
+    { ...all, bottom: y - height / 2 + coveredTop },
+  ];
+}
+
+function precedence({ highlighted, standing, kind }: MarkerLook): number {
+  return highlighted ? 0 : (standing === 'match' ? 1 : 3) + (kind === 'pin' ? 0 : 1);
+}
 
 function placeNames(markers: Scene['markers'], taken: readonly Rect[], zoom: number): SceneName[] {
   const all = zoom >= NAMED_FROM_ZOOM || markers.length <= FEW_MARKERS;
@@ -98,7 +115,7 @@ function placeNames(markers: Scene['markers'], taken: readonly Rect[], zoom: num
   return placeCaptions(wishes, taken).flatMap((room, index) => (room === null ? [] : { ...named[index]!, ...room }));
 }
 
-export function arrangeScene({ here, flag, ...contents }: Contents, camera: Camera, size: Size): Scene {
+export function arrangeScene({ here, flag, coveredTop, ...contents }: Contents, camera: Camera, size: Size): Scene {
   const { zoom } = camera;
   const markers = contents.markers.map((look) => {
     const at = pointAt(look, zoom);
@@ -109,9 +126,10 @@ export function arrangeScene({ here, flag, ...contents }: Contents, camera: Came
   if (flag) taken.push(rectOf(FLAG_FRAME, pointAt(flag, zoom)));
 
   const zones = zonesInView(contents.zones, camera, size);
-  const signs = placeSigns(zones, taken, camera);
-  taken.push(...signs.map(({ rect }) => rect));
-  const names = placeNames(markers, taken, zoom);
+  const scene: Scene = { zoom, markers, zones, signs: [], names: [], taken: [] };
+  placeSigns(scene, [{ x: 0, y: 0 }], taken, camera);
+  const names = placeNames(markers, [...taken, ...outOfSight(camera, size, coveredTop)], zoom);
   taken.push(...names.map(({ rect }) => rect));
-  return { zoom, markers, names, zones, signs, taken: taken.map((rect) => boxOf(rect, camera)) };
+  if (zoom >= ASIDE_FROM_ZOOM) placeSigns(scene, ASIDE, taken, camera);
+  return { ...scene, names, taken: taken.map((rect) => boxOf(rect, camera)) };
 }

@@ -11,11 +11,20 @@ import { Ring } from '../surface/Ring';
 
 const ZoneRing = memo(Ring);
 
-const Sign = memo(function Sign({ id, lat, lng, grave }: Position & { id: string; grave: boolean }) {
+/** From here in there are few signs in view, and they are drawn larger. */
+const CLOSE_ZOOM = 12;
+
+interface SignProps extends Position {
+  id: string;
+  grave: boolean;
+  close: boolean;
+}
+
+const Sign = memo(function Sign({ id, lat, lng, grave, close }: SignProps) {
   return (
-    <Placed id={id} lat={lat} lng={lng} frame={SIGN_FRAME} level="sign">
+    <Placed id={id} lat={lat} lng={lng} frame={SIGN_FRAME} level="sign" look={`${grave} ${close}`}>
       <View style={styles.sign}>
-        <Icon name={grave ? 'warning' : 'warning-outline'} size="sm" tone="danger" />
+        <Icon name={grave ? 'warning' : 'warning-outline'} size={close ? 'sm' : 'tiny'} tone="danger" />
       </View>
     </Placed>
   );
@@ -34,10 +43,17 @@ export function ZoneLayer({ scene, all }: { scene: Scene; all: readonly DangerZo
           ),
       )}
       {scene.signs.map(({ zone, position: { lat, lng } }) => (
-        <Sign key={idOf(zone)} id={idOf(zone)} lat={lat} lng={lng} grave={isGrave(zone.kind)} />
+        <Sign
+          key={idOf(zone)}
+          id={idOf(zone)}
+          lat={lat}
+          lng={lng}
+          grave={isGrave(zone.kind)}
+          close={scene.zoom >= CLOSE_ZOOM}
+        />
       ))}
     </>
   );
 }
 
-const styles = StyleSheet.create({ sign: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.8 } });
+const styles = StyleSheet.create({ sign: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.75 } });

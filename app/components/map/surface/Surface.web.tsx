@@ -1,7 +1,7 @@
-import { MAX_ZOOM, MIN_ZOOM, type Camera } from '@waterspot/core/map/camera';
+import { MAX_ZOOM, MIN_ZOOM } from '@waterspot/core/map/camera';
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '@/hooks/accounts/useServerConfig';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -11,33 +11,18 @@ import { announceTaken } from '../markerBoxes.web';
 import { LeafletMap } from './leafletMap.web';
 import { watchLongPress } from './longPress.web';
 import type { HostProps } from './shapes';
+import { useLeafletCamera } from './useLeafletCamera.web';
 
-/** The centre stays inside this, which the base map's coast covers. */
-const ROAMING = L.latLngBounds([31.5, 122], [40.5, 134]);
-/** How often markers catch up during a drag. */
-const DRAG_REPORT_MS = 150;
 // Its own stacking context keeps Leaflet's panes under the app's controls.
 const FILL = { position: 'absolute', inset: 0, zIndex: 0 } as const;
 
-function stayNearKorea(map: L.Map): void {
-  const { lat, lng } = map.getCenter();
-  const held = L.latLng(
-    Math.min(ROAMING.getNorth(), Math.max(ROAMING.getSouth(), lat)),
-    Math.min(ROAMING.getEast(), Math.max(ROAMING.getWest(), lng)),
-  );
-  if (!held.equals([lat, lng], 0.05)) map.panTo(held);
-}
-
 export function Surface(props: HostProps): ReactElement {
-  const { ref, size, firstCamera, covered, still = false, taken, onCameraChange, onMapPress, onLongPress } = props;
+  const { size, firstCamera, covered, still = false, taken, onMapPress, onLongPress } = props;
   const { t } = useTranslation('map');
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
   const [opening] = useState(firstCamera);
-  const report = useEffectEvent((moved: L.Map) => {
-    const { lat, lng } = moved.getCenter();
-    onCameraChange?.({ lat, lng, zoom: moved.getZoom() });
-  });
+  useLeafletCamera(map, props);
   const press = useEffectEvent(({ lat, lng }: L.LatLng) => onMapPress?.({ lat, lng }));
   const longPress = useEffectEvent(({ lat, lng }: L.LatLng) => onLongPress?.({ lat, lng }));
 
@@ -56,11 +41,6 @@ export function Surface(props: HostProps): ReactElement {
       keyboard: !still,
       tapHold: false,
     });
-    made.on('moveend', () => report(made)).on('moveend', () => stayNearKorea(made));
-    made.on(
-      'drag',
-      L.Util.throttle(() => report(made), DRAG_REPORT_MS, null),
-    );
     made.on('click', ({ latlng }) => press(latlng));
     setMap(made);
     return () => void made.off().remove();
@@ -76,27 +56,6 @@ export function Surface(props: HostProps): ReactElement {
     const corners = map?.getContainer().querySelectorAll<HTMLElement>('.leaflet-bottom');
     corners?.forEach((corner) => (corner.style.bottom = `${bottom}px`));
   }, [map, bottom]);
-
-  // Leaflet drops a move that is asked for during a zoom, so it waits for that to end, as one does for the map itself.
-  const zooming = useRef(false);
-  const waiting = useRef<Camera>(null);
-  useEffect(() => {
-    const resume = (): void => {
-      const camera = waiting.current;
-      [zooming.current, waiting.current] = [false, null];
-      if (camera) map?.setView(camera, camera.zoom, { animate: false });
-    };
-    if (map === null) return;
-    map.on({ zoomanim: () => (zooming.current = true), zoomend: resume });
-    resume();
-  }, [map]);
-  useImperativeHandle(ref, () => ({
-    moveTo(camera) {
-      onCameraChange?.(camera);
-      if (map === null || zooming.current) waiting.current = camera;
-      else map.setView(camera, camera.zoom);
-    },
-  }));
 
   const dark = useScheme() === 'dark';
   const language = useLanguage();
