@@ -17,7 +17,11 @@ import { faceOf, nativeMarker, nativeMarkers, tapMap } from './support/nativeMar
 
 const mockFonts = create(() => [true]);
 
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => mockFonts() }));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => mockFonts(),
+}));
 jest.mock('@/hooks/ui/usePalette', () => ({ ...jest.requireActual('@/hooks/ui/usePalette'), useScheme: jest.fn() }));
 
 const SIZE = { width: 390, height: 700 };
@@ -58,8 +62,13 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     const markers = [pin('named', 0, { name: 'A very long name for a beach' }), pin('next', 32), pin('under', -100)];
     render(canvas({ markers, here: east(-102) }));
     expect(nativeMarker('here').props.zIndex).toBeGreaterThan(nativeMarker('under').props.zIndex);
-    for (const points of [12, 20, -102, 52]) {
-      tapEast(points);
+    for (const [right, up] of [
+      [12, 0],
+      [20, 0],
+      [-102, 0],
+      [32, 20],
+    ]) {
+      tapMap({ x: SIZE.width / 2 + right, y: SIZE.height / 2 - up });
       await settle();
     }
     expect(heard.onMarkerPress.mock.calls.flat()).toEqual(['named', 'next', 'under', 'next']);

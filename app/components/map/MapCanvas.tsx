@@ -4,7 +4,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useZones } from '@/catalogue/zones';
 import { useSteady } from '@/hooks/ui/useSteady';
 import type { CanvasProps } from '@/utils/map/canvasProps';
-import { calloutPlace } from '@/utils/map/calloutPlace';
 import { arrangeScene } from '@/utils/map/scene';
 import { tapTarget } from '@/utils/map/taps';
 import { FlagLayer } from './layers/FlagLayer';
@@ -60,13 +59,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
         {flag && <FlagLayer lat={flag.lat} lng={flag.lng} onMove={onFlagMove} />}
         {here && <HereLayer lat={here.lat} lng={here.lng} />}
       </Surface>
-      {asked && (
-        <ZoneCallout
-          zone={asked.zone}
-          style={calloutPlace(asked.at, camera, size, covered)}
-          onClose={() => setAsked(null)}
-        />
-      )}
+      {asked && <ZoneCallout {...asked} camera={camera} size={size} covered={covered} onClose={() => setAsked(null)} />}
     </>
   );
 }

@@ -1,25 +1,31 @@
+import type { Position } from '@waterspot/core/geo/position';
+import type { Camera } from '@waterspot/core/map/camera';
 import type { DangerZone } from '@waterspot/core/zones/zones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
+import { calloutPlace } from '@/utils/map/calloutPlace';
+import type { SurfaceProps } from '@/utils/map/canvasProps';
 import { zoneCredit } from '@/utils/words/zoneWords';
 
-interface Props {
+interface Props extends Pick<SurfaceProps, 'size' | 'covered'> {
   zone: DangerZone;
-  style: ViewStyle;
+  /** Where the user tapped. */
+  at: Position;
+  camera: Camera;
   onClose: () => void;
 }
 
-export function ZoneCallout({ zone, style, onClose }: Props): ReactElement {
+export function ZoneCallout({ zone, at, camera, size, covered, onClose }: Props): ReactElement {
   const { t } = useTranslation(['zones', 'common']);
   const styles = useStyles();
   return (
-    <View role="alert" style={[styles.callout, style]}>
+    <View role="alert" style={[styles.callout, calloutPlace(at, camera, size, covered)]}>
       <View style={styles.words}>
         <View style={styles.kind}>
           <Icon name="warning" size="tiny" tone="danger" />

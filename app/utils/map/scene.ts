@@ -44,7 +44,7 @@ interface Contents {
 
 /** Further out, a name is as long as a county, and is worth that only among a few markers. */
 const NAMED_FROM_ZOOM = 8.5;
-const FEW_MARKERS = 12;
+const FEW_MARKERS = { pin: 12, cluster: 6 };
 /** Each is a native view. */
 const MOST_NAMES = 40;
 /** A sign under a marker steps this far aside, which takes it out of reach of the marker's taps. */
@@ -102,9 +102,10 @@ function precedence({ highlighted, standing, kind }: MarkerLook): number {
 }
 
 function placeNames(markers: Scene['markers'], taken: readonly Rect[], zoom: number): SceneName[] {
-  const all = zoom >= NAMED_FROM_ZOOM || markers.length <= FEW_MARKERS;
+  const isWorthIt = ({ kind, highlighted }: MarkerLook): boolean =>
+    highlighted || zoom >= NAMED_FROM_ZOOM || markers.length <= FEW_MARKERS[kind];
   const named = markers
-    .filter(({ look }) => look.name !== null && (all || look.highlighted))
+    .filter(({ look }) => look.name !== null && isWorthIt(look))
     .sort((a, b) => precedence(a.look) - precedence(b.look) || a.at.y - b.at.y)
     .slice(0, MOST_NAMES);
   const wishes = named.map(({ look, rect }) => ({

@@ -8,17 +8,18 @@ import type { MarkerLook } from '@/utils/map/canvasProps';
 import { BALLOON, PIN, RIM } from '@/utils/map/frames';
 import { LIFTED } from './inks';
 
-/** A filled disc with its type's glyph: hollow where it only may match, and a balloon when it is highlighted. */
+/** A filled disc with its type's glyph: hollow where it only may match, and an accent balloon when it is highlighted. */
 export function PinFace({ type, standing, highlighted, headcount }: MarkerLook): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const fill = { backgroundColor: PIN_FILL[type] };
   return (
     <View style={styles.face}>
       {highlighted ? (
         <View style={styles.balloon}>
+          <View style={[styles.tip, styles.tipRim]} />
+          <View style={[styles.disc, styles.head]} />
           <View style={styles.tip} />
-          <View style={[styles.disc, styles.head, fill]}>
+          <View style={styles.glyph}>
             <Icon name={type} size="md" tone="onFill" />
           </View>
         </View>
@@ -27,7 +28,7 @@ export function PinFace({ type, standing, highlighted, headcount }: MarkerLook):
           <Icon name={type} size="sm" tone={type} />
         </View>
       ) : (
-        <View style={[styles.disc, fill]}>
+        <View style={[styles.disc, { backgroundColor: PIN_FILL[type] }]}>
           <Icon name={type} size="sm" tone="onFill" />
         </View>
       )}
@@ -43,7 +44,9 @@ export function PinFace({ type, standing, highlighted, headcount }: MarkerLook):
   );
 }
 
-const TIP = 14;
+/** A square on its corner. */
+const TIP = 16;
+const TIP_OVERHANG = ((Math.SQRT2 - 1) * TIP) / 2;
 
 const useStyles = themedStyles((palette) => ({
   face: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
@@ -60,15 +63,17 @@ const useStyles = themedStyles((palette) => ({
   },
   hollow: { opacity: 0.7, borderWidth: 1, backgroundColor: palette.surface, boxShadow: 'none' },
   balloon: { height: BALLOON.height, alignItems: 'center' },
-  head: { width: BALLOON.head, height: BALLOON.head, borderWidth: 3, borderColor: palette.accentFill },
+  head: { width: BALLOON.head, height: BALLOON.head, backgroundColor: palette.accentFill },
   tip: {
     position: 'absolute',
-    bottom: ((Math.SQRT2 - 1) * TIP) / 2,
+    bottom: TIP_OVERHANG + 2 * Math.SQRT2,
     width: TIP,
     height: TIP,
     backgroundColor: palette.accentFill,
     transform: [{ rotate: '45deg' }],
   },
+  tipRim: { bottom: TIP_OVERHANG, backgroundColor: palette.onFill },
+  glyph: { position: 'absolute', height: BALLOON.head, justifyContent: 'center' },
   badge: {
     position: 'absolute',
     top: 0,
