@@ -6,6 +6,11 @@ export const CONTENT_TABLES = { post: 'posts', comment: 'comments', review: 'rev
 
 export type Content = Target & { type: keyof typeof CONTENT_TABLES };
 
+/** Whatever has an author and can be hidden. */
+export const ITEM_TABLES = { ...CONTENT_TABLES, spot: 'spots' } as const;
+export type ItemType = keyof typeof ITEM_TABLES;
+export const ITEM_TYPES = Object.keys(ITEM_TABLES) as ItemType[];
+
 const ERASED = {
   post: { removed: 1, title: '', body: '', mediaIds: '[]' },
   comment: { removed: 1, body: '' },

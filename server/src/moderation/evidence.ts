@@ -1,8 +1,8 @@
 import type { Version } from '@waterspot/core/moderation/queue';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { ITEM_TABLES, ITEM_TYPES } from '../content/erase';
 import type { Db } from '../db/tables';
 import { releaseMedia } from '../media/attach';
-import { ITEM_TABLES, ITEM_TYPES } from './items';
 
 // An open report keeps the words and files that were reported, whatever their author changes afterwards.
 

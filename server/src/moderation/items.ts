@@ -2,15 +2,9 @@ import { createHash } from 'node:crypto';
 import type { Target } from '@waterspot/core/content/authored';
 import { FACT_NAMES } from '@waterspot/core/edits/changes';
 import type { Inspected, Version } from '@waterspot/core/moderation/queue';
-import { CONTENT_TABLES } from '../content/erase';
 import type { Flag } from '../db/columns';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
-
-/** Whatever has an author and can be hidden. */
-export const ITEM_TABLES = { ...CONTENT_TABLES, spot: 'spots' } as const;
-export type ItemType = keyof typeof ITEM_TABLES;
-export const ITEM_TYPES = Object.keys(ITEM_TABLES) as ItemType[];
 
 const MESSAGES_SHOWN = 10;
 

@@ -2,10 +2,11 @@ import type { Target } from '@waterspot/core/content/authored';
 import type { Backlog, QueueEntry } from '@waterspot/core/moderation/queue';
 import type { Paged, PageQuery } from '@waterspot/core/paging';
 import { sql, type RawBuilder } from 'kysely';
+import { ITEM_TABLES, ITEM_TYPES } from '../content/erase';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
 import { changedVersions, targetIsGone } from './evidence';
-import { inspect, ITEM_TABLES, ITEM_TYPES } from './items';
+import { inspect } from './items';
 import { openOn } from './reports';
 
 interface Waiting {

@@ -1,9 +1,9 @@
 import type { Target } from '@waterspot/core/content/authored';
 import type { Reason, Report } from '@waterspot/core/moderation/reports';
 import { sql, type Generated } from 'kysely';
+import type { ItemType } from '../content/erase';
 import { primaryKey, required, userColumn, type Flag } from '../db/columns';
 import type { Db } from '../db/tables';
-import type { ItemType } from './items';
 
 export interface ReportsTable {
   /** From `orderedId`. */

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
+import { ITEM_TABLES, ITEM_TYPES, type ItemType } from '../content/erase';
 import type { Flag } from '../db/columns';
 import type { Db } from '../db/tables';
 import type { Events } from '../events';
 import type { SpotWriter } from '../spots/writeSpots';
-import { ITEM_TABLES, ITEM_TYPES, type ItemType } from './items';
 
 /** The items of one type whose standing the suspension decides: reports keep hidden what they had hidden before. */
 const movedBy = (trx: Db, suspensionId: string, targetType: ItemType) =>
