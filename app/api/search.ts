@@ -1,19 +1,18 @@
-import type { SpotFilter } from '@waterspot/core/spots/filter';
-import type { SearchReply } from '@waterspot/core/spots/query';
-
+import type { SearchReply } from '@waterspot/core/search/reply';
+import { forEachNeed, type Conditions } from '@waterspot/core/spots/filter';
 import { http } from './http';
 
 export type SearchParams = Record<string, string | number | undefined>;
 
 /** The user's position is never among them. */
-export function searchParams(q: string, filter: SpotFilter): SearchParams {
+export function searchParams(q: string, conditions: Conditions): SearchParams {
   return {
     q,
-    activity: [...filter.activities].sort().join() || undefined,
-    type: [...filter.types].sort().join() || undefined,
-    minDepth: filter.minDepth ?? undefined,
-    maxDepth: filter.maxDepth ?? undefined,
-    parking: filter.parking ? 'yes' : undefined,
+    activity: [...conditions.activities].sort().join() || undefined,
+    type: [...conditions.types].sort().join() || undefined,
+    minDepth: conditions.minDepth ?? undefined,
+    maxDepth: conditions.maxDepth ?? undefined,
+    ...forEachNeed((need) => (conditions[need] ? 'yes' : undefined)),
   };
 }
 

@@ -21,18 +21,26 @@ const added = testSpot(4, { name: '용추계곡 상류' });
 
 const onPickSpot = jest.fn();
 const onPickPlace = jest.fn();
+const onAsk = jest.fn();
 
 function MapTop({ startFilter }) {
   const [open, setOpen] = useState(false);
   const [filter, setFilter] = useState(startFilter);
+  const [standingText, setStandingText] = useState('');
   const handlers = {
     onOpenChange: setOpen,
     onPickSpot,
     onPickPlace,
-    onShowAll: () => undefined,
+    onAsk: (query) => {
+      setStandingText(query.text);
+      onAsk(query);
+    },
+    onUndo: () => setStandingText(''),
     onClearFilter: () => setFilter(NO_FILTER),
   };
-  return <SpotSearch filter={filter} origin={SEOUL} trailing={null} open={open} {...handlers} />;
+  return (
+    <SpotSearch filter={filter} origin={SEOUL} standingText={standingText} trailing={null} open={open} {...handlers} />
+  );
 }
 
 const show = (filter = NO_FILTER) =>
@@ -48,7 +56,7 @@ const rows = () =>
   within(screen.getByLabelText('Suggestions'))
     .queryAllByRole('button')
     .map((row) => row.props.accessibilityLabel)
-    .filter((label) => label !== 'See them on the map');
+    .filter((label) => !/^(See them on the map|Clear the filter|Remove )/.test(label));
 async function pause() {
   await act(() => jest.advanceTimersByTimeAsync(300));
   await act(() => jest.advanceTimersByTimeAsync(10));
@@ -70,8 +78,8 @@ it('paints saved spots at once, nearer first, told apart by town and romanised',
   show();
   type('용축');
   expect(rows()).toEqual([
-    expect.stringMatching(/^용추계곡, Yongchu Valley, Gapyeong-gun, Gyeonggi, \d+ km$/),
-    expect.stringContaining('Mungyeong-si'),
+    expect.stringMatching(/^Yongchu Valley, 용추계곡, Gapyeong-eup, Gapyeong, \d+ km$/),
+    expect.stringContaining('Mungyeong'),
   ]);
   expect(field().props.value).toBe('용축');
 });
@@ -130,7 +138,7 @@ it.each(['offline', { status: 500 }])('keeps the saved results when the request 
 
 it('tells finding nothing from having nothing to search', async () => {
   show();
-  type('없는 곳');
+  type('쀍뷁');
   expect(screen.getByText('No spots found')).toBeTruthy();
   act(() => useCatalogue.setState({ spots: [] }));
   expect(screen.getByText('Searching…')).toBeTruthy();
@@ -138,16 +146,97 @@ it('tells finding nothing from having nothing to search', async () => {
   expect(screen.getByText('No spots are saved on this device yet')).toBeTruthy();
 });
 
-it('offers the matches that the filter hides', () => {
+it('names the matches that the filter hides, and opens one on Enter', () => {
   show({ ...NO_FILTER, types: ['sea'] });
   type('용추');
-  expect(screen.getByText('2 hidden by the filter')).toBeTruthy();
-  press('Show all');
-  expect(rows()).toHaveLength(2);
+  expect(rows()).toEqual([0, 1].map(() => expect.stringContaining('Hidden by the filter')));
+  fireEvent(field(), 'submitEditing');
+  expect(onPickSpot).toHaveBeenCalledWith(close);
+  type('용추');
+  press('Clear the filter');
+  expect(rows()).toEqual([0, 1].map(() => expect.not.stringContaining('Hidden')));
+});
+
+it('shows what it understood, takes a part back, and hands the rest to the map', () => {
+  show();
+  type('shallow valleys near suwon');
+  press('Remove Depth up to 1.5 m');
+  expect(field().props.value).toBe('valleys near suwon');
+  fireEvent(field(), 'submitEditing');
+  expect(onAsk).toHaveBeenCalledWith(
+    expect.objectContaining({
+      conditions: { types: ['valley'] },
+      origin: expect.objectContaining({ label: 'Suwon-si' }),
+      words: null,
+    }),
+  );
+});
+
+it('asks the server without the groups of the filter that the query replaces', async () => {
+  const requests = serveApi(() => reply([close]));
+  show({ ...NO_FILTER, types: ['sea'], toilet: true });
+  type('가평 계곡');
+  await pause();
+  expect(requests.map(({ params }) => params)).toEqual([{ q: '가평 계곡', toilet: 'yes' }]);
+});
+
+it('says in the closed field only what narrows the map', () => {
+  show();
+  type('가평 서핑');
+  expect(screen.getByText('Left out: 서핑')).toBeTruthy();
+  fireEvent(field(), 'submitEditing');
+  expect(field().props.value).toBe('가평');
+  type('other words');
+  press('Close search');
+  expect(field().props.value).toBe('가평');
+  press('Clear search');
+  expect(field().props.value).toBe('');
+});
+
+it('labels a guess, and shows it in the field before acting on it', () => {
+  show();
+  type('헤운대해수욕장');
+  expect(screen.getByText(/This is a guess/)).toBeTruthy();
+  fireEvent(field(), 'submitEditing');
+  expect(onPickSpot).not.toHaveBeenCalled();
+  expect(field().props.value).toBe('해운대해수욕장');
+});
+
+it('drops its guess when the server knows the name', async () => {
+  serveApi(() => ({ body: { ...reply([testSpot(5, { name: '용초계곡' })]).body, leftOut: [], guessed: [] } }));
+  show();
+  type('용초계곡');
+  expect(screen.getByText(/This is a guess/)).toBeTruthy();
+  await pause();
+  expect(screen.queryByText(/This is a guess/)).toBeNull();
+  expect(rows()).toEqual([expect.stringContaining('용초계곡')]);
+});
+
+it('says so when there is no position to be near', () => {
+  show();
+  type('내 주변 계곡');
+  expect(screen.getByText('Your location is not known, so these are by name.')).toBeTruthy();
+  expect(rows()).toEqual([0, 1].map(() => expect.not.stringMatching(/km$/)));
+});
+
+it('lets the user choose between namesakes', () => {
+  show();
+  type('valleys near goseong');
+  press(/^Goseong-gun, Gyeongnam/);
+  expect(field().props.value).toBe('valleys near Goseong-gun, Gyeongnam');
+  expect(screen.getByRole('button', { name: 'Remove Near Goseong-gun, Gyeongnam' })).toBeTruthy();
+});
+
+it('shows the whole of a province on Enter', () => {
+  show();
+  type('제주도');
+  fireEvent(field(), 'submitEditing');
+  expect(onAsk).toHaveBeenCalledWith({ text: 'Jeju', conditions: {}, origin: null, words: '제주특별자치도' });
 });
 
 it.each([
   ['gapyeong', { kind: 'town', label: 'Gapyeong-gun' }],
+  ['애월', { kind: 'township', label: 'Aewol-eup' }],
   ['37.5/127.25', { kind: 'point', lat: 37.5, lng: 127.25 }],
 ])('goes to %s on Enter', (text, place) => {
   show();
@@ -164,7 +253,6 @@ it('remembers what was picked until it is cleared', async () => {
   expect(onPickSpot).toHaveBeenCalledWith(beach);
   expect(await AsyncStorage.getItem('recent-searches')).toContain(beach.name);
 
-  press('Clear search');
   fireEvent(field(), 'focus');
   press(/해운대해수욕장/);
   expect(field().props.value).toBe(beach.name);

@@ -4,9 +4,9 @@ import { metresBetween } from '../src/geo/position';
 import { orderHits } from '../src/search/hits';
 import { romanName } from '../src/search/romanName';
 import { createSpotSearch } from '../src/search/spotSearch';
-import { listSuggestions } from '../src/search/suggestions';
-import { NO_FILTER, spotTest } from '../src/spots/filter';
-import type { Spot } from '../src/spots/spot';
+import { listSuggestions, meaningOfEnter } from '../src/search/suggestions';
+import { forEachNeed, NO_FILTER, spotTest, type SpotFilter } from '../src/spots/filter';
+import { ACTIVITIES, SPOT_TYPES, type Spot } from '../src/spots/spot';
 import { keystrokesOf } from './support/keystrokes';
 import { expectCase, SEARCH_CASES } from './support/searchCases';
 import { starterSpots } from './support/starterSpots';
@@ -96,7 +96,22 @@ describe('order', () => {
 
   it('is the same when the phone sorts a reply that was made without its position', () => {
     const reply = search.find('용', everything).hits;
-    expect(orderHits(reply, SEOUL, 10)).toEqual(search.find('용', { near: SEOUL, limit: 10 }).hits);
+    expect(orderHits(reply, { from: SEOUL, deepestFirst: false }, 10)).toEqual(
+      search.find('용', { near: SEOUL, limit: 10 }).hits,
+    );
+  });
+
+  it('is that of a plain sort, from anywhere and under any limit', () => {
+    const near = fc.option(
+      fc.record({ lat: fc.double({ min: 30, max: 41, noNaN: true }), lng: fc.constantFrom(-118, 126, 127.5, 129.3) }),
+    );
+    const query = fc.constantFrom('계곡', '바다', 'ㅅ', '스쿠버', '제주', 'deepest');
+    fc.assert(
+      fc.property(query, near, fc.integer({ min: 1, max: 60 }), (query, near, limit) => {
+        const all = search.find(query, { ...everything, near });
+        expect(search.find(query, { near, limit }).hits).toEqual(orderHits(all.hits, all.order, limit));
+      }),
+    );
   });
 
   it('forgives a slip only when nothing matches as typed', () => {
@@ -105,26 +120,56 @@ describe('order', () => {
 });
 
 describe('the filter', () => {
-  const accepts = spotTest({ ...NO_FILTER, types: ['pool'] });
+  const filter: SpotFilter = { ...NO_FILTER, types: ['pool'] };
 
   it('has the matches that it turns away counted', () => {
     const all = search.find('가평').total;
-    expect(search.find('가평', { accepts })).toMatchObject({ total: 1, hiddenCount: all - 1 });
+    expect(search.find('가평', { filter })).toMatchObject({ total: 1, hiddenCount: all - 1 });
   });
 
-  it('does not make a hidden match look like a slip', () => {
-    expect(search.find('명지계곡', { accepts })).toMatchObject({ hits: [], hiddenCount: 1 });
+  it('names a hidden match, and does not make it look like a slip', () => {
+    expect(search.find('명지계곡', { filter })).toMatchObject({
+      hits: [],
+      hidden: [{ spot: { name: '명지계곡' } }],
+      hiddenCount: 1,
+      reading: { guesses: [] },
+    });
+  });
+
+  it('applies beside the query, unless the query is to replace its groups', () => {
+    expect(search.find('가평 계곡', { filter }).total).toBe(0);
+    expect(search.find('가평 계곡', { filter, queryOverridesFilter: true }).total).toBe(search.find('가평 계곡').total);
+  });
+
+  it('lets through exactly the spots that it does on the map', () => {
+    const depth = fc.option(fc.constantFrom(0.5, 1.5, 5, 20));
+    const filters = fc.record({
+      activities: fc.subarray([...ACTIVITIES]),
+      types: fc.subarray([...SPOT_TYPES]),
+      minDepth: depth,
+      maxDepth: depth,
+      ...forEachNeed(() => fc.boolean()),
+      only: fc.option(fc.subarray(starterSpots.slice(0, 300)).map((spots) => new Set(spots.map(({ id }) => id)))),
+    });
+    fc.assert(
+      fc.property(filters, (filter) => {
+        const { hits, total, hiddenCount } = search.find('근처', { ...everything, filter });
+        expect(new Set(hits.map(({ spot }) => spot.id))).toEqual(
+          new Set(starterSpots.filter(spotTest(filter)).map(({ id }) => id)),
+        );
+        expect(total + hiddenCount).toBe(starterSpots.length);
+      }),
+    );
   });
 });
 
-it('lists every match without ranking, in the order of the catalogue', () => {
-  const ranked = new Set(search.find('가평', everything).hits.map((hit) => hit.spot));
-  expect(search.matches('가평')).toEqual(starterSpots.filter((spot) => ranked.has(spot)));
+it('lists every match without ranking', () => {
+  expect(new Set(search.matches('가평'))).toEqual(new Set(search.find('가평', everything).hits.map((hit) => hit.spot)));
 });
 
-describe('towns', () => {
-  const townsFor = (query: string, near = SEOUL) =>
-    search.find(query, { near }).towns.map((town) => `${town.province.short} ${town.name}`);
+describe('places to go to', () => {
+  const placesFor = (query: string, near = SEOUL) =>
+    search.find(query, { near }).destinations.places.map(({ name, towns }) => `${towns[0]!.province.short} ${name}`);
 
   it.each([
     ['가평', '경기 가평군'],
@@ -135,34 +180,59 @@ describe('towns', () => {
     ['부산광역시', '부산 부산시'],
     ['부산 중구', '부산 중구'],
     ['울릉도', '경북 울릉군'],
-  ])('offers for %s the town %s', (query, town) => {
-    expect(townsFor(query)).toEqual([town]);
+    ['애월', '제주 애월읍'],
+    ['Aewol-eup', '제주 애월읍'],
+    ['청평', '경기 청평면'],
+    ['역삼동', '서울 역삼동'],
+    ['제주도', '제주 제주특별자치도'],
+    ['Cheju', '제주 제주특별자치도'],
+    ['Tonghae', '강원 동해시'],
+    ['남해', '경남 남해군'],
+  ])('offers for %s first %s', (query, place) => {
+    expect(placesFor(query)[0]).toBe(place);
   });
 
   it('offers both of two that share a name, the nearer first', () => {
-    expect(townsFor('고성')).toEqual(['강원 고성군', '경남 고성군']);
-    expect(townsFor('고성', BUSAN)).toEqual(['경남 고성군', '강원 고성군']);
+    expect(placesFor('고성')).toEqual(['강원 고성군', '경남 고성군']);
+    expect(placesFor('고성', BUSAN)).toEqual(['경남 고성군', '강원 고성군']);
+    expect(placesFor('경남 고성')).toEqual(['경남 고성군']);
   });
 
-  it.each([
-    ['가평', 'town'],
-    ['부산', 'town'],
-    ['대전', 'town'],
-    ['해운대', 'spot'],
-  ])('leads the suggestions for %s with a %s', (query, kind) => {
-    expect(listSuggestions(search.find(query))[0]?.kind).toBe(kind);
+  it('offers none when the query asks for spots, but for namesakes to choose between', () => {
+    expect(placesFor('가평 계곡')).toEqual([]);
+    expect(listSuggestions(search.find('고성 스쿠버')).filter(({ kind }) => kind === 'namesake')).toHaveLength(2);
+    expect(listSuggestions(search.find('가평 양평 계곡')).filter(({ kind }) => kind === 'namesake')).toEqual([]);
   });
 
-  it('offers none when the query asks for spots', () => {
-    expect(townsFor('가평 계곡')).toEqual([]);
-  });
-
-  it('finds a spot without a usable address by the town that it is near', () => {
+  it('finds a spot without a usable address by the county that it is in', () => {
     const spots = [null, '다리 밑'].map((address, at) =>
       spotNamed(`숨은 소${at}`, { address, lat: 37.83, lng: 127.5 }),
     );
-    expect(namesFor(spots, '가평')).toHaveLength(2);
+    expect(createSpotSearch(spots).find('가평')).toMatchObject({ total: 2, reading: { parts: [{ kind: 'within' }] } });
   });
+});
+
+it.each([
+  ['가평', '가평군'],
+  ['대전', '대전시'],
+  ['속초', '속초시'],
+  ['청평', '청평면'],
+  ['제주도', '제주특별자치도'],
+  ['해운대', '해운대해수욕장'],
+  ['haeundae beach', '해운대해수욕장'],
+  ['협재', '협재해수욕장'],
+  ['명지', '명지계곡'],
+  ['포천계곡', '포천계곡'],
+  ['k26', '가평 K26'],
+  ['포천 계곡', 'ask'],
+  ['용추', 'ask'],
+  ['고성 스쿠버', 'ask'],
+  ['얕은 해수욕장', 'ask'],
+  ['홍대', 'showGuess'],
+  ['쀍뷁', null],
+])('takes Enter on %s for %s', (query, expected) => {
+  const meaning = meaningOfEnter(search.find(query, { near: SEOUL }));
+  expect(meaning?.spot?.name ?? meaning?.place?.name ?? meaning).toBe(expected);
 });
 
 describe('the index', () => {
@@ -174,7 +244,7 @@ describe('the index', () => {
   it('gives the same answers before, while and after it is prepared', () => {
     const sliced = createSpotSearch(starterSpots.map((spot) => ({ ...spot })));
     do expect(sliced.find('haeundae')).toEqual(search.find('haeundae'));
-    while (!sliced.prepare(300));
+    while (!sliced.prepare());
   });
 
   it('follows a renamed spot', () => {
@@ -185,7 +255,17 @@ describe('the index', () => {
 });
 
 it('answers any text with well-ordered hits', () => {
-  const awkward = fc.constantFrom(...'ㄱㅄㅏㅢㆍ가값해변 \n|\\^$.*+?()[]{}-aeKR37°\0\ud83d', '계곡', '제주', 'beach');
+  const awkward = fc.constantFrom(
+    ...'ㄱㅄㅏㅢㆍ가값해변 \n|\\^$.*+?()[]{}-aeKR37°\0\ud83d',
+    '계곡',
+    '제주',
+    'beach',
+    '근처',
+    '없는',
+    '5m',
+    'near',
+    'constructor',
+  );
   const texts = fc.oneof(
     fc.string({ unit: awkward, maxLength: 100, size: 'max' }),
     fc.string({ unit: awkward, maxLength: 5 }),

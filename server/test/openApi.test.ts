@@ -1,6 +1,7 @@
 import { catalogueReplySchema } from '@waterspot/core/spots/catalogue';
 import { expect, it } from 'vitest';
-import { searchReplySchema, spotListSchema } from '../src/spots/listSchemas';
+import { spotListSchema } from '../src/spots/listSchemas';
+import { searchReplySchema } from '../src/spots/searchRoute';
 import { ROUTES } from './support/routeTable';
 import { valleyServer } from './support/visits';
 

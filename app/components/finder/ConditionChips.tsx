@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
-import { CHROME_TEXT_SCALE, CORNER, SPACE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import { useChosenConditions } from '@/hooks/finder/useChosenConditions';
 import { choose } from '@/stores/finder';
-import { Pill } from './Pill';
+import { RemovableChip } from './RemovableChip';
 
 /** Names each condition that is behind the Filter button, whether tapped or read from a query. A tap takes it off. */
 export function ConditionChips(): ReactElement | null {
-  const { t } = useTranslation('map');
   const chosen = useChosenConditions();
   if (chosen.length === 0) return null;
   return (
@@ -21,18 +17,7 @@ export function ConditionChips(): ReactElement | null {
       contentContainerStyle={styles.chips}
     >
       {chosen.map(({ text, off }) => (
-        <Pill
-          key={text}
-          label={t('filter.remove', { name: text })}
-          look="on"
-          onPress={() => choose(off)}
-          faceStyle={styles.face}
-        >
-          <Txt variant="tag" tone="accent" maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
-            {text}
-          </Txt>
-          <Icon name="close" size="tiny" tone="accent" />
-        </Pill>
+        <RemovableChip key={text} text={text} onPress={() => choose(off)} />
       ))}
     </ScrollView>
   );
@@ -41,5 +26,4 @@ export function ConditionChips(): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexGrow: 0 },
   chips: { gap: SPACE.xs },
-  face: { minHeight: SPACE.xl + SPACE.xs, paddingLeft: SPACE.md, borderRadius: CORNER.round },
 });

@@ -31,14 +31,6 @@ export function FinderBar({ outcome, origin, sheet, moves, children }: Props): R
   const filter = useFilterOf(useFinder(useShallow(choicesBeforeQuery)));
   const standingText = useFinder((state) => state.query?.text ?? '');
   const [filtering, setFiltering] = useState(false);
-  const handover = {
-    standingText,
-    onAsk: moves.ask,
-    onUndo: undoQuery,
-    onClearFilter: clearChoices,
-    onShowAll: (words: string | null) =>
-      words === null ? undoQuery() : moves.ask({ text: words, conditions: {}, origin: null, words }),
-  };
 
   return (
     <View style={styles.bar}>
@@ -50,7 +42,10 @@ export function FinderBar({ outcome, origin, sheet, moves, children }: Props): R
         onOpenChange={sheet.setSearching}
         onPickSpot={moves.pickSpot}
         onPickPlace={moves.pickPlace}
-        {...handover}
+        standingText={standingText}
+        onAsk={moves.ask}
+        onUndo={undoQuery}
+        onClearFilter={clearChoices}
       />
       <View style={[styles.under, sheet.searching && styles.away]}>
         <ActivityChips counts={ready ? outcome.activityCounts : null} />

@@ -11,13 +11,22 @@ import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
 interface Props {
   text: string;
   onTextChange: (text: string) => void;
+  onClear: () => void;
   open: boolean;
   onOpenChange: (open: boolean) => void;
   onSubmit: () => void;
   trailing: ReactNode;
 }
 
-export function SearchField({ text, onTextChange, open, onOpenChange, onSubmit, trailing }: Props): ReactElement {
+export function SearchField({
+  text,
+  onTextChange,
+  onClear,
+  open,
+  onOpenChange,
+  onSubmit,
+  trailing,
+}: Props): ReactElement {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const palette = usePalette();
@@ -74,7 +83,7 @@ export function SearchField({ text, onTextChange, open, onOpenChange, onSubmit, 
           icon="close-circle"
           tone="muted"
           onPress={() => {
-            onTextChange('');
+            onClear();
             if (open) input.current?.focus();
           }}
         />

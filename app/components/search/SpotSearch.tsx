@@ -1,33 +1,40 @@
-import type { Position } from '@waterspot/core/geo/position';
-import { listSuggestions, meansMany, type Suggestion } from '@waterspot/core/search/suggestions';
+import { formatPosition, type Position } from '@waterspot/core/geo/position';
+import { reworded } from '@waterspot/core/search/reading/reading';
+import { meaningOfEnter, type Suggestion } from '@waterspot/core/search/suggestions';
 import { tidyQuery } from '@waterspot/core/search/words';
 import type { SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLanguage } from '@/hooks/ui/useLanguage';
-import { useSuggestions } from '@/hooks/search/useSuggestions';
 import { showSpotNow, useCatalogue } from '@/catalogue/store';
+import { useSuggestions } from '@/hooks/search/useSuggestions';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { rememberSearch } from '@/stores/recentSearches';
-import { suggestionTitle } from './describeSuggestion';
+import type { PickedPlace } from '@/utils/finder/pickedPlace';
+import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
+import { notify } from '@/utils/notify';
+import { distinctName, pickedPlaceOf } from '@/utils/search/placeWords';
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
 import { SuggestionList } from './SuggestionList';
-import type { PickedPlace } from '@/utils/finder/pickedPlace';
 
 interface Props {
   filter: SpotFilter;
-  /** Where distances are measured from, when known. */
+  /** Where distances are measured from when the query names no place. */
   origin: Position | null;
-  /** Sits at the field's right end: the type menu's pill. */
+  /** The query that narrows the map. The closed field says exactly this. */
+  standingText: string;
+  /** Sits at the closed field's right end. */
   trailing: ReactNode;
   /** Whether the suggestions show. The map closes them when it is touched, and hides its chips meanwhile. */
   open: boolean;
   onOpenChange: (open: boolean) => void;
   onPickSpot: (spot: Spot) => void;
   onPickPlace: (place: PickedPlace) => void;
-  /** Asks for every match of these words on the map, or with null for an end to that. */
-  onShowAll: (words: string | null) => void;
+  onAsk: (query: SubmittedQuery) => void;
+  /** Takes the standing query back. */
+  onUndo: () => void;
   onClearFilter: () => void;
 }
 
@@ -39,62 +46,89 @@ function inCatalogue(spot: Spot): Spot {
 }
 
 /** The field and, in the flow under it, its suggestions. The map screen gives it its place and side margins. */
-export function SpotSearch({
-  filter,
-  origin,
-  trailing,
-  open,
-  onOpenChange,
-  onPickSpot,
-  onPickPlace,
-  onShowAll,
-  onClearFilter,
-}: Props): ReactElement {
+export function SpotSearch(props: Props): ReactElement {
+  const { filter, origin, standingText, trailing, open, onOpenChange, onAsk, onUndo } = props;
+  const { t } = useTranslation('search');
   const language = useLanguage();
-  const [text, setText] = useState('');
+  // What is being typed, which is dropped when search closes.
+  const [draft, setDraft] = useState<string | null>(null);
+  const [wasOpen, setWasOpen] = useState(open);
+  if (open !== wasOpen) {
+    setWasOpen(open);
+    if (!open) setDraft(null);
+  }
+  const text = draft ?? standingText;
   const query = open ? tidyQuery(text) : '';
   const found = useSuggestions(query, filter, origin);
+  const { reading } = found;
 
-  function pick(suggestion: Suggestion | undefined): void {
-    if (!suggestion) return;
-    const label = suggestionTitle(suggestion, language);
-    rememberSearch(label);
+  function leave(remembered: string): void {
+    rememberSearch(remembered);
     onOpenChange(false);
-    if (suggestion.kind === 'spot') return onPickSpot(inCatalogue(suggestion.spot));
-    const { lat, lng } = suggestion.kind === 'town' ? suggestion.town : suggestion.point;
-    onPickPlace({ lat, lng, label, kind: suggestion.kind });
   }
 
-  function showAll(): void {
-    rememberSearch(query);
-    onOpenChange(false);
-    onShowAll(query);
+  function pick(suggestion: Suggestion): void {
+    if (suggestion.kind === 'spot') {
+      leave(suggestion.spot.name);
+      return props.onPickSpot(inCatalogue(suggestion.spot));
+    }
+    if (suggestion.kind === 'point') {
+      const label = formatPosition(suggestion.point);
+      leave(label);
+      return props.onPickPlace({ ...suggestion.point, label, kind: 'point' });
+    }
+    const place = distinctName(suggestion.place, language);
+    if (suggestion.kind === 'namesake') {
+      const { part } = suggestion;
+      return setDraft(reworded(reading, part, part.kind === 'near' ? t('nearWords', { place }) : place));
+    }
+    leave(place);
+    // A province has no middle worth going to, so the map shows all of its spots.
+    if (suggestion.place.kind === 'region')
+      onAsk({ text: place, conditions: {}, origin: null, words: suggestion.place.name });
+    else props.onPickPlace(pickedPlaceOf(suggestion.place, language));
   }
 
-  function type(typed: string): void {
-    setText(typed);
-    if (typed === '') onShowAll(null);
+  function ask(): void {
+    const { conditions, origin: from, words, deepestFirst, leftOut, guesses } = reading;
+    // The closed field must not claim a word that narrows nothing.
+    const asked = leftOut.length > 0 ? reworded(reading) : guesses.length > 0 ? reading.text : query;
+    leave(asked);
+    if (leftOut.length > 0) notify(t('leftOut', { words: leftOut.join(', ') }), 'info');
+    const place = from === null || from === 'me' ? from : pickedPlaceOf(from, language);
+    onAsk({ text: asked, conditions, origin: place, words, deepestFirst });
+  }
+
+  function submit(): void {
+    if (query === '') {
+      onUndo();
+      return onOpenChange(false);
+    }
+    const meaning = meaningOfEnter(found);
+    if (meaning === 'ask') ask();
+    else if (meaning === 'showGuess') setDraft(reading.text);
+    else if (meaning !== null) pick(meaning);
   }
 
   return (
     <View>
       <SearchField
         text={text}
-        onTextChange={type}
+        onTextChange={setDraft}
+        onClear={() => (open ? setDraft('') : onUndo())}
         open={open}
         onOpenChange={onOpenChange}
-        onSubmit={() => (meansMany(found) ? showAll() : pick(listSuggestions(found)[0]))}
+        onSubmit={submit}
         trailing={trailing}
       />
-      {open && query === '' && <RecentSearches onPick={setText} />}
+      {open && query === '' && <RecentSearches onPick={setDraft} />}
       {query !== '' && (
         <SuggestionList
-          query={query}
           found={found}
-          origin={origin}
           onPick={pick}
-          onShowAll={showAll}
-          onClearFilter={onClearFilter}
+          onReword={setDraft}
+          onAsk={ask}
+          onClearFilter={props.onClearFilter}
         />
       )}
     </View>

@@ -11,7 +11,7 @@ export interface RowContent {
   icon: IconName;
   tone?: Tone;
   title: string;
-  /** The title in Latin letters. */
+  /** A second name, under the title. */
   reading?: string;
   detail?: string;
   distance?: string;

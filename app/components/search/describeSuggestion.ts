@@ -1,20 +1,15 @@
 import { formatPosition, metresBetween, type Position } from '@waterspot/core/geo/position';
-import { localityOf, provinceLabel, townLabel } from '@waterspot/core/places/locality';
-import { romanName } from '@waterspot/core/search/romanName';
 import type { Suggestion } from '@waterspot/core/search/suggestions';
 import type { TFunction } from 'i18next';
 import type { Language } from '@/hooks/ui/useLanguage';
+import { distinctName, placeName, placeSetting } from '@/utils/search/placeWords';
 import { formatDistance } from '@/utils/words/formatDistance';
+import { secondName, shownName, townText } from '@/utils/words/spotWords';
 import type { RowContent } from './SuggestionRow';
 
 export function suggestionKey(suggestion: Suggestion): string {
-  if (suggestion.kind === 'spot') return suggestion.spot.id;
-  return suggestion.kind === 'town' ? suggestion.town.province.code + suggestion.town.name : 'point';
-}
-
-export function suggestionTitle(suggestion: Suggestion, language: Language): string {
-  if (suggestion.kind === 'spot') return suggestion.spot.name;
-  return suggestion.kind === 'town' ? townLabel(suggestion.town, language) : formatPosition(suggestion.point);
+  if (suggestion.kind === 'point') return 'point';
+  return suggestion.kind === 'spot' ? suggestion.spot.id : suggestion.place.name + suggestion.place.lat;
 }
 
 export function describeSuggestion(
@@ -23,21 +18,23 @@ export function describeSuggestion(
   language: Language,
   t: TFunction<'search'>,
 ): RowContent {
-  const title = suggestionTitle(suggestion, language);
-  if (suggestion.kind === 'point') return { icon: 'locate-outline', title, detail: t('goToPoint') };
-  if (suggestion.kind === 'town') {
-    const province = provinceLabel(suggestion.town.province, language);
-    return { icon: 'map-outline', title, detail: t('goToTown', { province }) };
+  if (suggestion.kind === 'point') {
+    return { icon: 'locate-outline', title: formatPosition(suggestion.point), detail: t('goToPoint') };
   }
-  const { spot } = suggestion;
-  const { label, near } = localityOf(spot, language);
-  const roman = language === 'en' ? romanName(title) : title;
+  if (suggestion.kind === 'namesake') {
+    return { icon: 'map-outline', title: distinctName(suggestion.place, language), detail: t('useNamesake') };
+  }
+  if (suggestion.kind === 'place') {
+    const detail = [placeSetting(suggestion.place, language), t('goToPlace')].filter(Boolean).join(' · ');
+    return { icon: 'map-outline', title: placeName(suggestion.place, language), detail };
+  }
+  const { spot, hidden } = suggestion;
   return {
     icon: spot.type,
-    tone: spot.type,
-    title,
-    reading: roman === title ? undefined : roman,
-    detail: near ? t('near', { town: label }) : label,
+    tone: hidden ? 'muted' : spot.type,
+    title: shownName(spot, language),
+    reading: secondName(spot, language) ?? undefined,
+    detail: hidden ? `${townText(spot, language)} · ${t('hiddenSpot')}` : townText(spot, language),
     distance: origin ? formatDistance(metresBetween(origin, spot)) : undefined,
   };
 }

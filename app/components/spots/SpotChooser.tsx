@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Input } from '@/components/forms/Input';
+import { ReadingNotes } from '@/components/search/ReadingNotes';
 import { BottomModal } from '@/components/ui/BottomModal';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
@@ -26,7 +27,7 @@ export function SpotChooser({ onPick, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const spots = useCatalogue((state) => state.spots);
   const status = useCatalogue((state) => state.status);
-  const { hits } = useMemo(() => searchOf(spots).find(query), [spots, query]);
+  const { hits, reading } = useMemo(() => searchOf(spots).find(query), [spots, query]);
   // A link can open the app on a screen other than the map, which is what otherwise loads the catalogue.
   useCataloguePolling(true);
 
@@ -48,6 +49,7 @@ export function SpotChooser({ onPick, onClose }: Props): ReactElement {
         style={styles.inset}
       />
       <View style={styles.results}>
+        <ReadingNotes reading={reading} />
         {hits.map(({ spot }) => (
           <Row
             key={spot.id}

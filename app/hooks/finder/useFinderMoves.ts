@@ -8,7 +8,7 @@ import type { MapCamera } from '@/hooks/map/useMapCamera';
 import { isPin } from '@/hooks/map/useMarkers';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useSteady } from '@/hooks/ui/useSteady';
-import { applyQuery, dropQueryWords, measureFrom, useFinder } from '@/stores/finder';
+import { applyQuery, dropQueryWords, measureFrom, sortBy, useFinder } from '@/stores/finder';
 import { focusMapOn, highlightSpot, useMapFocus } from '@/stores/mapFocus';
 import { usePosition } from '@/stores/position';
 import { feelTap } from '@/utils/device/haptics';
@@ -88,6 +88,7 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
 
   const ask = (query: SubmittedQuery): void => {
     applyQuery(query);
+    if (query.deepestFirst) sortBy('depth');
     // Words such as a region ask for all their matches. Conditions alone ask for the nearest ones.
     if (query.words !== null && query.origin === null) answer(allOf(matchesNow()));
     else showNearest(matchesNow());

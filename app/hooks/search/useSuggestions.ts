@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Position } from '@waterspot/core/geo/position';
+import { withReply } from '@waterspot/core/search/reply';
 import type { Findings, SpotSearch } from '@waterspot/core/search/spotSearch';
-import { withReply } from '@waterspot/core/search/suggestions';
-import { spotTest, type SpotFilter } from '@waterspot/core/spots/filter';
+import { NO_CONDITIONS, type Conditions, type SpotFilter } from '@waterspot/core/spots/filter';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { useEffect, useMemo, useState } from 'react';
 import { askForSpots, searchParams } from '@/api/search';
 import { useCatalogue } from '@/catalogue/store';
+import { usePosition } from '@/stores/position';
 import { searchOf } from '@/utils/search/searchOf';
 import { useOnline } from '@/hooks/device/useOnline';
 
@@ -35,6 +36,12 @@ function useTypingPaused(query: string): boolean {
   return settled === query;
 }
 
+/** The server applies both the filter and the query's conditions, so it is not told of the groups that those replace. */
+function withoutGroups(filter: Conditions, named: Partial<Conditions>): Conditions {
+  const groups = Object.keys(named) as (keyof Conditions)[];
+  return { ...filter, ...Object.fromEntries(groups.map((group) => [group, NO_CONDITIONS[group]])) };
+}
+
 export interface SuggestionState extends Findings<Spot> {
   /** Why finding nothing would not mean that there is nothing: no spots are saved and the server has not answered. */
   lacking: 'loading' | 'unreachable' | null;
@@ -44,12 +51,15 @@ export interface SuggestionState extends Findings<Spot> {
 export function useSuggestions(query: string, filter: SpotFilter, near: Position | null): SuggestionState {
   const spots = useCatalogue((state) => state.spots);
   const search = usePreparedSearch(spots);
-  const options = useMemo(() => ({ accepts: spotTest(filter), near, limit: ROWS }), [filter, near]);
-  const local = useMemo(() => search.find(query, options), [search, query, options]);
+  const user = usePosition((state) => state.fix);
+  const local = useMemo(
+    () => search.find(query, { filter, queryOverridesFilter: true, near, user, limit: ROWS }),
+    [search, query, filter, near, user],
+  );
 
   const online = useOnline();
   const paused = useTypingPaused(query);
-  const params = searchParams(query, filter);
+  const params = searchParams(query, withoutGroups(filter, local.reading.conditions));
   // The key follows every keystroke, so a reply can only ever be shown for the text that asked for it.
   const { data: reply, isError } = useQuery({
     queryKey: ['spots', 'search', params],
@@ -61,6 +71,6 @@ export function useSuggestions(query: string, filter: SpotFilter, near: Position
     meta: { saved: false },
   });
 
-  if (reply) return { ...withReply(local, reply, options), lacking: null };
+  if (reply) return { ...withReply(local, reply, filter, ROWS), lacking: null };
   return { ...local, lacking: spots.length > 0 ? null : isError || !online ? 'unreachable' : 'loading' };
 }

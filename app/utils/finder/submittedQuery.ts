@@ -11,4 +11,6 @@ export interface SubmittedQuery {
   origin: PickedPlace | 'me' | null;
   /** The rest that narrows the map, such as a name, a region or a coast. */
   words: string | null;
+  /** The words ask for the deepest. */
+  deepestFirst?: boolean;
 }

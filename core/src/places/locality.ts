@@ -1,6 +1,6 @@
 import { nearestOf } from '../geo/flat';
 import { isInKorea, metresBetween, type Position } from '../geo/position';
-import { romanName } from '../search/romanName';
+import { romanSound } from '../search/romanName';
 import { readAddress, readTownship, townshipsIn, type City } from './address';
 import type { Province } from './provinces';
 import { cityOf, townAt, type Town } from './towns';
@@ -27,8 +27,8 @@ const ABROAD: Record<Language, string> = { ko: '한국 밖', en: 'Outside Korea'
 function unitLabel(name: string, language: Language): string {
   if (language === 'ko') return name;
   const unit = UNIT_IN_ENGLISH[name.slice(-1)];
-  if (!unit) return romanName(name);
-  const stem = romanName(name.slice(0, -1));
+  if (!unit) return romanSound(name);
+  const stem = romanSound(name.slice(0, -1));
   return BIG_CITY.test(name) ? stem : `${stem}-${unit}`;
 }
 
@@ -51,7 +51,7 @@ export function provinceLabel(province: Province, language: Language): string {
   return language === 'ko' ? province.short : province.english;
 }
 
-const shortLabel = (name: string, language: Language): string => (language === 'ko' ? name : romanName(name));
+const shortLabel = (name: string, language: Language): string => (language === 'ko' ? name : romanSound(name));
 
 /** From wide to narrow in Korean, and the other way in English. */
 const joined = (parts: string[], language: Language): string =>

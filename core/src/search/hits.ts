@@ -1,9 +1,6 @@
-import { metresBetween, type Position } from '../geo/position';
-
-interface Named extends Position {
-  id: string;
-  name: string;
-}
+import { isInBox, KOREA, metresBetween, type Position } from '../geo/position';
+import type { Spot } from '../spots/spot';
+import { firstRowOf, ROWS_PER_BLOCK, without, type RowSet } from './matching/rowSet';
 
 export interface Hit<T> {
   spot: T;
@@ -11,52 +8,135 @@ export interface Hit<T> {
   rank: number;
 }
 
+/** The order among equal ranks: by depth if asked, then by distance if there is a place to measure from, then by name. */
+export interface Order {
+  from: Position | null;
+  deepestFirst: boolean;
+}
+
 interface Measured<T> extends Hit<T> {
+  depth: number;
   metres: number;
 }
 
-/** A little under the length of a degree of latitude, so that the product never exceeds a true distance. */
-const METRES_PER_DEGREE = 111_000;
-
-function comesBefore(spot: Named, rank: number, metres: number, other: Measured<Named>): boolean {
-  if (rank !== other.rank) return rank < other.rank;
-  if (metres !== other.metres) return metres < other.metres;
-  return spot.name === other.spot.name ? spot.id < other.spot.id : spot.name < other.spot.name;
+function measured<T extends Spot>(spot: T, rank: number, { from, deepestFirst }: Order): Measured<T> {
+  return { spot, rank, depth: deepestFirst ? (spot.depthM ?? 0) : 0, metres: from ? metresBetween(from, spot) : 0 };
 }
 
-/** Keeps the best hits offered: by rank, then distance, then name. Most are turned away without being measured. */
-export function shortlist<T extends Named>(
-  limit: number,
-  near: Position | null,
-): { offer(spot: T, rank: number): void; hits(): Hit<T>[] } {
-  const best: Measured<T>[] = [];
-  let worst: Measured<T> | undefined;
-  return {
-    offer(spot, rank) {
-      if (worst !== undefined && rank >= worst.rank) {
-        if (rank > worst.rank) return;
-        if (near === null) {
-          if (spot.name > worst.spot.name) return;
-        } else {
-          const northward = (spot.lat - near.lat) * METRES_PER_DEGREE;
-          if (northward > worst.metres || -northward > worst.metres) return;
-        }
-      }
-      const metres = near === null ? 0 : metresBetween(near, spot);
-      let at = best.length;
-      while (at > 0 && comesBefore(spot, rank, metres, best[at - 1]!)) at--;
-      if (at >= limit) return;
-      best.splice(at, 0, { spot, rank, metres });
-      if (best.length > limit) best.pop();
-      if (best.length === limit) worst = best[limit - 1];
-    },
-    hits: () => best.map(({ spot, rank }) => ({ spot, rank })),
-  };
+function compare(a: Measured<Spot>, b: Measured<Spot>): number {
+  const byNumbers = a.rank - b.rank || b.depth - a.depth || a.metres - b.metres;
+  if (byNumbers !== 0) return byNumbers;
+  return (a.spot.name === b.spot.name ? a.spot.id < b.spot.id : a.spot.name < b.spot.name) ? -1 : 1;
 }
+
+const asHits = <T>(list: readonly Measured<T>[]): Hit<T>[] => list.map(({ spot, rank }) => ({ spot, rank }));
 
 /** The order in which `find` would have given them. The server never learns where the user is, so the phone sorts. */
-export function orderHits<T extends Named>(hits: readonly Hit<T>[], near: Position | null, limit = Infinity): Hit<T>[] {
-  const list = shortlist<T>(limit, near);
-  for (const { spot, rank } of hits) list.offer(spot, rank);
-  return list.hits();
+export function orderHits<T extends Spot>(hits: readonly Hit<T>[], order: Order, limit: number): Hit<T>[] {
+  return asHits(
+    hits
+      .map(({ spot, rank }) => measured(spot, rank, order))
+      .sort(compare)
+      .slice(0, limit),
+  );
+}
+
+// A little under their true lengths anywhere in Korea, so that no spot is taken to be further than it is.
+const METRES_PER_DEGREE = { north: 111_000, east: 86_000 };
+
+/** Rows are sorted only by band, which is many times quicker and near enough. */
+const BANDS_PER_DEGREE = 100;
+const BAND_M = METRES_PER_DEGREE.north / BANDS_PER_DEGREE;
+
+/** The order of rows that `bestRows` relies on. */
+export function fromSouthToNorth<T extends Spot>(spots: readonly T[]): T[] {
+  const bands = Array.from({ length: Math.ceil((KOREA.north - KOREA.south) * BANDS_PER_DEGREE) + 1 }, (): T[] => []);
+  for (let i = 0; i < spots.length; i++) {
+    const band = ((spots[i]!.lat - KOREA.south) * BANDS_PER_DEGREE) | 0;
+    (bands[band] ?? bands[band < 0 ? 0 : bands.length - 1]!).push(spots[i]!);
+  }
+  return ([] as T[]).concat(...bands);
+}
+
+/** The block of rows that holds a latitude. */
+function blockAt(spots: readonly Spot[], lat: number): number {
+  let [low, high] = [0, spots.length - 1];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (spots[middle]!.lat < lat) low = middle + 1;
+    else high = middle;
+  }
+  return Math.floor(low / ROWS_PER_BLOCK);
+}
+
+/** The best of one tier. Once there are enough, most rows are turned away without being measured. */
+function bestOf<T extends Spot>(
+  spots: readonly T[],
+  rows: RowSet,
+  among: RowSet,
+  rank: number,
+  order: Order,
+  limit: number,
+): Measured<T>[] {
+  const { from, deepestFirst } = order;
+  const byDistance = from !== null && !deepestFirst;
+  const { lat = 0, lng = 0 } = from ?? {};
+  const { north } = METRES_PER_DEGREE;
+  const east = from && isInBox(KOREA, from) ? METRES_PER_DEGREE.east : 0;
+  let best: Measured<T>[] = [];
+  let worst: Measured<T> | undefined;
+
+  function offerBlock(block: number, rowBits: number): void {
+    const furthest = byDistance && worst ? worst.metres ** 2 : Infinity;
+    for (let bits = rowBits; bits !== 0; bits &= bits - 1) {
+      const spot = spots[firstRowOf(block, bits)]!;
+      if (byDistance) {
+        const northward = (spot.lat - lat) * north;
+        const eastward = (spot.lng - lng) * east;
+        if (northward * northward + eastward * eastward > furthest) continue;
+      } else if (worst && (deepestFirst ? (spot.depthM ?? 0) < worst.depth : spot.name > worst.spot.name)) continue;
+      best.push(measured(spot, rank, order));
+    }
+    if (best.length < (worst ? 2 * limit : limit)) return;
+    best = best.sort(compare).slice(0, limit);
+    worst = best[limit - 1];
+  }
+
+  // Rows run from south to north. So go outwards from the origin, until latitude alone puts the rest too far away.
+  const isTooFar = (degrees: number): boolean =>
+    byDistance && worst !== undefined && degrees * north - BAND_M > worst.metres;
+  const middle = byDistance ? blockAt(spots, lat) : 0;
+  for (let up = middle, down = middle - 1, blocks = rows.length; up < blocks || down >= 0; up++, down--) {
+    const above = up < blocks ? rows[up]! & among[up]! : 0;
+    if (above !== 0) {
+      if (isTooFar(spots[up * ROWS_PER_BLOCK]!.lat - lat)) up = blocks;
+      else offerBlock(up, above);
+    }
+    const below = down >= 0 ? rows[down]! & among[down]! : 0;
+    if (below !== 0) {
+      if (isTooFar(lat - spots[(down + 1) * ROWS_PER_BLOCK - 1]!.lat)) down = 0;
+      else offerBlock(down, below);
+    }
+  }
+  return best.sort(compare).slice(0, limit);
+}
+
+/** The first `limit` spots among some rows, tier by tier. `spots` is the index's own list. */
+export function bestRows<T extends Spot>(
+  spots: readonly T[],
+  tiers: readonly (RowSet | undefined)[],
+  among: RowSet,
+  order: Order,
+  limit: number,
+): Hit<T>[] {
+  let best: Measured<T>[] = [];
+  let unseen = among;
+  for (let rank = 0; rank < tiers.length; rank++) {
+    const rows = tiers[rank];
+    if (rows === undefined) continue;
+    best = best.concat(bestOf(spots, rows, unseen, rank, order, limit - best.length));
+    if (best.length === limit) break;
+    unseen = without(unseen, rows);
+  }
+  return asHits(best);
 }

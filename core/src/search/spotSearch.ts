@@ -1,110 +1,151 @@
-import type { Position } from '../geo/position';
-import type { Town } from '../places/towns';
+// The one search of server and phone. README.md in this folder follows a query through its stages.
+import { isInBox, type Box, type Position } from '../geo/position';
+import { NO_FILTER, type SpotFilter } from '../spots/filter';
 import type { Spot } from '../spots/spot';
 import { readCoordinates } from './coordinates';
-import { shortlist, type Hit } from './hits';
-import { onOtherLayout } from './layouts';
-import { gradeSpots, type Grades } from './ranking';
-import { indexSpots } from './spotIndex';
-import type { Leeway } from './terms';
-import { prepareTowns, townsNamed } from './townSearch';
+import { bestRows, type Hit, type Order } from './hits';
+import type { Answer } from './matching/answer';
+import { destinationsOf, NO_DESTINATIONS, type Destinations } from './matching/destinations';
+import { rowsPassing, rowsWith } from './matching/factRows';
+import { interpret } from './matching/interpret';
+import { FIT, type Fits } from './matching/nameRows';
+import { both, countOf, either, listOf, without, type RowSet } from './matching/rowSet';
+import { buildIndex, type SpotIndex } from './matching/spotIndex';
+import { areas, townships, vocabulary } from './reading/lexicon';
+import { NO_READING, type Reading } from './reading/reading';
 import { tidyQuery, wordsOf } from './words';
 
-export interface FindOptions<T> {
-  /** The user's filter. */
-  accepts?: (spot: T) => boolean;
+export interface FindOptions {
+  filter?: SpotFilter;
+  /** Whether a condition in the query replaces that group of the filter, as it does in the app. Otherwise both apply. */
+  queryOverridesFilter?: boolean;
+  box?: Box;
   limit?: number;
-  /** Among equal ranks the nearer comes first. Without it they go by name. */
+  /** What to measure from when the query names no place. Without it, equal ranks go by name. */
   near?: Position | null;
+  /** What "near me" means, when that is not `near`. */
+  user?: Position | null;
 }
 
 export interface Findings<T> {
+  /** Tidied, but as typed. */
+  query: string;
   hits: Hit<T>[];
-  /** Accepted matches, before the limit. */
+  /** Matches that pass the filter, before the limit. */
   total: number;
-  /** Matches that `accepts` turned away. */
+  /** The best few matches that the filter turned away: those named in full, or any when it lets none through. */
+  hidden: Hit<T>[];
+  /** How many it turned away. */
   hiddenCount: number;
-  towns: Town[];
+  reading: Reading;
+  order: Order;
+  destinations: Destinations;
   /** Pasted coordinates. The hits are then the spots nearest to them. */
   point: Position | null;
 }
 
 export interface SpotSearch<T> {
-  find(query: string, options?: FindOptions<T>): Findings<T>;
-  /** Every spot that the query finds, unranked, in the order given. */
+  find(query: string, options?: FindOptions): Findings<T>;
+  /** Every spot that the query describes, unranked, from south to north. */
   matches(query: string): T[];
   /** Does one slice of the indexing that `find` would otherwise do when first needed. True once nothing is left. */
-  prepare(spotCount?: number): boolean;
+  prepare(): boolean;
 }
 
 const DEFAULT_LIMIT = 20;
-/** A few milliseconds without a JIT. */
-const DEFAULT_SLICE = 400;
+const HIDDEN_SHOWN = 3;
 
-/** The ways to read a query, most literal first. The first that finds anything is the answer. */
-function* readingsOf(query: string, words: string[]): Generator<[words: string[], leeway: Leeway]> {
-  yield [words, 'asTyped'];
-  for (const retyped of onOtherLayout(query)) yield [wordsOf(retyped), 'asTyped'];
-  if (/[a-z]{4}/i.test(query)) yield [words, 'byEar'];
-  yield [words, 'oneSlip'];
-  if (/[가-힣]{3}/.test(query)) yield [words, 'lastSyllable'];
+const union = (tiers: Fits): RowSet => tiers.filter((rows) => rows !== undefined).reduce(either);
+
+function answerTo(
+  index: SpotIndex,
+  query: string,
+  point: Position | null,
+  near: Position | null,
+): Omit<Answer, 'unmatched'> {
+  if (!point && wordsOf(query).length > 0) return interpret(index, query, near);
+  // Punctuation alone is looked for as it stands.
+  const rows = point ? index.all : rowsWith(index, ({ name }) => name.includes(query));
+  return { pieces: [], reading: { ...NO_READING, text: query, words: query }, tiers: [rows], described: null };
 }
 
-/** The one matcher of server and phone. Creating it costs nothing; the spots must not change afterwards. */
+function findIn<T extends Spot>(index: SpotIndex<T>, query: string, options: FindOptions): Findings<T> {
+  const { filter = NO_FILTER, box, limit = DEFAULT_LIMIT, near = null, user = near } = options;
+  const point = readCoordinates(query);
+  const { pieces, reading, tiers } = answerTo(index, query, point, near);
+  const { origin, deepestFirst } = reading;
+  const order = { from: point ?? (origin === 'me' ? user : (origin ?? near)), deepestFirst };
+  const found = { ...nothingFound<T>(), query, reading, order, point, destinations: destinationsOf(pieces, near) };
+  if (!tiers.some(Boolean)) return found;
+
+  const filtered = rowsPassing(index, options.queryOverridesFilter ? { ...filter, ...reading.conditions } : filter);
+  const passing = box
+    ? both(
+        filtered,
+        rowsWith(index, (spot) => isInBox(box, spot)),
+      )
+    : filtered;
+  const hits = bestRows(index.spots, tiers, passing, order, limit);
+  // Every spot is some distance from a point, so only the nearest count as its matches.
+  if (point) return { ...found, hits, total: hits.length };
+
+  const matching = union(tiers);
+  const turnedAway = without(matching, passing);
+  const hiddenCount = countOf(turnedAway);
+  const total = hits.length < limit ? hits.length : countOf(matching) - hiddenCount;
+  const worthNaming = hiddenCount === 0 ? [] : total === 0 ? tiers : tiers.slice(0, FIT.equivalent + 1);
+  return {
+    ...found,
+    hits,
+    total,
+    hiddenCount,
+    hidden: bestRows(index.spots, worthNaming, turnedAway, order, HIDDEN_SHOWN),
+  };
+}
+
+function nothingFound<T>(): Findings<T> {
+  const order = { from: null, deepestFirst: false };
+  return {
+    query: '',
+    hits: [],
+    total: 0,
+    hidden: [],
+    hiddenCount: 0,
+    reading: NO_READING,
+    order,
+    destinations: NO_DESTINATIONS,
+    point: null,
+  };
+}
+
+/** Creating it costs nothing; the spots must not change afterwards. */
 export function createSpotSearch<T extends Spot>(spots: readonly T[]): SpotSearch<T> {
-  const index = indexSpots(spots);
+  const building = buildIndex(spots);
+  const lexicons = [vocabulary, areas, townships];
+  let index: SpotIndex<T> | undefined;
 
-  function interpret(query: string, near: Position | null): { grades: Grades | null; towns: Town[] } {
-    const typed = wordsOf(query);
-    if (typed.length === 0) {
-      // Punctuation alone is looked for as it stands.
-      return { grades: query ? Uint8Array.from(spots, (spot) => Number(spot.name.includes(query))) : null, towns: [] };
-    }
-    for (const [words, leeway] of readingsOf(query, typed)) {
-      const grades = words.length > 0 ? gradeSpots(index, words, leeway) : null;
-      const towns = leeway === 'asTyped' ? townsNamed(words, near) : [];
-      if (grades !== null || towns.length > 0) return { grades, towns };
-    }
-    return { grades: null, towns: [] };
+  function prepare(): boolean {
+    if (index === undefined) index = building.next().value;
+    else lexicons.shift()?.();
+    return lexicons.length === 0;
   }
 
-  function find(text: string, { accepts, limit = DEFAULT_LIMIT, near = null }: FindOptions<T> = {}): Findings<T> {
-    const query = tidyQuery(text);
-    const point = readCoordinates(query);
-    const { grades, towns } = point
-      ? { grades: new Uint8Array(spots.length).fill(1), towns: [] }
-      : interpret(query, near);
-    const best = shortlist<T>(limit, point ?? near);
-    let total = 0;
-    let hiddenCount = 0;
-    for (let row = 0, size = grades?.length ?? 0; row < size; row++) {
-      const grade = grades![row]!;
-      if (grade === 0) continue;
-      const spot = spots[row]!;
-      if (accepts === undefined || accepts(spot)) {
-        total++;
-        best.offer(spot, grade - 1);
-      } else hiddenCount++;
-    }
-    const hits = best.hits();
-    // Every spot is some distance from a point, so only the nearest count as its matches.
-    return point
-      ? { hits, total: hits.length, hiddenCount: 0, towns, point }
-      : { hits, total, hiddenCount, towns, point };
+  function ready(): SpotIndex<T> {
+    while (index === undefined) prepare();
+    return index;
   }
 
-  function matches(text: string): T[] {
-    const query = tidyQuery(text);
-    if (readCoordinates(query)) return [...spots];
-    const { grades } = interpret(query, null);
-    return grades === null ? [] : spots.filter((_, row) => grades[row] !== 0);
-  }
-
-  function prepare(spotCount = DEFAULT_SLICE): boolean {
-    if (!index.prepare(spotCount)) return false;
-    prepareTowns();
-    return true;
-  }
-
-  return { find, matches, prepare };
+  return {
+    prepare,
+    find(text, options = {}) {
+      const query = tidyQuery(text);
+      return query === '' ? nothingFound() : findIn(ready(), query, options);
+    },
+    matches(text) {
+      const query = tidyQuery(text);
+      if (query === '') return [];
+      const { described, tiers } = answerTo(ready(), query, readCoordinates(query), null);
+      return tiers.some(Boolean) ? listOf(described ?? union(tiers)).map((row) => index!.spots[row]!) : [];
+    },
+  };
 }

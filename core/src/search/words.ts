@@ -4,9 +4,11 @@ import { keysOf } from './hangul';
 /** In folded text, the mark between a name and a second name in brackets. */
 export const ASIDE = '|';
 
+/** Emoji, arrows, hearts and what joins or colours them. */
+const PICTURES = /[\ud800-\udfff\u2026\u203c\u2049\u20e3\u2190-\u2bff\u3030\ufe0e\ufe0f]/g;
 const ALREADY_FOLDED = /^[가-힣]+(?: [가-힣]+)*$/;
 
-/** Lower case, one space between words, and no punctuation that people type differently. */
+/** Lower case, one space between words, and no emoji or punctuation that people type differently. */
 export function foldText(text: string): string {
   if (ALREADY_FOLDED.test(text)) return text;
   return (
@@ -18,7 +20,11 @@ export function foldText(text: string): string {
       .replace(/[ㄳㄵㄶㄺ-ㅀㅄ]/g, keysOf)
       // Apostrophes, invisible characters, and the dots that a Cheonjiin keypad shows while it builds a vowel.
       .replace(/['’\u200b-\u200d\u318d\u119e\u11a2]/g, '')
-      .replace(/[\s\-–.,/"?!~&#:;()[\]·|]+/g, (gap) => (/[()[\]·|]/.test(gap) ? ASIDE : ' '))
+      // Older maps write Sŏul and Kangnŭng.
+      .replace(/ŏ/g, 'eo')
+      .replace(/ŭ/g, 'eu')
+      .replace(PICTURES, ' ')
+      .replace(/[\s\-–.,/"“”?!~^+&#:;()[\]·|]+/g, (gap) => (/[()[\]·|]/.test(gap) ? ASIDE : ' '))
       .replace(/^[ |]|[ |]$/g, '')
   );
 }

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import type { Box, Position } from '../geo/position';
+import type { Box } from '../geo/position';
 import { text } from '../text';
 import { forEachNeed, type SpotFilter } from './filter';
-import { type SpotReply } from './schemas';
 import { SPOT_LIMITS } from './fields';
 import { ACTIVITIES, SPOT_TYPES } from './spot';
 
@@ -66,17 +65,6 @@ export const searchQuerySchema = spotQuerySchema.safeExtend({
   q: text(0, SEARCH_LIMITS.queryMax),
   limit: queryParam(wholeNumberParam.pipe(z.number().min(1).max(SPOT_LIMITS.catalogueMax))),
 });
-
-export interface SearchReply {
-  /** Best first. A lower rank is a better match. */
-  spots: (SpotReply & { rank: number })[];
-  /** How many spots match, which can be more than `limit` lets through. */
-  total: number;
-  /** How many more would match without the filters. */
-  hiddenCount: number;
-  /** Present when the query is a pair of coordinates. */
-  point?: Position;
-}
 
 export function filterFromQuery(query: SpotQuery): SpotFilter {
   return {

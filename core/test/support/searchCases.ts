@@ -65,8 +65,13 @@ export const SEARCH_CASES: SearchCase[] = [
     ],
     { point: { lat: 37.5, lng: 127.25 }, first: '엄미리계곡' },
   ),
+  ...cases(['제주에서 스노클링', '스노클링 제주도에서 🤿'], allIn('제주', 'snorkel')),
+  ...cases(['수원 근처 계곡', 'valleys near suwon'], { first: '고기리계곡' }),
+  { query: '애월 근처 스노클링', first: '한담해변', among: '곽지해수욕장' },
+  { query: '수도권 계곡', every: (spot) => spot.type === 'valley' && /^(서울|인천|경기)/.test(spot.address!) },
+  { query: '양양 서핑', every: (spot) => spot.address!.includes('양양') },
   { query: '(', every: (spot) => spot.name.includes('(') },
-  ...cases(['%', '_', '<b>', '.*', '서울 해변'], { none: true }),
+  ...cases(['%', '_', '<b>', '.*', '쀍뷁', '🏊'], { none: true }),
 ];
 
 export function expectCase(expected: SearchCase, spots: readonly Found[], point: Position | null | undefined): void {

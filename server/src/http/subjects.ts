@@ -16,6 +16,7 @@ import { memberSpotRoutes } from '../spots/memberRoutes';
 import type { Context } from '../context';
 import { catalogueRoutes } from '../spots/catalogueRoutes';
 import { spotRoutes } from '../spots/routes';
+import { searchRoute } from '../spots/searchRoute';
 import { followOldLinks } from '../starter/oldLinks';
 import { systemRoutes } from '../system/routes';
 import { zoneRoutes } from '../zones/routes';
@@ -32,6 +33,7 @@ export const SUBJECTS: readonly ((api: Api, context: Context) => void | Promise<
   followOldLinks,
   systemRoutes,
   spotRoutes,
+  searchRoute,
   catalogueRoutes,
   zoneRoutes,
   memberSpotRoutes,

@@ -1,0 +1,62 @@
+import { metresBetween, type Position } from '../../geo/position';
+import { lettersIn, type Piece } from '../reading/pieces';
+import { liesIn, narrowed, PLACE_KINDS, type Place } from '../reading/places';
+import { bestRows } from '../hits';
+import { placesOf } from './areas';
+import type { LookUp } from './lookUp';
+import { rowsInPlaces } from './placeRows';
+
+/** The likeliest of namesakes first: the wider kind of place, and then the nearer to the user. */
+export function likeliestFirst(places: readonly Place[], user: Position | null): Place[] {
+  const width = (place: Place): number => PLACE_KINDS.indexOf(place.kind);
+  const metres = (place: Place): number => (user ? metresBetween(user, place) : 0);
+  return [...places].sort((a, b) => width(a) - width(b) || metres(a) - metres(b));
+}
+
+/** The townships that a word names, of those in the areas named beside it. */
+export function townshipsNamed(piece: Piece, areas: readonly Place[]): Place[] {
+  return placesOf(piece).filter((township) => areas.length === 0 || areas.some((area) => liesIn(township, area)));
+}
+
+/** The spot that a word names best, as a place to measure from. */
+export function spotNamed(
+  lookUp: LookUp,
+  piece: Piece,
+  areas: readonly Place[],
+  worstFit: number,
+  user: Position | null,
+): Place[] {
+  const { index } = lookUp;
+  if (lettersIn([piece]).length < 2) return [];
+  const inAreas = areas.length > 0 ? rowsInPlaces(index, areas) : index.all;
+  const fits = lookUp.piece(piece, false).slice(0, worstFit + 1);
+  return bestRows(index.spots, fits, inAreas, { from: user, deepestFirst: false }, 1).map(
+    ({ spot: { name, lat, lng } }) => ({
+      kind: 'spot',
+      name,
+      lat,
+      lng,
+      towns: [],
+      provinces: [],
+    }),
+  );
+}
+
+/** Where `near` points: the narrowest thing that its words name. Words that name nothing are given back. */
+export function placesNamed(
+  lookUp: LookUp,
+  pieces: readonly Piece[],
+  user: Position | null,
+): { places: Place[]; unmatched: Piece[] } {
+  const areas = narrowed(pieces.filter(({ meaning }) => meaning?.kind === 'area').map(placesOf));
+  const towns = areas.filter(({ kind }) => kind !== 'region');
+  let places = towns.length > 0 ? towns : areas;
+  const unmatched: Piece[] = [];
+  for (const piece of pieces.filter(({ meaning }) => meaning?.kind !== 'area')) {
+    const townships = townshipsNamed(piece, areas);
+    const named = townships.length > 0 ? townships : spotNamed(lookUp, piece, areas, Infinity, user);
+    if (named.length === 0) unmatched.push(piece);
+    else if (places[0]?.kind !== 'spot') places = named;
+  }
+  return { places: likeliestFirst(places, user), unmatched };
+}

@@ -1,0 +1,82 @@
+import { HAS_HANGUL, keysOf } from '../hangul';
+import { NUMBERS_PER_WORD, type Visit, type WordList } from './wordList';
+
+// Words that are nearly what was typed. These run only for a word that matches nothing as it stands.
+
+/** With fewer keys, one slip reaches most other words. */
+const SLIP_KEYS_MIN = 5;
+
+/** Whether one key is wrong, missing, extra or swapped with the next. */
+function isOneSlip(typed: string, meant: string): boolean {
+  let at = 0;
+  while (at < typed.length && typed[at] === meant[at]) at++;
+  if (typed.length !== meant.length) {
+    return typed.slice(at + 1) === meant.slice(at) || typed.slice(at) === meant.slice(at + 1);
+  }
+  const swapped = typed[at] === meant[at + 1] && typed[at + 1] === meant[at];
+  return at < typed.length && typed.slice(at + (swapped ? 2 : 1)) === meant.slice(at + (swapped ? 2 : 1));
+}
+
+/** Whether the word's first two letters stand, or its fourth is about where it should be. */
+function keepsShape(text: string, at: number, word: string): boolean {
+  return text.startsWith(word.slice(0, 2), at) || text.slice(at + 1, at + 5).includes(word[3]!);
+}
+
+/** Visits every word that begins one slip of a key away from this one. */
+export function scanSlips(list: WordList, word: string, visit: Visit): void {
+  const keys = keysOf(word);
+  if (keys.length < SLIP_KEYS_MIN) return;
+  const isKorean = HAS_HANGUL.test(word);
+  const [first, second, third] = [0, 1, 2].map((at) => word.charCodeAt(at));
+  for (const words of list.shelves) {
+    for (let i = 0, count = words.length; i < count; i += NUMBERS_PER_WORD) {
+      // One slip leaves one of the first letters standing, though it may have moved.
+      if (words[i] !== first && words[i + 1] !== second && words[i + 1] !== third) {
+        if (isKorean || (words[i + 1] !== first && words[i] !== second)) continue;
+      }
+      const line = words[i + 2]!;
+      const at = words[i + 3]!;
+      const text = list.lines[line]!;
+      // Nor can it change more than two letters in a row.
+      if (word.length > 3 && !keepsShape(text, at, word)) continue;
+      const longest = Math.min(text.length, at + word.length + 1);
+      for (let end = at + Math.max(1, word.length - 2); end <= longest; end++) {
+        const meant = isKorean ? keysOf(text.slice(at, end)) : text.slice(at, end);
+        if (Math.abs(meant.length - keys.length) <= 1 && isOneSlip(keys, meant)) visit(line, at, end, words[i]!);
+      }
+    }
+  }
+}
+
+/** How a sound is written by ear or in older systems, and what it may be in ours. */
+const SOUNDS: readonly (readonly [written: RegExp, ours: string])[] = [
+  [/^(?:ch|jj?)$/, '(?:ch|jj?)'],
+  [/^(?:sh|ss?)$/, 'ss?'],
+  [/^[gkc]+$/, '[gk]{1,2}'],
+  [/^[dt]+$/, '[dt]{1,2}'],
+  [/^[bpf]+$/, '[bp]{1,2}'],
+  [/^[lrn]+$/, '[lrn]{1,2}'],
+  [/^(?:eo|ou|o)$/, 'e?o'],
+  [/^(?:eu|oo)$/, 'e?u'],
+  [/^u$/, '(?:e?u|eo)'],
+  [/^(?:ae|e)$/, 'a?e'],
+  [/^(?:ee|i)$/, 'u?i'],
+];
+const SOUND = /ch|sh|jj|ss|[gkc]{1,2}|[dt]{1,2}|[bpf]{1,2}|[lrn]{1,2}|ae|eo|eu|ee|oo|ou|[^]/g;
+const LETTERS_THAT_SOUND_ALIKE = ['cj', 'gkc', 'dt', 'bpf', 'lrn', 'aeiou'];
+
+/** Visits every word that begins with the same sounds: Pusan for Busan, Hyupjae for Hyeopjae. */
+export function scanByEar(list: WordList, word: string, visit: Visit): void {
+  if (!/^[a-z]{4,}$/.test(word)) return;
+  // No part repeats without a bound, so no word can make this slow.
+  const parts = word.match(SOUND)!.map((sound) => SOUNDS.find(([written]) => written.test(sound))?.[1] ?? sound);
+  const pattern = new RegExp(parts.join(''), 'y');
+  const alike = LETTERS_THAT_SOUND_ALIKE.filter((letters) => letters.includes(word[0]!));
+  for (const letter of new Set(word[0] + alike.join(''))) {
+    const words = list.shelves[letter.charCodeAt(0)]!;
+    for (let i = 0; i < words.length; i += NUMBERS_PER_WORD) {
+      pattern.lastIndex = words[i + 3]!;
+      if (pattern.test(list.lines[words[i + 2]!]!)) visit(words[i + 2]!, words[i + 3]!, pattern.lastIndex, words[i]!);
+    }
+  }
+}
