@@ -1,3 +1,4 @@
+import { addDays, seoulClock } from '@waterspot/core/seoulTime';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { realtimeOf } from '../server/src/realtime/realtime';
@@ -55,4 +56,34 @@ test('a message in the last room gives a banner on another screen, which opens t
   await banner(page).click();
   await page.getByTestId('chat-text').getByText('Jellyfish at Hyeopjae').waitFor();
   expect(await banner(page).count()).toBe(0);
+});
+
+test('alerts that were missed while the link was cut come on reconnecting, each once', async () => {
+  const server = await serverForTest();
+  const [ana, bo] = [await addMember(server), await addMember(server, { nickname: 'Bo' })];
+  const operator = await addMember(server, { role: 'operator' });
+  const postId = (await ana.post('/posts', { category: 'question', title: 'Is it cold?', body: 'Asking' })).body.id;
+  const spotId = (await server.addSpots([{ name: '용소 계곡' }]))[0]!.id;
+  const date = addDays(seoulClock(Date.now()).date, 1);
+  await ana.post('/reservations', { spotId, date, hour: 13, partySize: 2 });
+  const page = await openPhoneAs(server.url, ana, { path: '/my' });
+  const { io } = await realtimeOf(server.api, server.context);
+  await expect.poll(() => io.sockets.sockets.size).toBe(1);
+
+  await page.context().setOffline(true);
+  for (const { conn } of io.sockets.sockets.values()) conn.close();
+  await expect.poll(() => io.sockets.sockets.size).toBe(0);
+  const edit = await operator.post(`/spots/${spotId}/edit-requests`, {
+    changes: { type: 'sea' },
+    reason: 'I was there',
+  });
+  await operator.post(`/operator/edit-requests/${edit.body.id}`, { status: 'approved' });
+  await bo.post('/comments', { postId, body: 'Freezing' });
+  await page.context().setOffline(false);
+
+  await sees(page, 'Bo commented on your post');
+  await button(page, 'Dismiss alert').click();
+  await button(page, /^Your reservation was cancelled, 용소 계곡/).click();
+  await button(page, /^용소 계곡.*cancelled$/).waitFor();
+  await expect.poll(async () => (await ana.get('/me/alerts')).body.items).toEqual([]);
 });

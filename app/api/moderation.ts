@@ -4,6 +4,7 @@ import type { Backlog, Decision, Inspected, QueueEntry } from '@waterspot/core/m
 import type { ReportInput } from '@waterspot/core/moderation/reports';
 import type { Suspension } from '@waterspot/core/moderation/suspensions';
 import type { Paged } from '@waterspot/core/paging';
+import { dropWrittenBy } from './blockedContent';
 import { http } from './http';
 
 export async function sendReport(report: ReportInput): Promise<void> {
@@ -16,6 +17,7 @@ export async function fetchBlocks(cursor?: string): Promise<Paged<Block>> {
 
 export async function blockMember(blockedId: string): Promise<void> {
   await http.post('/blocks', { blockedId });
+  dropWrittenBy([blockedId]);
 }
 
 export async function unblockMember(id: string): Promise<void> {

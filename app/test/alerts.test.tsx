@@ -16,7 +16,7 @@ import { useSession } from '@/stores/session';
 import { serveApi } from './support/api';
 
 let mockInExpoGo = false;
-const mockListeners = new Map<string, (payload: unknown) => void>();
+const mockListeners = new Map<string, (payload: unknown, id: string) => void>();
 
 jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), isRunningInExpoGo: () => mockInExpoGo }));
 jest.mock('@/api/socket', () => {
@@ -65,10 +65,11 @@ async function openSettings(granted: boolean, canAskAgain: boolean) {
     </QueryClientProvider>,
   );
   await act(async () => {});
-  return () => requests.map(({ url, data }) => `${url} ${data}`);
+  return () => requests.filter(({ url }) => url !== '/me/alerts/seen').map(({ url, data }) => `${url} ${data}`);
 }
 
-const arrive = (alert: Alert) => act(async () => mockListeners.get('alert')!(alert));
+let arrived = 0;
+const arrive = (alert: Alert) => act(async () => mockListeners.get('alert')!(alert, `a${++arrived}`));
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -1,5 +1,7 @@
+import type { ChatMessage } from '@waterspot/core/chat/messages';
 import type { Target } from '@waterspot/core/content/authored';
 import type { Spot, SpotFacts } from '@waterspot/core/spots/spot';
+import type { Db } from './db/tables';
 import type { SpotWriter } from './spots/writeSpots';
 
 /** What one subject tells the others, so that it need not import them. */
@@ -12,6 +14,8 @@ interface Happenings {
   spotRetired: { writer: SpotWriter; spotId: string; twin: Pick<Spot, 'id' | 'type'> | null };
   /** Inside the transaction in which moderation hid, restored or removed some of a spot's reviews. */
   reviewsModerated: { writer: SpotWriter; spotId: string };
+  /** Inside the transaction in which a change of a spot cancelled them. */
+  reservationsCancelled: { trx: Db; reservations: readonly { id: string; userId: string }[] };
   // The rest are told after their transaction has committed.
   sessionEnded: { sessionId: string };
   memberLeft: { userId: string };
@@ -22,6 +26,7 @@ interface Happenings {
   /** An item was hidden, restored or removed. */
   standingChanged: { target: Target };
   commentAdded: { postId: string; commentId: string };
+  messageSent: { message: ChatMessage };
   editDecided: { editRequestId: string };
 }
 

@@ -148,6 +148,71 @@ test('a decision alerts the requester, unless it was their own', async () => {
   expect(ana.heard('alert')).toEqual([{ kind: 'edit', editRequestId: 'a', spotId, status: 'approved' }]);
 });
 
+describe('missed alerts', () => {
+  const unseen = async (member: TestMember) => (await member.get('/me/alerts')).body.items;
+
+  test('come as the newest of each subject, until they are reported as seen', async () => {
+    const [ana, bo] = [await addMember(server), await addMember(server, { nickname: 'bo' })];
+    const [first, second] = [await postBy(ana), await postBy(ana)];
+    await comment(bo, first, 'one');
+    const ids = [await comment(bo, first, 'two'), await comment(bo, second, 'three')];
+    expect(await unseen(ana)).toEqual([
+      { id: ids[0], alert: { kind: 'comment', postId: first, nickname: 'bo', excerpt: 'two' } },
+      { id: ids[1], alert: { kind: 'comment', postId: second, nickname: 'bo', excerpt: 'three' } },
+    ]);
+    await bo.post('/me/alerts/seen', { ids });
+    expect([await unseen(bo), (await unseen(ana)).length]).toEqual([[], 2]);
+
+    const later = await comment(bo, first, 'four');
+    expect((await ana.post('/me/alerts/seen', { ids })).status).toBe(204);
+    expect(await unseen(ana)).toMatchObject([{ id: later }]);
+  });
+
+  test('leave out what has since been deleted or blocked', async () => {
+    const [ana, bo, cy] = await addMembers(server, 3);
+    const postId = await postBy(ana!);
+    await bo!.delete(`/comments/${await comment(bo!, postId)}`);
+    await comment(cy!, postId);
+    await ana!.post('/blocks', { blockedId: cy!.id });
+    expect(await unseen(ana!)).toEqual([]);
+  });
+
+  test('of chat lapse when the member opens a room, or after half an hour', async () => {
+    const [looks, away] = [await elsewhere(), await elsewhere()];
+    const { id } = await (await online()).say('Jellyfish');
+    await delivered(server);
+    await looks.join();
+    expect([await unseen(looks), await unseen(away)]).toMatchObject([[], [{ id, alert: { excerpt: 'Jellyfish' } }]]);
+    server.clock.advance(31 * 60_000);
+    expect(await unseen(away)).toEqual([]);
+  });
+
+  test('tell of a reservation that an approved edit cancelled, as open sockets are told, once', async () => {
+    server.clock.set('2027-07-17T09:00:00+09:00');
+    const [here, away, withdrew] = [await online(), await addMember(server), await online()];
+    const operator = await addMember(server, { role: 'operator' });
+    const { id: spotId, name: spotName } = (await server.addSpots([{}]))[0]!;
+    const visit = { spotId, date: '2027-07-18', hour: 13 };
+    const reserve = async (member: TestMember) =>
+      (await member.post('/reservations', { ...visit, partySize: 2 })).body.id;
+    const ids = [await reserve(here), await reserve(away)];
+    await withdrew.delete(`/reservations/${await reserve(withdrew)}`);
+
+    for (const type of ['sea', 'pool']) {
+      server.clock.advance(1000);
+      const { body } = await operator.post(`/spots/${spotId}/edit-requests`, {
+        changes: { type },
+        reason: 'I was there',
+      });
+      expect((await operator.post(`/operator/edit-requests/${body.id}`, { status: 'approved' })).status).toBe(200);
+    }
+    const alertOf = (reservationId: string) => ({ kind: 'reservation', reservationId, spotName, ...visit });
+    expect(await alertCounts(here, withdrew)).toEqual([1, 0]);
+    expect(here.heard('alert')).toEqual([alertOf(ids[0])]);
+    expect(await unseen(away)).toEqual([{ id: ids[1], alert: alertOf(ids[1]) }]);
+  });
+});
+
 test('a device token belongs to whoever registered it last', async () => {
   const [ana, bo] = [await addMember(server), await addMember(server)];
   for (const member of [ana, bo]) expect((await member.put('/me/push-token', { token: 'abc' })).status).toBe(204);

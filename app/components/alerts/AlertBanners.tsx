@@ -15,9 +15,10 @@ export function AlertBanners(): ReactElement | null {
   useDeviceRegistration();
 
   const open = (about: Alert): void => {
-    dismiss();
+    dismiss(about);
     if (about.kind === 'comment') navigation.navigate('Post', { id: about.postId });
     if (about.kind === 'edit') navigation.navigate('MyEdits');
+    if (about.kind === 'reservation') navigation.navigate('MyReservations');
     if (about.kind === 'chat') {
       navigation.navigate('Tabs', { screen: 'Chat', params: { roomId: about.roomId } }, { pop: true });
     }
@@ -25,5 +26,5 @@ export function AlertBanners(): ReactElement | null {
   const openTapped = useEffectEvent(open);
   useEffect(() => (socket ? onSystemTap((about) => openTapped(about)) : undefined), [socket]);
 
-  return alert && <Banner alert={alert} onOpen={() => open(alert)} onDismiss={dismiss} />;
+  return alert && <Banner alert={alert} onOpen={() => open(alert)} onDismiss={() => dismiss(alert)} />;
 }

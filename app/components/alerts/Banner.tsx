@@ -11,7 +11,7 @@ import { CORNER, FLOATING, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
 import { alertWords } from '@/utils/words/alertWords';
 
-const GLYPHS = { comment: 'chatbox-ellipses', chat: 'chatbubbles', edit: 'create' } as const;
+const GLYPHS = { comment: 'chatbox-ellipses', chat: 'chatbubbles', edit: 'create', reservation: 'calendar' } as const;
 
 interface Props {
   alert: Alert;

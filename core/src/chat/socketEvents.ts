@@ -17,7 +17,8 @@ export interface SocketNews {
   /** What the member may see has changed, in one room or (without `roomId`) in all. */
   stale: (scope: { roomId?: RoomId }) => void;
   muted: (standing: { muted: boolean }) => void;
-  alert: (alert: Alert) => void;
+  /** Until `id` is reported as seen, `GET /me/alerts` gives it again. */
+  alert: (alert: Alert, id: string) => void;
   /** The refusal of a request that asked for no acknowledgement. */
   refused: (refusal: ErrorReply) => void;
 }

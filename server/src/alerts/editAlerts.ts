@@ -1,8 +1,12 @@
+import type { Alert } from '@waterspot/core/alerts/alert';
 import type { Db } from '../db/tables';
 import type { PushGateway } from './gateway';
 
-/** Alerts the requester, unless they decided it themselves. */
-export async function alertOfDecision(db: Db, gateway: PushGateway, editRequestId: string): Promise<void> {
+/** Undefined while the request is pending, and when the requester has left or decided it themselves. */
+export async function decisionAlert(
+  db: Db,
+  editRequestId: string,
+): Promise<{ userId: string; alert: Alert } | undefined> {
   const request = await db
     .selectFrom('editRequests')
     .innerJoin('users', 'users.id', 'editRequests.requesterId')
@@ -10,8 +14,13 @@ export async function alertOfDecision(db: Db, gateway: PushGateway, editRequestI
     .where('editRequests.id', '=', editRequestId)
     .where('users.deleted', '=', 0)
     .executeTakeFirst();
-  if (!request) return;
+  if (!request) return undefined;
   const { requesterId, reviewerId, spotId, status } = request;
-  if (status === 'pending' || reviewerId === requesterId) return;
-  await gateway.deliver(requesterId, { kind: 'edit', editRequestId, spotId, status });
+  if (status === 'pending' || reviewerId === requesterId) return undefined;
+  return { userId: requesterId, alert: { kind: 'edit', editRequestId, spotId, status } };
+}
+
+export async function alertOfDecision(db: Db, gateway: PushGateway, editRequestId: string): Promise<void> {
+  const due = await decisionAlert(db, editRequestId);
+  if (due) await gateway.deliver(due.userId, due.alert, editRequestId);
 }

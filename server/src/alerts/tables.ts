@@ -4,7 +4,15 @@ import type { Db } from '../db/tables';
 
 export interface AlertTables {
   /** Holds no nickname or excerpt, so nothing here outlives the deletion of what it was about. */
-  alerts: { id: string; userId: string; kind: Alert['kind']; subjectId: string; createdAt: number };
+  alerts: {
+    id: string;
+    userId: string;
+    kind: Alert['kind'];
+    subjectId: string;
+    /** The id of the comment, message, request or reservation, until an app has shown the alert. */
+    unseenId: string | null;
+    createdAt: number;
+  };
 }
 
 export async function createAlertTables(db: Db): Promise<void> {
@@ -18,4 +26,9 @@ export async function createAlertTables(db: Db): Promise<void> {
     .execute();
   await db.schema.createIndex('alertsByUser').on('alerts').column('userId').execute();
   await db.schema.createIndex('alertsByAge').on('alerts').column('createdAt').execute();
+}
+
+export async function addUnseenAlerts(db: Db): Promise<void> {
+  await db.schema.alterTable('alerts').addColumn('unseenId', 'text').execute();
+  await db.schema.createIndex('alertsUnseen').on('alerts').unique().columns(['userId', 'unseenId']).execute();
 }

@@ -1,10 +1,8 @@
-import { historyQuerySchema, historySchema, type ChatMessage } from '@waterspot/core/chat/messages';
+import { historyQuerySchema, historySchema } from '@waterspot/core/chat/messages';
 import { roomIdSchema } from '@waterspot/core/chat/rooms';
 import { idSchema } from '@waterspot/core/paging';
 import { z } from 'zod';
 import { memberOf, MEMBERS } from '../accounts/access';
-import { alertOfMessage } from '../alerts/chatAlerts';
-import { localGateway } from '../alerts/gateway';
 import type { Context } from '../context';
 import { NO_CONTENT, type Api } from '../http/api';
 import { realtimeOf } from '../realtime/realtime';
@@ -20,9 +18,7 @@ export async function chatRoutes(api: Api, context: Context): Promise<void> {
   // First, so that its closing hooks run before the sockets are dropped and after their last work.
   const presence = trackPresence(api, context);
   const realtime = await realtimeOf(api, context);
-  const gateway = localGateway(realtime.io, context);
-  const alertOf = (message: ChatMessage): Promise<void> => alertOfMessage(context, gateway, message);
-  realtime.io.on('connection', (socket) => serveChat(socket, { context, realtime, presence, alertOf }));
+  realtime.io.on('connection', (socket) => serveChat(socket, { context, realtime, presence }));
   announceChanges(realtime.io, context);
 
   api.get(

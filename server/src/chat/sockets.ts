@@ -11,11 +11,10 @@ interface ChatParts {
   context: Context;
   realtime: Realtime;
   presence: Presence;
-  alertOf: (message: ChatMessage) => Promise<void>;
 }
 
 /** A socket is in one room at most: the one on its screen. */
-export function serveChat(socket: LiveSocket, { context, realtime, presence, alertOf }: ChatParts): void {
+export function serveChat(socket: LiveSocket, { context, realtime, presence }: ChatParts): void {
   const { viewer } = socket.data;
   let openRoom: RoomId | undefined;
 
@@ -53,7 +52,7 @@ export function serveChat(socket: LiveSocket, { context, realtime, presence, ale
       const { message, repeated } = await storeMessage(context, viewer, checked(newMessageSchema, payload));
       if (!repeated) {
         await broadcast(message);
-        realtime.inBackground(alertOf(message));
+        realtime.inBackground(context.events.tell('messageSent', { message }));
       }
       return message;
     },

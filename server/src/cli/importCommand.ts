@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { recordCancellations } from '../alerts/reservationAlerts';
 import { connect, describeDatabase, openDatabase } from '../db/open';
 import { IN_MEMORY, sqliteDialect } from '../db/sqlite';
 import { OperatorError } from '../errors';
@@ -32,6 +33,7 @@ async function runImport(path: string, options: ImportOptions): Promise<void> {
   try {
     const store = { db, now: Date.now, catalogue: createCatalogue(db), events: new Events(console.error) };
     followSpotChanges(store);
+    recordCancellations(store);
     const plan = await (dryRun ? previewImport(db, spots) : importSpots(store, spots, options));
     console.log(planReport(file, plan, describeDatabase(settings), options).join('\n'));
   } finally {

@@ -1,6 +1,6 @@
 import { noteNicknameLooks } from '../accounts/lookAlikes';
 import { addAccountLimits, createAccountTables } from '../accounts/tables';
-import { createAlertTables } from '../alerts/tables';
+import { addUnseenAlerts, createAlertTables } from '../alerts/tables';
 import { createBoardTables } from '../board/tables';
 import { createChatTables } from '../chat/tables';
 import { createContentTables } from '../content/tables';
@@ -45,4 +45,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   suspensions: addSuspensions,
   leftReasons: eraseLeftReasons,
   uploadTotals: createUploadTotals,
+  unseenAlerts: addUnseenAlerts,
 };

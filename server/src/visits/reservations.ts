@@ -68,14 +68,16 @@ export async function cancelReservation(context: Context, userId: string, id: st
 }
 
 /** From the current hour on. Visits that are over stay as they were. */
-export async function cancelComingAt(trx: Db, spotId: string, time: number): Promise<void> {
+export async function cancelComingAt(trx: Db, spotId: string, time: number): Promise<{ id: string; userId: string }[]> {
   const { date, hour } = seoulClock(time);
   await markVisitsChanged(trx, spotId);
-  await trx
+  return trx
     .updateTable('reservations')
     .set({ status: 'cancelled' })
     .where('spotId', '=', spotId)
+    .where('status', '=', 'active')
     .where((eb) => eb('date', '>', date).or(eb('date', '=', date).and('hour', '>=', hour)))
+    .returning(['id', 'userId'])
     .execute();
 }
 

@@ -28,13 +28,12 @@ async function handOverVisits(trx: Db, spotId: string, twinId: string): Promise<
 
 /** Only a valley takes reservations, and a retired spot's visits go to its twin. */
 export function followSpotChanges({ events, now }: Pick<Context, 'events' | 'now'>): void {
-  events.on(
-    'spotRetyped',
-    ({ writer, spotId, type }) => type !== 'valley' && cancelComingAt(writer.trx, spotId, now()),
-  );
+  const cancelAt = async (trx: Db, spotId: string): Promise<void> =>
+    events.require('reservationsCancelled', { trx, reservations: await cancelComingAt(trx, spotId, now()) });
+  events.on('spotRetyped', ({ writer, spotId, type }) => type !== 'valley' && cancelAt(writer.trx, spotId));
   events.on('spotRetired', async ({ writer: { trx }, spotId, twin }) => {
     if (twin === null) return;
     await handOverVisits(trx, spotId, twin.id);
-    if (twin.type !== 'valley') await cancelComingAt(trx, twin.id, now());
+    if (twin.type !== 'valley') await cancelAt(trx, twin.id);
   });
 }

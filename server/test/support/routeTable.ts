@@ -118,6 +118,8 @@ export const ROUTES: Record<string, [Statuses, ((things: Things) => Call | Promi
   'GET /me': [members(200)],
   'PATCH /me': [members(200), () => ({ body: { notifyChat: false } })],
   'DELETE /me': [members(204)],
+  'GET /me/alerts': [members(200)],
+  'POST /me/alerts/seen': [members(204), () => ({ body: { ids: ['abc'] } })],
   'PUT /me/push-token': [members(204), () => ({ body: { token: 'device' } })],
 
   'POST /media': [members(201), async (things) => ({ body: await things.upload() })],
