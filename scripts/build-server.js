@@ -1,20 +1,26 @@
-import { chmodSync, readFileSync } from 'node:fs';
+import { chmodSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT } from './build-tools.js';
 
 const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+const outfile = join(ROOT, 'dist/cli.js');
+const decoderDir = join(ROOT, 'dist/decoder');
 
-await build({
+/** @type {import('esbuild').BuildOptions} */
+const shared = {
   absWorkingDir: ROOT,
-  entryPoints: { cli: 'server/src/cli/main.ts', remux: 'server/src/media/remuxProcess.ts' },
-  outdir: 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
   external: Object.keys(dependencies),
-  banner: { js: '#!/usr/bin/env node' },
   logLevel: 'warning',
-});
-chmodSync(join(ROOT, 'dist/cli.js'), 0o755);
+};
+
+await build({ ...shared, entryPoints: ['server/src/cli/main.ts'], outfile, banner: { js: '#!/usr/bin/env node' } });
+chmodSync(outfile, 0o755);
+
+// In parts, so that it loads only the library that an upload needs.
+rmSync(decoderDir, { recursive: true, force: true });
+await build({ ...shared, entryPoints: ['server/src/media/decoderProcess.ts'], outdir: decoderDir, splitting: true });

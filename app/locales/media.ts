@@ -39,7 +39,7 @@ export const media = wording(
       media_too_large: 'An attached file is too large. Remove it and try again.',
       video_too_long: 'The video is longer than 10 seconds. Remove it and try again.',
       too_many_uploads: 'You have too many unused uploads. Try again tomorrow.',
-      upload_limit: 'You have uploaded all that one day allows. Try again tomorrow.',
+      upload_limit: 'You have uploaded all that one day allows.',
     },
   },
   {
@@ -79,7 +79,7 @@ export const media = wording(
       media_too_large: '첨부한 파일이 너무 커요. 뺀 뒤 다시 시도해 주세요.',
       video_too_long: '영상이 10초보다 길어요. 뺀 뒤 다시 시도해 주세요.',
       too_many_uploads: '쓰지 않은 업로드가 너무 많아요. 내일 다시 시도해 주세요.',
-      upload_limit: '오늘 올릴 수 있는 용량을 다 썼어요. 내일 다시 시도해 주세요.',
+      upload_limit: '오늘 올릴 수 있는 용량을 다 썼어요.',
     },
   },
 );

@@ -10,4 +10,4 @@ const isBundled = existsSync(join(here, '..', STARTER_SPOTS));
 export const PACKAGE_ROOT = join(here, isBundled ? '..' : '../..');
 
 export const WEB_DIR = join(PACKAGE_ROOT, 'dist/web');
-export const REMUX_PROGRAM = join(here, isBundled ? 'remux.js' : 'media/remuxProcess.ts');
+export const DECODER_PROGRAM = join(here, isBundled ? 'decoder/decoderProcess.js' : 'media/decoderProcess.ts');

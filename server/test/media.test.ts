@@ -244,15 +244,15 @@ describe('clean-up', () => {
   });
 });
 
-test('decoding takes turns, and a failure gives up its turn', async () => {
-  const inTurn = takingTurns(2);
-  let [running, most] = [0, 0];
-  const job = async () => {
-    most = Math.max(most, ++running);
+test('members take turns at the decoder, one job at a time, and a failure gives up its turn', async () => {
+  const inTurn = takingTurns();
+  const steps: string[] = [];
+  const job = (owner: string) => async () => {
+    steps.push(owner);
     await new Promise(setImmediate);
-    running--;
+    steps.push('.');
     throw new Error('Refused');
   };
-  await Promise.allSettled(Array.from({ length: 6 }, () => inTurn(job)));
-  expect([most, running]).toEqual([2, 0]);
+  await Promise.allSettled([...'aaabc'].map((owner) => inTurn(owner, job(owner))));
+  expect(steps.join('')).toBe('a.b.c.a.a.');
 });

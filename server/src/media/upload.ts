@@ -1,34 +1,20 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MEDIA_ID_PREFIX, MEDIA_ID_RANDOM_LENGTH, type MediaKind, type MediaReply } from '@waterspot/core/media/rules';
+import { MEDIA_ID_PREFIX, MEDIA_ID_RANDOM_LENGTH, type MediaReply } from '@waterspot/core/media/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { randomId } from '../ids';
 import { countUpload } from './allowance';
+import { decode } from './decoder';
 import { keepFiles, thumbnailKey, withWorkDir } from './folder';
-import { cleanPhoto, weighPhoto } from './photo';
 import { receive } from './receive';
-import { takingTurns } from './turns';
-import { cleanVideo } from './video';
-
-// Decoding is what takes memory, so uploads wait on disk: two are decoded at a time, and only one of them is heavy.
-const inTurn = takingTurns(2);
-const inHeavyTurn = takingTurns(1);
-
-type Facts = Pick<MediaReply, 'width' | 'height' | 'durationS'>;
-
-async function clean(kind: MediaKind, sent: string, targets: { full: string; thumbnail: string }): Promise<Facts> {
-  if (kind === 'video') return inHeavyTurn(() => inTurn(() => cleanVideo(sent, targets.full)));
-  const decode = (): Promise<Facts> => inTurn(async () => ({ ...(await cleanPhoto(sent, targets)), durationS: null }));
-  return (await inTurn(() => weighPhoto(sent))) === 'heavy' ? inHeavyTurn(decode) : decode();
-}
 
 /** The files are on disk before the row is written, so a row never points at nothing. */
 export function storeUpload(context: Context, ownerId: string, request: FastifyRequest): Promise<MediaReply> {
   return withWorkDir(context.settings, async (dir) => {
     const [sent, full, thumbnail] = [join(dir, 'sent'), join(dir, 'full'), join(dir, 'thumbnail')];
     const kind = await receive(request, sent);
-    const facts = await clean(kind, sent, { full, thumbnail });
+    const facts = await decode(ownerId, { kind, sent, full, thumbnail });
 
     const id = MEDIA_ID_PREFIX[kind] + randomId(MEDIA_ID_RANDOM_LENGTH);
     const storageKey = `${id}.${kind === 'video' ? 'mp4' : 'jpg'}`;
