@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addComment, addPost } from '../server/test/support/board';
 import { uploadPhoto } from '../server/test/support/media';
 import { addMember } from '../server/test/support/members';
-import { report, reportByMany } from '../server/test/support/moderation';
+import { decide, report, reportByMany } from '../server/test/support/moderation';
 import { publishSpot } from '../server/test/support/people';
 import { cards } from './support/map';
 import { openPhoneAs } from './support/members';
@@ -241,6 +241,23 @@ test('a member takes back their spot, review and comment', async () => {
   await button(page, 'Withdraw').click();
   await sees(page, 'Your spot was withdrawn.');
   await button(page, 'More about this spot').waitFor({ state: 'detached' });
+});
+
+test('the mute notice ends when an operator unmutes', async () => {
+  const server = await serverForTest();
+  const member = await addMember(server);
+  const target = { type: 'user', id: member.id } as const;
+  await reportByMany(server, target);
+  const page = await openPhoneAs(server.url, member, { path: '/chat' });
+  await sees(page, 'You are muted');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Let me speak');
+  await button(page, 'Send').click();
+  await sees(page, 'Not sent. You are muted');
+
+  await decide(await addMember(server, { role: 'operator' }), target, 'restore');
+  await expect.poll(() => page.getByText('You are muted').count(), { timeout: 20_000 }).toBe(0);
+  await button(page, 'Try again').click();
+  await page.getByTestId('chat-text').getByText('Let me speak').waitFor();
 });
 
 test('a badge reaches another phone’s map at its next poll', async () => {
