@@ -21,6 +21,8 @@ export const NAME_LOOKS = {
 
 /** A name steps this far to clear a marker or another name, or is left out. */
 const NUDGES = [0, 10, -10, 20, -20, 30];
+/** Further out, a long step would put a name in the next province. */
+const LONG_STEPS_FROM_ZOOM = 6;
 const SHIFT = { above: -11, below: 11 };
 /** Names keep further from each other than from markers, so that a crowded county stays calm. */
 const ELBOW = { across: 10, down: 6 };
@@ -34,6 +36,7 @@ function widthOf(text: string, fontSize: number): number {
 
 /** The names within a box, most important first, clear of each other and of the `taken` rooms. */
 export function arrangeNames(box: Box, zoom: number, language: Language, taken: readonly Rect[]): ArrangedName[] {
+  const nudges = zoom < LONG_STEPS_FROM_ZOOM ? NUDGES.slice(0, 3) : NUDGES;
   const rooms = [...taken];
   const arranged: ArrangedName[] = [];
   for (const name of placeNames()) {
@@ -43,7 +46,7 @@ export function arrangeNames(box: Box, zoom: number, language: Language, taken: 
     const { x, y } = pointAt(name, zoom);
     const left = x - width / 2;
     const home = y - NAME_LINE / 2 + (name.side ? SHIFT[name.side] : 0);
-    for (const nudge of NUDGES) {
+    for (const nudge of nudges) {
       const room = { left, right: left + width, top: home + nudge, bottom: home + nudge + NAME_LINE };
       if (rooms.some((other) => overlap(room, other))) continue;
       const { across, down } = name.kind === 'province' ? { across: 0, down: 0 } : ELBOW;

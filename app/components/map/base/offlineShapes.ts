@@ -19,14 +19,17 @@ export interface OfflineShape {
 const MOST: Record<Stroke['cut'] | 'coast', number> = {
   coast: 30,
   builtUp: 0,
-  townships: 20,
-  counties: 40,
-  provinces: 12,
-  rivers: 6,
+  townships: 27,
+  counties: 50,
+  provinces: 30,
+  rivers: 8,
   roads: 10,
-  expressways: 12,
+  expressways: 15,
 };
 export const MOST_SHAPES = Object.values(MOST).reduce((sum, most) => sum + most);
+
+/** Further out than this, so many are in view that those drawn would look like scraps. */
+const LATER: Partial<Record<Stroke['cut'], number>> = { counties: 9, townships: 11 };
 
 const FINEST_POINTS = 3;
 /** Shapes are made for a camera on a grid this many points wide, so that most pans change none. */
@@ -61,7 +64,7 @@ export function offlineShapes(snapped: Camera, size: Size, inks: MapInks): Offli
       .map((line, i): OfflineShape => ({ key: `${kind}-${i}`, coordinates: line.map(toLatLng), ...look }));
 
   const alpha = Math.round(strengthAt(zoom) * 255);
-  const lines = STROKES.filter(({ fromZoom }) => alpha > 0 && zoom >= fromZoom).flatMap((stroke) =>
+  const lines = STROKES.filter(({ cut, fromZoom }) => alpha > 0 && zoom >= (LATER[cut] ?? fromZoom)).flatMap((stroke) =>
     shapesOf(stroke.cut, LAND_CUTS[stroke.cut], {
       strokeColor: inks[stroke.ink] + alpha.toString(16).padStart(2, '0'),
       strokeWidth: widthAt(stroke, zoom),

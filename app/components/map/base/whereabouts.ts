@@ -31,6 +31,8 @@ export function addWhereabouts(map: L.Map, language: Language | null, inks: MapI
     textShadow: 'inherit',
     borderColor: inks.name,
     borderWidth: '1px',
+    padding: '1px',
+    fontSize: '10px',
   });
   const caption = document.createElement('div');
   Object.assign(caption.style, {
