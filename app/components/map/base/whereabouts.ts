@@ -7,17 +7,20 @@ import type { MapInks } from './inks';
 /** From here in, a screen often holds no name. */
 const CAPTION_FROM_ZOOM = 12.5;
 
-const SCALE_AND_CREDIT_WIDTH = 176;
+const SCALE_WIDTH = 64;
+const CREDIT_WIDTH = 112;
 
 /** A scale bar and, close in, the township at the middle of the map, if given a language. Returns their remover. */
 export function addWhereabouts(map: L.Map, language: Language | null, inks: MapInks): () => void {
-  const scale = L.control.scale({ imperial: false, maxWidth: 64 }).addTo(map);
+  const scale = L.control.scale({ imperial: false, maxWidth: SCALE_WIDTH }).addTo(map);
   const box = scale.getContainer()!;
   box.setAttribute('aria-hidden', 'true');
   Object.assign(box.style, {
     // One low row, under the buttons that float over the map.
-    display: 'flex',
-    alignItems: 'flex-end',
+    display: 'grid',
+    // A short bar's label runs past its end.
+    gridTemplateColumns: `${SCALE_WIDTH}px auto`,
+    alignItems: 'end',
     gap: `${SPACE.xs}px`,
     marginBottom: `${SPACE.xs}px`,
     pointerEvents: 'none',
@@ -47,7 +50,7 @@ export function addWhereabouts(map: L.Map, language: Language | null, inks: MapI
   function describe() {
     caption.hidden = map.getZoom() < CAPTION_FROM_ZOOM;
     if (caption.hidden || language === null) return;
-    caption.style.maxWidth = `${map.getSize().x - SCALE_AND_CREDIT_WIDTH}px`;
+    caption.style.maxWidth = `${map.getSize().x - SCALE_WIDTH - CREDIT_WIDTH}px`;
     caption.textContent = townText(map.getCenter(), language);
   }
 
