@@ -7,14 +7,14 @@ import { App } from '@/App';
 import savedByFormat1 from './fixtures/phone-cache-1.json';
 import { serveApi } from './support/api';
 
-jest.mock('react-native-maps', () => {
-  const { View } = jest.requireActual<typeof import('react-native')>('react-native');
-  return { __esModule: true, default: View, Marker: (props: object) => <View {...props} testID="pin" /> };
-});
 jest.mock('expo-linking', () => ({ createURL: () => 'test://' }));
 
 const PHONE = { x: 0, y: 0, width: 390, height: 760 };
-const pins = () => screen.queryAllByTestId('pin').map((pin) => pin.props.identifier as string);
+const pins = () =>
+  screen
+    .queryAllByTestId('marker')
+    .map((marker) => marker.props.identifier as string)
+    .filter((id) => id.startsWith('spot-'));
 
 it('starts with no network and shows pins, the filter, the list and hazards', async () => {
   await AsyncStorage.multiSet(Object.entries(savedByFormat1));
@@ -24,6 +24,7 @@ it('starts with no network and shows pins, the filter, the list and hazards', as
 
   await screen.findByText(/^Offline · spots saved/, {}, { timeout: 20_000 });
   expect(pins().sort()).toEqual(['spot-0', 'spot-1', 'spot-2']);
+  expect(screen.getAllByTestId('polygon').length).toBeGreaterThan(0);
 
   fireEvent.press(screen.getByRole('checkbox', { name: /^Snorkeling/ }));
   expect(pins()).toEqual(['spot-1']);

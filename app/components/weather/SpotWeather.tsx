@@ -1,4 +1,4 @@
-import { romanName } from '@waterspot/core/search/romanName';
+import { romanSound } from '@waterspot/core/search/romanName';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { asOf } from '@waterspot/core/weather/days';
 import type { WeatherReport } from '@waterspot/core/weather/report';
@@ -36,7 +36,7 @@ function InsetNotice({ text }: { text: string }): ReactElement {
 
 function AshoreNote({ name, distanceM }: NonNullable<WeatherReport['ashore']>): ReactElement {
   const { t } = useTranslation('weather');
-  const town = useLanguage() === 'ko' ? name : romanName(name);
+  const town = useLanguage() === 'ko' ? name : romanSound(name);
   return <InsetNotice text={t('ashore', { town, distance: formatDistance(distanceM) })} />;
 }
 

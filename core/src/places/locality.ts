@@ -6,8 +6,6 @@ import type { Province } from './provinces';
 import { cityOf, townAt, type Town } from './towns';
 import type { Township } from './townships';
 
-export { readAddress };
-
 export type Language = 'ko' | 'en';
 
 export interface Locality {

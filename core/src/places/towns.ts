@@ -30,5 +30,3 @@ const BY_FULL_NAME = new Map(TOWNS.map((town) => [fullNameOf(town), town]));
 export function townAt(position: Position): Town {
   return BY_FULL_NAME.get(countyAt(position) ?? '') ?? nearestOf(position, TOWNS);
 }
-
-export { townAt as nearestTown };
