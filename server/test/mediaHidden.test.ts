@@ -44,6 +44,14 @@ test.each(['post', 'spot', 'review', 'chat'] as const)(
   },
 );
 
+test("a review's photo goes with its hidden spot, except for the spot's author", async () => {
+  const [spot] = await server.addSpots([{ createdBy: stranger.id }]);
+  const photo = await uploadPhoto(author);
+  await author.put(`/spots/${spot!.id}/reviews/mine`, { stars: 3, mediaIds: [photo] });
+  await server.updateSpot(spot!.id, { hidden: true });
+  expect(await statuses(`/media/${photo}`)).toEqual([404, 200, 200, 200]);
+});
+
 test('no cache, range or dead token gets round it, and a cookie stands in for the header', async () => {
   const video = await uploadVideo(author);
   const { id } = await MAKERS.post(video);

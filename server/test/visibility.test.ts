@@ -62,8 +62,8 @@ const STATES: { state: string; reach: (target: Target) => Promise<unknown>; sees
   },
 ];
 
-describe.each(STATES)('once $state', ({ state, reach, sees, counts }) => {
-  const fileIs = state === 'removed' ? 404 : 200;
+describe.each(STATES)('once $state', ({ reach, sees, counts }) => {
+  const fileIs = sees.includes('guest') ? 200 : 404;
   // A block is private: it changes neither the map nor a spot's rating.
   const isPublic = counts.includes('guest');
 

@@ -57,8 +57,6 @@ const LEFT_BEHIND: readonly string[] = ['openRooms', 'headcountWaits', 'allowanc
 
 /** For a SQLite copy that was made of the whole file. */
 export async function emptyLeftBehind(copy: Db): Promise<void> {
-  // Otherwise the rows stay readable in the file's free pages.
-  await sql`pragma secure_delete = on`.execute(copy);
   for (const table of LEFT_BEHIND) await (copy as unknown as AnyDb).deleteFrom(table).execute();
 }
 

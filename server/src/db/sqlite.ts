@@ -39,6 +39,8 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Otherwise deleted rows stay readable in the file's free pages, and in every copy of it.
+  database.pragma('secure_delete = ON');
   // SQLite's own wait for a lock would stop the whole process.
   database.pragma('busy_timeout = 0');
 

@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { notFound } from '../errors';
 import type { Api } from '../http/api';
 import { checkAllowance, uploadPlaces } from './allowance';
-import { isOwnerOrOperator, isRestricted } from './audience';
+import { audienceOf, isIn } from './audience';
 import { cleanUpMedia } from './cleanUp';
 import { mediaDir, thumbnailKey } from './folder';
 import { tooLarge } from './refusals';
@@ -62,17 +62,15 @@ async function downloadRoutes(api: Api, context: Context): Promise<void> {
     reply.header('cache-control', 'no-store');
     const file = await db
       .selectFrom('media')
-      .select(['kind', 'storageKey', 'ownerId', 'status'])
+      .select(['id', 'kind', 'storageKey', 'ownerId', 'status'])
       .where('id', '=', id)
       .where('status', '!=', 'released')
       .executeTakeFirst();
     if (file === undefined || (size === 'thumbnail' && file.kind === 'video')) throw notFound('file');
-    if (file.status === 'attached' && (await isRestricted(db, id))) {
-      if (!(await isOwnerOrOperator(context, reply.request, file.ownerId))) throw notFound('file');
-    } else {
-      // Every use is checked with the server, so that a file stops at once. An unchanged one costs a 304.
-      reply.header('cache-control', 'private, no-cache');
-    }
+    const audience = file.status === 'attached' ? await audienceOf(db, file) : 'everyone';
+    if (!(await isIn(context, reply.request, audience))) throw notFound('file');
+    // Every use is checked with the server, so that a file stops at once. An unchanged one costs a 304.
+    if (audience === 'everyone') reply.header('cache-control', 'private, no-cache');
     return reply.sendFile(size === 'full' ? file.storageKey : thumbnailKey(id), mediaDir(settings));
   }
 
