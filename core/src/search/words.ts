@@ -1,15 +1,12 @@
 import { SEARCH_LIMITS } from '../spots/query';
 import { keysOf } from './hangul';
 
-/** In folded text, the mark between a name and a second name in brackets. */
-export const ASIDE = '|';
-
 /** Emoji, arrows, hearts and what joins or colours them. */
 const PICTURES = /[\ud800-\udfff\u2026\u203c\u2049\u20e3\u2190-\u2bff\u3030\ufe0e\ufe0f]/g;
-const ALREADY_FOLDED = /^[가-힣]+(?: [가-힣]+)*$/;
+const ALREADY_FOLDED = /^[가-힣a-z0-9 ]*$/;
 
-/** Lower case, one space between words, and no emoji or punctuation that people type differently. */
-export function foldText(text: string): string {
+/** Lower case, and no emoji or punctuation that people type differently. */
+function foldText(text: string): string {
   if (ALREADY_FOLDED.test(text)) return text;
   return (
     text
@@ -24,13 +21,13 @@ export function foldText(text: string): string {
       .replace(/ŏ/g, 'eo')
       .replace(/ŭ/g, 'eu')
       .replace(PICTURES, ' ')
-      .replace(/[\s\-–.,/"“”?!~^+&#:;()[\]·|]+/g, (gap) => (/[()[\]·|]/.test(gap) ? ASIDE : ' '))
-      .replace(/^[ |]|[ |]$/g, '')
+      .replace(/[\s\-–.,/"“”?!~^+&#:;()[\]·|]+/g, ' ')
+      .trim()
   );
 }
 
 export function wordsOf(text: string): string[] {
-  return foldText(text).split(/[ |]/).filter(Boolean);
+  return foldText(text).split(' ').filter(Boolean);
 }
 
 /** Queries that differ only in spacing or Unicode form become one. Case stays: on the wrong layout it is Shift. */

@@ -37,7 +37,8 @@ const EXPLANATIONS = new Map(
 );
 
 const SPACE = 32;
-const LETTERS = /[^\s가-힣()[\]|·,.\-/&]+/y;
+const MARKS = ' ()[]·,.-/&';
+const LETTERS = /[^ ()[\]·,.\-/&가-힣]+/y;
 
 function addSyllables(segments: Segment[], syllables: string): void {
   const opening = AT_START.get(syllables.charCodeAt(0))?.[0]![1];
@@ -63,6 +64,10 @@ function addLastSyllables(segments: Segment[], syllables: string, before: string
   if (explanation) segments.push(explanation);
 }
 
+/** For each syllable, whether any word of the dictionary begins with it. Most do not, and this is quicker to ask. */
+const MAY_BEGIN = new Uint8Array(LAST_SYLLABLE + 1);
+for (const word of Object.keys(ENGLISH_ANYWHERE)) MAY_BEGIN[word.charCodeAt(0)] = 1;
+
 /** The word of the dictionary that stands here, given its first two letters. */
 function translatedAt(name: string, at: number, code: number, next: number): Entry | undefined {
   const words = ANYWHERE.get((code << 15) ^ next);
@@ -79,7 +84,7 @@ export function firstSegmentEnd(name: string): number {
     if (code === SPACE && !AT_END.has(last) && !EXPLANATIONS.has(name[at - 1]!)) return at;
     if (!(code >= FIRST_SYLLABLE && code <= LAST_SYLLABLE)) return 0;
     const next = name.charCodeAt(at + 1);
-    if (translatedAt(name, at, code, next)) return at;
+    if (MAY_BEGIN[code] === 1 && translatedAt(name, at, code, next)) return at;
     last = code;
     code = next;
   }
@@ -96,7 +101,7 @@ export function segmentsOf(name: string): Segment[] {
     const code = next;
     next = name.charCodeAt(at + 1);
     if (code >= FIRST_SYLLABLE && code <= LAST_SYLLABLE) {
-      const word = translatedAt(name, at, code, next);
+      const word = MAY_BEGIN[code] === 1 ? translatedAt(name, at, code, next) : undefined;
       if (word === undefined) {
         at++;
         continue;
@@ -108,7 +113,7 @@ export function segmentsOf(name: string): Segment[] {
       if (at > start) addLastSyllables(segments, name.slice(start, at), name.charAt(start - 1));
       if (at === length) break;
       LETTERS.lastIndex = at;
-      const letters = code === SPACE ? undefined : LETTERS.exec(name)?.[0];
+      const letters = MARKS.includes(name[at]!) ? undefined : LETTERS.exec(name)?.[0];
       const text = letters ?? name[at]!;
       segments.push({ kind: letters ? 'asWritten' : 'mark', text, roman: letters ?? '', english: '' });
       at += text.length;

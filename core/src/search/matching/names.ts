@@ -1,7 +1,7 @@
-import { firstSegmentEnd, segmentsOf } from '../english/segments';
+import { firstSegmentEnd, segmentsOf, type Segment } from '../english/segments';
 import { soundOf } from '../english/sounds';
 import { VOCABULARY } from '../reading/vocabulary';
-import { ASIDE, foldText } from '../words';
+import { wordsOf } from '../words';
 import { addLine, emptyWordList, type WordList } from './wordList';
 
 /** Every spot's name in one script, by row and without its spaces, so that spacing never matters. */
@@ -27,47 +27,55 @@ interface Spelling {
   mainEnd: number;
 }
 
-function spell(name: string, script: Script, followsWord: boolean): Spelling {
-  const spelling: Spelling = { text: '', ownPart: '', laterWords: [], stemEnd: -1, mainEnd: -1 };
-  const segments = segmentsOf(name);
-  for (let i = 0; i < segments.length; i++) {
-    const segment = segments[i]!;
-    const start = spelling.text.length;
-    if (segment.text === ASIDE && spelling.mainEnd === -1) spelling.mainEnd = start;
-    const letters = script === 'korean' ? segment.text : segment.roman;
-    if (segment.kind === 'mark' || letters === '') continue;
-    spelling.text += letters;
-    const isLater = followsWord || start > 0;
-    const meaning = isLater ? VOCABULARY.get(segment.text) : undefined;
-    if (meaning === undefined) {
-      spelling.ownPart = spelling.text;
-      if (isLater) spelling.laterWords.push(start);
-    } else if (meaning.kind === 'condition' && spelling.stemEnd === -1) spelling.stemEnd = start;
-  }
-  return spelling;
+function extend(spelling: Spelling, letters: string, isLater: boolean, meaning: string | undefined): void {
+  if (letters === '') return;
+  const start = spelling.text.length;
+  spelling.text += letters;
+  if (meaning === undefined) {
+    spelling.ownPart = spelling.text;
+    if (isLater) spelling.laterWords.push(start);
+  } else if (meaning === 'condition' && spelling.stemEnd === -1) spelling.stemEnd = start;
 }
 
-function spellings(name: string, followsWord: boolean): Record<Script, Spelling> {
-  const folded = foldText(name);
-  return { korean: spell(folded, 'korean', followsWord), roman: spell(folded, 'roman', followsWord) };
+function spell(segments: readonly Segment[], followsWord: boolean): Record<Script, Spelling> {
+  const korean: Spelling = { text: '', ownPart: '', laterWords: [], stemEnd: -1, mainEnd: -1 };
+  const roman: Spelling = { text: '', ownPart: '', laterWords: [], stemEnd: -1, mainEnd: -1 };
+  for (let i = 0; i < segments.length; i++) {
+    const segment = segments[i]!;
+    const isLater = followsWord || korean.text !== '';
+    if (segment.kind === 'mark') {
+      if (korean.mainEnd !== -1 || !'([·'.includes(segment.text)) continue;
+      korean.mainEnd = korean.text.length;
+      roman.mainEnd = roman.text.length;
+    } else {
+      // Latin letters and signs are folded as a query is.
+      const written = segment.kind === 'asWritten' ? wordsOf(segment.text).join('') : null;
+      const meaning = isLater ? VOCABULARY.get(written ?? segment.text)?.kind : undefined;
+      extend(korean, written ?? segment.text, isLater, meaning);
+      extend(roman, written ?? segment.roman, isLater, meaning);
+    }
+  }
+  return { korean, roman };
 }
 
 function addName(names: Names, row: number, opening: string, rest: Spelling): void {
   const { length } = opening;
   addLine(names.words, opening + rest.text, rest.laterWords, length);
-  names.ownParts[row] = opening + rest.ownPart;
+  names.ownParts[row] = rest.ownPart === '' ? opening : opening + rest.ownPart;
   if (rest.stemEnd !== -1) names.stemEnds[row] = length + rest.stemEnd;
   if (rest.mainEnd !== -1) names.mainEnds[row] = length + rest.mainEnd;
 }
 
 /** Gives the names in both scripts, and the function that adds each row's in turn. */
 export function collectNames(size: number): Record<Script, Names> & { add(row: number, name: string): void } {
-  const [korean, roman] = [0, 1].map((): Names => ({
-    words: emptyWordList(),
-    ownParts: [],
-    stemEnds: new Uint16Array(size),
-    mainEnds: new Uint16Array(size),
-  })) as [Names, Names];
+  const [korean, roman] = [0, 1].map(
+    (): Names => ({
+      words: emptyWordList(),
+      ownParts: new Array<string>(size),
+      stemEnds: new Uint16Array(size),
+      mainEnds: new Uint16Array(size),
+    }),
+  ) as [Names, Names];
   // Most names are a few syllables and then an ending that thousands share, which is spelt only once.
   const endings = new Map<string, Record<Script, Spelling>>();
 
@@ -75,8 +83,8 @@ export function collectNames(size: number): Record<Script, Names> & { add(row: n
     const cut = firstSegmentEnd(name);
     const opening = name.slice(0, cut);
     const ending = name.slice(cut);
-    let rest = cut === 0 ? spellings(name, false) : endings.get(ending);
-    if (rest === undefined) endings.set(ending, (rest = spellings(ending, true)));
+    let rest = cut === 0 ? spell(segmentsOf(name), false) : endings.get(ending);
+    if (rest === undefined) endings.set(ending, (rest = spell(segmentsOf(ending), true)));
     addName(korean, row, opening, rest.korean);
     addName(roman, row, soundOf(opening), rest.roman);
   }
