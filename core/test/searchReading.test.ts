@@ -39,6 +39,8 @@ const READINGS: [reading: string, ...queries: string[]][] = [
   ['snorkel near:애월읍', '애월 근처 스노클링', 'snorkeling nearest to my hotel in Aewol'],
   ['snorkel near:협재해수욕장', '협재 근처 스노클링', '협재 해수욕장 주변 스노클링'],
   ['valley near:서울시 in:강원특별자치도', '서울에서 가까운 강원도 계곡'],
+  ['scuba near:성산읍', '성산 근처 스쿠버'],
+  ['sea near:서울시', '서울에서 멀지 않은 바다', '서울 해변'],
   ['valley near:수원시', '수원 계곡', '수원의 계곡'],
   [
     'valley maxDepth=1.5',
@@ -64,6 +66,7 @@ const READINGS: [reading: string, ...queries: string[]][] = [
   ['name:사천진 in:강릉시', '강릉 사천진'],
   ['in:양양군 out:서핑', '양양 서핑', '양양에서서핑하기좋은곳'],
   ['valley out:쀍뷁', '쀍뷁 계곡'],
+  ['valley out:쀍', '계곡 쀍'],
   ['valley out:설악산', '설악산 근처 계곡'],
   ['valley out:주차안되는', '주차 안 되는 계곡'],
   ['valley out:바다말고', '바다 말고 계곡'],

@@ -48,14 +48,19 @@ const METRES_PER_DEGREE = { north: 111_000, east: 86_000 };
 const BANDS_PER_DEGREE = 100;
 const BAND_M = METRES_PER_DEGREE.north / BANDS_PER_DEGREE;
 
-/** The order of rows that `bestRows` relies on. */
-export function fromSouthToNorth<T extends Spot>(spots: readonly T[]): T[] {
-  const bands = Array.from({ length: Math.ceil((KOREA.north - KOREA.south) * BANDS_PER_DEGREE) + 1 }, (): T[] => []);
+/** Each spot's row, in the order that `bestRows` relies on. */
+export function rowsFromSouthToNorth(spots: readonly Spot[]): Uint32Array {
+  const lastBand = Math.ceil((KOREA.north - KOREA.south) * BANDS_PER_DEGREE);
+  const rows = new Uint32Array(spots.length);
+  const nextRows = new Uint32Array(lastBand + 2);
   for (let i = 0; i < spots.length; i++) {
     const band = ((spots[i]!.lat - KOREA.south) * BANDS_PER_DEGREE) | 0;
-    (bands[band] ?? bands[band < 0 ? 0 : bands.length - 1]!).push(spots[i]!);
+    nextRows[(rows[i] = band < 0 ? 0 : band > lastBand ? lastBand : band) + 1]!++;
   }
-  return ([] as T[]).concat(...bands);
+  // Each band begins where those to its south end.
+  for (let band = 1; band <= lastBand; band++) nextRows[band]! += nextRows[band - 1]!;
+  for (let i = 0; i < spots.length; i++) rows[i] = nextRows[rows[i]!]!++;
+  return rows;
 }
 
 /** The block of rows that holds a latitude. */
@@ -67,6 +72,17 @@ function blockAt(spots: readonly Spot[], lat: number): number {
     else high = middle;
   }
   return Math.floor(low / ROWS_PER_BLOCK);
+}
+
+function insertInOrder<T extends Spot>(list: Measured<T>[], hit: Measured<T>): void {
+  let low = 0;
+  let high = list.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compare(list[middle]!, hit) < 0) low = middle + 1;
+    else high = middle;
+  }
+  list.splice(low, 0, hit);
 }
 
 /** The best of one tier. Once there are enough, most rows are turned away without being measured. */
@@ -83,28 +99,27 @@ function bestOf<T extends Spot>(
   const { lat = 0, lng = 0 } = from ?? {};
   const { north } = METRES_PER_DEGREE;
   const east = from && isInBox(KOREA, from) ? METRES_PER_DEGREE.east : 0;
-  let best: Measured<T>[] = [];
+  const best: Measured<T>[] = [];
   let worst: Measured<T> | undefined;
+  let furthest = Infinity;
 
   function offerBlock(block: number, rowBits: number): void {
-    const furthest = byDistance && worst ? worst.metres ** 2 : Infinity;
     for (let bits = rowBits; bits !== 0; bits &= bits - 1) {
       const spot = spots[firstRowOf(block, bits)]!;
       if (byDistance) {
         const northward = (spot.lat - lat) * north;
         const eastward = (spot.lng - lng) * east;
-        if (northward * northward + eastward * eastward > furthest) continue;
+        if (northward * northward + eastward * eastward > furthest * furthest) continue;
       } else if (worst && (deepestFirst ? (spot.depthM ?? 0) < worst.depth : spot.name > worst.spot.name)) continue;
-      best.push(measured(spot, rank, order));
+      insertInOrder(best, measured(spot, rank, order));
+      if (best.length > limit) best.pop();
+      worst = best[limit - 1];
+      if (worst && byDistance) furthest = worst.metres;
     }
-    if (best.length < (worst ? 2 * limit : limit)) return;
-    best = best.sort(compare).slice(0, limit);
-    worst = best[limit - 1];
   }
 
   // Rows run from south to north. So go outwards from the origin, until latitude alone puts the rest too far away.
-  const isTooFar = (degrees: number): boolean =>
-    byDistance && worst !== undefined && degrees * north - BAND_M > worst.metres;
+  const isTooFar = (degrees: number): boolean => degrees * north - BAND_M > furthest;
   const middle = byDistance ? blockAt(spots, lat) : 0;
   for (let up = middle, down = middle - 1, blocks = rows.length; up < blocks || down >= 0; up++, down--) {
     const above = up < blocks ? rows[up]! & among[up]! : 0;
@@ -118,7 +133,7 @@ function bestOf<T extends Spot>(
       else offerBlock(down, below);
     }
   }
-  return best.sort(compare).slice(0, limit);
+  return best;
 }
 
 /** The first `limit` spots among some rows, tier by tier. `spots` is the index's own list. */

@@ -54,6 +54,8 @@ export interface SpotSearch<T> {
 
 const DEFAULT_LIMIT = 20;
 const HIDDEN_SHOWN = 3;
+/** Asked once ahead, since the index remembers the rows of each condition and coast. */
+const COMMON_QUESTIONS = ['얕은 계곡 주차 화장실', '동해안 서해안 남해안 물놀이'];
 
 const union = (tiers: Fits): RowSet => tiers.filter((rows) => rows !== undefined).reduce(either);
 
@@ -121,13 +123,18 @@ function nothingFound<T>(): Findings<T> {
 /** Creating it costs nothing; the spots must not change afterwards. */
 export function createSpotSearch<T extends Spot>(spots: readonly T[]): SpotSearch<T> {
   const building = buildIndex(spots);
-  const lexicons = [vocabulary, areas, townships];
   let index: SpotIndex<T> | undefined;
+  const lastSteps = [
+    vocabulary,
+    areas,
+    townships,
+    () => COMMON_QUESTIONS.map((query) => interpret(ready(), query, null)),
+  ];
 
   function prepare(): boolean {
     if (index === undefined) index = building.next().value;
-    else lexicons.shift()?.();
-    return lexicons.length === 0;
+    else lastSteps.shift()?.();
+    return lastSteps.length === 0;
   }
 
   function ready(): SpotIndex<T> {

@@ -2,7 +2,8 @@ import { metresBetween, type Position } from '../geo/position';
 import type { Spot } from '../spots/spot';
 import type { Hit } from './hits';
 import { FIT } from './matching/nameRows';
-import type { Place } from './reading/places';
+import { besideSpotFirst } from './matching/origins';
+import { isDistrict, type Place } from './reading/places';
 import type { Part } from './reading/reading';
 import type { Findings } from './spotSearch';
 
@@ -19,7 +20,7 @@ const SAME_PLACE_M = 15_000;
 /** Someone who types 해운대 or 명지 means the beach or the valley, but by 속초 they mean the city. */
 function comesBefore({ spot, rank }: Hit<Spot>, place: Place): boolean {
   if (rank > FIT.equivalent) return false;
-  return place.kind === 'township' || (place.name.endsWith('구') && metresBetween(spot, place) < SAME_PLACE_M);
+  return place.kind === 'township' || (isDistrict(place) && metresBetween(spot, place) < SAME_PLACE_M);
 }
 
 function namesakesOf(part: Part): Suggestion[] {
@@ -42,11 +43,14 @@ export function listSuggestions(found: Findings<Spot>): Suggestion[] {
   const spots = ranked.map(({ spot, hidden }): Suggestion => ({ kind: 'spot', spot, hidden }));
   if (point) return [{ kind: 'point', point }, ...spots];
 
-  const [likeliest] = destinations.places;
-  const places: Suggestion[] = likeliest
-    ? destinations.places.map((place) => ({ kind: 'place', place }))
-    : reading.parts.flatMap(namesakesOf);
   const [best] = ranked;
+  const areTownships = destinations.whole && destinations.places.some(({ kind }) => kind === 'township');
+  const namesake = areTownships && best && best.rank <= FIT.prefix ? best.spot : undefined;
+  const toGoTo = besideSpotFirst(destinations.places, namesake);
+  const [likeliest] = toGoTo;
+  const places: Suggestion[] = likeliest
+    ? toGoTo.map((place) => ({ kind: 'place', place }))
+    : reading.parts.flatMap(namesakesOf);
   let spotsBefore = 0;
   if (best && likeliest) {
     // Some township begins like nearly any name.

@@ -12,9 +12,9 @@ export interface Addresses {
   hasLatin: boolean;
 }
 
-/** Gives the addresses, and the function that adds each row's in turn. */
-export function collectAddresses(): { addresses: Addresses; add(row: number, spot: Spot): void } {
-  const addresses: Addresses = { cities: new Map(), streets: [], hasLatin: false };
+/** Gives the addresses, and the function that adds a row's. */
+export function collectAddresses(size: number): { addresses: Addresses; add(row: number, spot: Spot): void } {
+  const addresses: Addresses = { cities: new Map(), streets: new Array<string>(size).fill(''), hasLatin: false };
   const rowsByKey = new Map<string, number[]>();
   /** By the first two words of an address. Null where they name no city. */
   const openings = new Map<string, { rows: number[]; streetStart: number } | null>();

@@ -1,5 +1,6 @@
 import type { Position } from '../../geo/position';
 import { lettersIn, mayBeName, textOf, type Piece } from '../reading/pieces';
+import type { Place } from '../reading/places';
 import { NO_READING, type Part, type Reading } from '../reading/reading';
 import { combine, requestOf } from '../reading/request';
 import { isInland } from './areas';
@@ -30,7 +31,13 @@ function phrasesOf(pieces: readonly Piece[], chosen: readonly Piece[]): string[]
   return runs.map(textOf);
 }
 
-function readingOf(pieces: Piece[], { parts: said, centre }: Selection, leftOut: Piece[]): Reading {
+/** The one township or else town that the spots are kept within, which distances are then from. */
+function centreOf(parts: readonly Part[]): Place | null {
+  const single = parts.flatMap((part) => (part.kind === 'within' && part.places.length === 1 ? part.places : []));
+  return single.find(({ kind }) => kind === 'township') ?? single.find(({ kind }) => kind !== 'region') ?? null;
+}
+
+function readingOf(pieces: Piece[], { parts: said }: Selection, leftOut: Piece[]): Reading {
   const parts = said.sort((a, b) => pieces.indexOf(a[1][0]!) - pieces.indexOf(b[1][0]!)).map(([part]) => part);
   const asked = parts.filter((part) => part.kind === 'condition');
   const near = parts.find((part) => part.kind === 'near');
@@ -44,7 +51,7 @@ function readingOf(pieces: Piece[], { parts: said, centre }: Selection, leftOut:
     text: textOf(pieces),
     parts,
     conditions,
-    origin: near ? (near.place ?? 'me') : centre,
+    origin: near ? (near.place ?? 'me') : centreOf(parts),
     deepestFirst: asked.some(({ deepestFirst }) => deepestFirst),
     words: words.join(' ') || null,
     leftOut: phrasesOf(pieces, leftOut),
@@ -98,9 +105,9 @@ export function answer(lookUp: LookUp, pieces: Piece[], user: Position | null): 
   // Near a place, only distance orders the spots.
   const isNear = reading.parts.some(({ kind }) => kind === 'near');
   // 대전 has no beach, and `대전 해변` does not ask for 대전해수욕장 on the south coast.
-  const strays =
+  const spelt =
     isNear && request.conditions.length > 0
       ? names.map((rows, fit) => (fit === FIT.equivalent ? undefined : rows))
       : names;
-  return { pieces, reading, tiers: withLevels(strays, isNear ? [levels[2]] : levels), described: levels[2], unmatched };
+  return { pieces, reading, tiers: withLevels(spelt, isNear ? [levels[2]] : levels), described: levels[2], unmatched };
 }

@@ -1,5 +1,4 @@
 import type { Position } from '../../geo/position';
-import { keysOf } from '../hangul';
 import { onOtherLayout } from '../layouts';
 import { lettersIn, piecesOf, type Piece } from '../reading/pieces';
 import type { Guess } from '../reading/reading';
@@ -25,11 +24,8 @@ export function interpret(index: SpotIndex, query: string, user: Position | null
     for (const { text, isGuess } of rewritesOf(lookUp, lettersIn([word]), context)) {
       if (++tries > TRIES_MAX) break;
       const instead = read(text).map((piece, at) => (at === 0 ? { ...piece, attached: word.attached } : piece));
-      let after = answer(
-        lookUp,
-        pieces.flatMap((piece) => (piece === word ? instead : piece)),
-        user,
-      );
+      const reread = pieces.flatMap((piece) => (piece === word ? instead : piece));
+      let after = answer(lookUp, reread, user);
       // Cutting 가평계 leaves a half-typed word of its own.
       const rest = instead.length > 1 && !isGuess ? instead[instead.length - 1]! : null;
       if (rest && after.unmatched.includes(rest)) after = finished(after, rest);
@@ -57,8 +53,7 @@ export function interpret(index: SpotIndex, query: string, user: Position | null
   const guesses: Guess[] = [];
   for (const word of best.unmatched.slice(-REWRITES_MAX)) {
     if (!best.unmatched.includes(word)) continue;
-    const isJustBegun =
-      word === best.pieces[best.pieces.length - 1] && word.text.length < 3 && keysOf(word.text).length < 4;
+    const isJustBegun = word === best.pieces[best.pieces.length - 1] && /^(?:[ㄱ-ㅣ\d]|[a-z]{1,2})$/.test(word.text);
     const mended = isJustBegun ? { after: finished(best, word), guess: null } : rewritten(best, word);
     if (mended?.guess) guesses.push(mended.guess);
     best = mended?.after ?? best;

@@ -2,7 +2,7 @@ import { firstSegmentEnd, segmentsOf, type Segment } from '../english/segments';
 import { soundOf } from '../english/sounds';
 import { VOCABULARY } from '../reading/vocabulary';
 import { wordsOf } from '../words';
-import { addLine, emptyWordList, type WordList } from './wordList';
+import { addWord, emptyWordList, type WordList } from './wordList';
 
 /** Every spot's name in one script, by row and without its spaces, so that spacing never matters. */
 export interface Names {
@@ -60,22 +60,24 @@ function spell(segments: readonly Segment[], followsWord: boolean): Record<Scrip
 
 function addName(names: Names, row: number, opening: string, rest: Spelling): void {
   const { length } = opening;
-  addLine(names.words, opening + rest.text, rest.laterWords, length);
+  const { words } = names;
+  const { laterWords } = rest;
+  const text = (words.lines[row] = opening + rest.text);
+  addWord(words, row, text, 0);
+  for (let i = 0; i < laterWords.length; i++) addWord(words, row, text, length + laterWords[i]!);
   names.ownParts[row] = rest.ownPart === '' ? opening : opening + rest.ownPart;
   if (rest.stemEnd !== -1) names.stemEnds[row] = length + rest.stemEnd;
   if (rest.mainEnd !== -1) names.mainEnds[row] = length + rest.mainEnd;
 }
 
-/** Gives the names in both scripts, and the function that adds each row's in turn. */
+/** Gives the names in both scripts, and the function that adds a row's. */
 export function collectNames(size: number): Record<Script, Names> & { add(row: number, name: string): void } {
-  const [korean, roman] = [0, 1].map(
-    (): Names => ({
-      words: emptyWordList(),
-      ownParts: new Array<string>(size),
-      stemEnds: new Uint16Array(size),
-      mainEnds: new Uint16Array(size),
-    }),
-  ) as [Names, Names];
+  const [korean, roman] = [0, 1].map((): Names => ({
+    words: emptyWordList(new Array<string>(size).fill('')),
+    ownParts: new Array<string>(size).fill(''),
+    stemEnds: new Uint16Array(size),
+    mainEnds: new Uint16Array(size),
+  })) as [Names, Names];
   // Most names are a few syllables and then an ending that thousands share, which is spelt only once.
   const endings = new Map<string, Record<Script, Spelling>>();
 

@@ -1,9 +1,10 @@
-import { metresBetween, type Position } from '../../geo/position';
+import { metresBetween, nearestTo, type Position } from '../../geo/position';
 import { lettersIn, type Piece } from '../reading/pieces';
 import { liesIn, narrowed, PLACE_KINDS, type Place } from '../reading/places';
 import { bestRows } from '../hits';
 import { placesOf } from './areas';
 import type { LookUp } from './lookUp';
+import { FIT } from './nameRows';
 import { rowsInPlaces } from './placeRows';
 
 /** The likeliest of namesakes first: the wider kind of place, and then the nearer to the user. */
@@ -19,7 +20,7 @@ export function townshipsNamed(piece: Piece, areas: readonly Place[]): Place[] {
 }
 
 /** The spot that a word names best, as a place to measure from. */
-export function spotNamed(
+function spotNamed(
   lookUp: LookUp,
   piece: Piece,
   areas: readonly Place[],
@@ -42,7 +43,30 @@ export function spotNamed(
   );
 }
 
-/** Where `near` points: the narrowest thing that its words name. Words that name nothing are given back. */
+const SAME_PLACE_M = 10_000;
+
+/** Of places that share a name, one with a spot of that name comes first: by 송정 people mean the one with the beach. */
+export function besideSpotFirst(places: Place[], spot: Position | undefined): Place[] {
+  const nearest = spot && nearestTo(spot, places);
+  return nearest && nearest.metres < SAME_PLACE_M ? [...new Set([nearest.place, ...places])] : places;
+}
+
+/** The townships that a word names or, failing those, its spot. Likeliest first. */
+export function placesOfWord(
+  lookUp: LookUp,
+  piece: Piece,
+  areas: readonly Place[],
+  worstFit: number,
+  user: Position | null,
+): Place[] {
+  const townships = likeliestFirst(townshipsNamed(piece, areas), user);
+  if (townships.length === 0) return spotNamed(lookUp, piece, areas, worstFit, user);
+  return townships.length === 1
+    ? townships
+    : besideSpotFirst(townships, spotNamed(lookUp, piece, areas, FIT.prefix, user)[0]);
+}
+
+/** Where `near` points, likeliest first: the narrowest thing that its words name. Other words are given back. */
 export function placesNamed(
   lookUp: LookUp,
   pieces: readonly Piece[],
@@ -50,13 +74,12 @@ export function placesNamed(
 ): { places: Place[]; unmatched: Piece[] } {
   const areas = narrowed(pieces.filter(({ meaning }) => meaning?.kind === 'area').map(placesOf));
   const towns = areas.filter(({ kind }) => kind !== 'region');
-  let places = towns.length > 0 ? towns : areas;
+  let places = likeliestFirst(towns.length > 0 ? towns : areas, user);
   const unmatched: Piece[] = [];
   for (const piece of pieces.filter(({ meaning }) => meaning?.kind !== 'area')) {
-    const townships = townshipsNamed(piece, areas);
-    const named = townships.length > 0 ? townships : spotNamed(lookUp, piece, areas, Infinity, user);
+    const named = placesOfWord(lookUp, piece, areas, FIT.address, user);
     if (named.length === 0) unmatched.push(piece);
     else if (places[0]?.kind !== 'spot') places = named;
   }
-  return { places: likeliestFirst(places, user), unmatched };
+  return { places, unmatched };
 }

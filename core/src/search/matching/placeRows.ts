@@ -44,14 +44,24 @@ export function rowsInPlaces(index: SpotIndex, places: readonly Place[]): RowSet
   return places.map((place) => index.remember(place.name + place.lat, () => rowsInPlace(index, place))).reduce(either);
 }
 
+const coastsByIndex = new WeakMap<SpotIndex, Record<Coast, RowSet>>();
+
+function rowsByCoast(index: SpotIndex): Record<Coast, RowSet> {
+  let coasts = coastsByIndex.get(index);
+  if (coasts === undefined) {
+    const { size, spots } = index;
+    coastsByIndex.set(
+      index,
+      (coasts = { east: noRows(size), west: noRows(size), south: noRows(size), jeju: noRows(size) }),
+    );
+    for (const row of listOf(rowsMeeting(index, { types: ['sea'] }))) add(coasts[coastOf(spots[row]!)], row);
+  }
+  return coasts;
+}
+
 /** A coast's sea spots or, with `hinterland`, every spot in the counties along it. */
 export function rowsOnCoast(index: SpotIndex, coast: Coast, hinterland: boolean): RowSet {
-  const atSea = index.remember(coast, () => {
-    const rows = noRows(index.size);
-    for (const row of listOf(rowsMeeting(index, { types: ['sea'] })))
-      if (coastOf(index.spots[row]!) === coast) add(rows, row);
-    return rows;
-  });
+  const atSea = rowsByCoast(index)[coast];
   if (!hinterland) return atSea;
   const { cities } = index;
   const isCoastal = (city: City): boolean => cities.get(city)!.some((row) => has(atSea, row));

@@ -1,13 +1,13 @@
 import type { Position } from '../../geo/position';
-import { lettersIn, textOf, type Piece } from '../reading/pieces';
+import { textOf, type Piece } from '../reading/pieces';
 import type { Place } from '../reading/places';
 import type { Part } from '../reading/reading';
 import { combine, conditionsOf, type Request } from '../reading/request';
-import { areaOf, type Area } from './areas';
+import { areaOf } from './areas';
 import { rowsMeeting } from './factRows';
 import type { LookUp } from './lookUp';
 import { FIT, type Fits } from './nameRows';
-import { likeliestFirst, placesNamed, spotNamed, townshipsNamed } from './origins';
+import { likeliestFirst, placesNamed, placesOfWord, townshipsNamed } from './origins';
 import { rowsInPlaces } from './placeRows';
 import { both, either, noRows, overlap, type RowSet } from './rowSet';
 
@@ -18,8 +18,6 @@ export interface Selection {
   levels: Levels;
   /** Each with the pieces that said it. */
   parts: [Part, Piece[]][];
-  /** The one town or township that the spots were kept within, which distances are then from. */
-  centre: Place | null;
   unmatched: Piece[];
 }
 
@@ -40,75 +38,81 @@ function conditionPart(piece: Piece): [Part, Piece[]] {
   return [{ kind: 'condition', text: piece.text, conditions: conditionsOf(piece), deepestFirst }, [piece]];
 }
 
-const onlyTown = ({ places }: Area): Place | null =>
-  places.length === 1 && places[0]!.kind !== 'region' ? places[0]! : null;
+/** The place that `near` points at. There is no part when its words name nothing. */
+function selectNear(
+  lookUp: LookUp,
+  pieces: readonly Piece[],
+  { said, place }: NonNullable<Request['near']>,
+  user: Position | null,
+): Pick<Selection, 'parts' | 'unmatched'> {
+  const { places, unmatched } = placesNamed(lookUp, place, user);
+  if (place.length > 0 && unmatched.length === place.length) return { parts: [], unmatched };
+  const used = pieces.filter((piece) => said.includes(piece) || (place.includes(piece) && !unmatched.includes(piece)));
+  return { parts: [nearPart(used, places)], unmatched };
+}
+
+/** Keeps the spots that have the word in their name or address, or lie in its township. Null if that is none. */
+function narrowByWord(
+  lookUp: LookUp,
+  levels: Levels,
+  word: Piece,
+  townships: Place[],
+  unfinished: boolean,
+): { levels: Levels; part: Part } | null {
+  const { index } = lookUp;
+  const fits = lookUp.piece(word, unfinished).slice();
+  if (townships.length > 0) fits[FIT.exact] = either(rowsInPlaces(index, townships), fits[FIT.exact]);
+  const own = levelsOf(fits, noRows(index.size));
+  if (!overlap(levels[2], own[2])) return null;
+  const { text } = word;
+  const places = townships.filter((township) => overlap(levels[2], rowsInPlaces(index, [township])));
+  return {
+    levels: levels.map((rows, level) => (rows === index.all ? own[level] : both(rows, own[level]!))) as Levels,
+    part: places.length > 0 ? { kind: 'within', text, places, coasts: [] } : { kind: 'name', text },
+  };
+}
 
 /**
- * Narrows the spots by a request's conditions, then by its areas, then by each word in turn. A town or township with
- * nothing in it becomes the place to measure from, and any other word that would leave nothing is passed over.
+ * Narrows the spots by a request's conditions, then by its areas, then by each word in turn. A town, township or spot
+ * with nothing to offer becomes the place to measure from: `협재 스쿠버` is then scuba diving near 협재. Any other word
+ * that would leave nothing is unmatched.
  */
 export function select(lookUp: LookUp, pieces: readonly Piece[], request: Request, user: Position | null): Selection {
   const { index } = lookUp;
-  const inOrder = (some: Piece[]): Piece[] => pieces.filter((piece) => some.includes(piece));
-  const parts = request.conditions.map(conditionPart);
-  const unmatched: Piece[] = [];
-  let isNear = request.near !== null;
-
-  if (request.near) {
-    const { said, place } = request.near;
-    const named = placesNamed(lookUp, place, user);
-    const found = place.filter((piece) => !named.unmatched.includes(piece));
-    unmatched.push(...named.unmatched);
-    if (place.length === 0 || found.length > 0) parts.push(nearPart(inOrder([...said, ...found]), named.places));
-  }
+  const near = request.near ? selectNear(lookUp, pieces, request.near, user) : { parts: [], unmatched: [] };
+  const parts = [...request.conditions.map(conditionPart), ...near.parts];
+  const unmatched = [...near.unmatched];
 
   const conditions = combine(request.conditions.map(conditionsOf));
   const meeting = rowsMeeting(index, conditions);
   const area = areaOf(index, request.areas, conditions);
   const inArea = area.rows === index.all ? meeting : both(meeting, area.rows);
   let levels: Levels = [area.firstRows === area.rows ? inArea : both(meeting, area.firstRows), inArea, inArea];
-  let centre = onlyTown(area);
-  const hasTowns = area.places.length > 0 && area.places.every(({ kind }) => kind !== 'region');
 
-  /** Gives up keeping within the area, for the spots nearest to a place. */
-  function measureFrom(places: Place[], said: Piece[]): void {
-    levels = [meeting, meeting, meeting];
-    parts.push(nearPart(inOrder([...request.areas, ...said]), likeliestFirst(places, user)));
-    isNear = true;
-    centre = null;
-  }
+  const measuredFrom = (places: Place[], words: Piece[]): Selection => {
+    const said = pieces.filter((piece) => request.areas.includes(piece) || words.includes(piece));
+    return { levels: [meeting, meeting, meeting], parts: [...parts, nearPart(said, places)], unmatched };
+  };
 
-  let keptArea = request.areas.length > 0;
   for (const word of request.words) {
     const townships = townshipsNamed(word, area.places);
-    const fits = lookUp.piece(word, word === pieces[pieces.length - 1]).slice();
-    if (townships.length > 0) fits[FIT.exact] = either(rowsInPlaces(index, townships), fits[FIT.exact]);
-    const own = levelsOf(fits, noRows(index.size));
-    if (fits.length > 0 && overlap(levels[2], own[2])) {
-      const places = townships.filter((township) => overlap(levels[2], rowsInPlaces(index, [township])));
-      if (places.length === 1) centre = places[0]!;
-      levels = levels.map((rows, level) => (rows === index.all ? own[level] : both(rows, own[level]!))) as Levels;
-      const { text } = word;
-      parts.push([places.length > 0 ? { kind: 'within', text, places, coasts: [] } : { kind: 'name', text }, [word]]);
+    const narrower = narrowByWord(lookUp, levels, word, townships, word === pieces[pieces.length - 1]);
+    if (narrower) {
+      levels = narrower.levels;
+      parts.push([narrower.part, [word]]);
       continue;
     }
-    // `협재 스쿠버` asks for scuba diving near 협재 when there is none at it.
-    const mayBePlace = !isNear && request.words.length === 1 && lettersIn([word]).length > 1;
-    const places =
-      !mayBePlace || townships.length > 0 ? townships : spotNamed(lookUp, word, area.places, FIT.equivalent, user);
-    if (mayBePlace && places.length > 0) {
-      measureFrom(places, [word]);
-      keptArea = false;
-    } else unmatched.push(word);
+    if (request.near === null && request.words.length === 1) {
+      const places = placesOfWord(lookUp, word, area.places, FIT.equivalent, user);
+      if (places.length > 0) return measuredFrom(places, [word]);
+    }
+    unmatched.push(word);
   }
 
-  if (keptArea && hasTowns && !isNear && !overlap(inArea, inArea)) measureFrom(area.places, []);
-  else if (keptArea) {
-    const { places, coasts } = area;
-    parts.push([
-      { kind: 'within', text: textOf(request.areas), places: likeliestFirst(places, user), coasts },
-      request.areas,
-    ]);
-  }
-  return { levels, parts, centre, unmatched };
+  if (request.areas.length === 0) return { levels, parts, unmatched };
+  const places = likeliestFirst(area.places, user);
+  const areTowns = places.length > 0 && places.every(({ kind }) => kind !== 'region');
+  if (areTowns && request.near === null && !overlap(inArea, index.all)) return measuredFrom(places, []);
+  const within: Part = { kind: 'within', text: textOf(request.areas), places, coasts: area.coasts };
+  return { levels, parts: [...parts, [within, request.areas]], unmatched };
 }

@@ -1,6 +1,6 @@
 import type { City } from '../../places/address';
 import type { Spot } from '../../spots/spot';
-import { fromSouthToNorth } from '../hits';
+import { rowsFromSouthToNorth } from '../hits';
 import { collectAddresses } from './addresses';
 import { columnOf, type Column } from './column';
 import { profileOf } from './factRows';
@@ -45,16 +45,18 @@ const ROWS_PER_SLICE = 1000;
 
 /** Builds the index in one pass over the spots, pausing after each slice so that a phone can draw meanwhile. */
 export function* buildIndex<T extends Spot>(given: readonly T[]): Generator<undefined, SpotIndex<T>> {
-  const spots = fromSouthToNorth(given);
-  const size = spots.length;
+  const size = given.length;
+  const rows = rowsFromSouthToNorth(given);
+  const spots = given.slice();
   const { add: addName, korean, roman } = collectNames(size);
-  const { add: addAddress, addresses } = collectAddresses();
+  const { add: addAddress, addresses } = collectAddresses(size);
   const profiles: Groups<number> = new Map();
   const depths: Groups<number> = new Map();
 
   function addRows(from: number, to: number): void {
-    for (let row = from; row < to; row++) {
-      const spot = spots[row]!;
+    for (let i = from; i < to; i++) {
+      const row = rows[i]!;
+      const spot = (spots[row] = given[i]!);
       addName(row, spot.name);
       addAddress(row, spot);
       addToGroup(profiles, profileOf(spot), row);

@@ -24,18 +24,18 @@ function shelfOf(code: number): number {
   return OTHER_LETTERS + (((code - FIRST_SYLLABLE) / PER_VOWEL) | 0);
 }
 
-export function emptyWordList(): WordList {
-  return { lines: [], shelves: Array.from({ length: shelfOf(LAST_SYLLABLE) + 1 }, () => []) };
+export function emptyWordList(lines: string[] = []): WordList {
+  return { lines, shelves: Array.from({ length: shelfOf(LAST_SYLLABLE) + 1 }, () => []) };
 }
 
-/** Adds a line whose words begin at its start and at each of `laterWords`, counted from `offset`. */
-export function addLine({ lines, shelves }: WordList, text: string, laterWords?: readonly number[], offset = 0): void {
-  const line = lines.push(text) - 1;
-  for (let word = -1, words = laterWords?.length ?? 0; word < words; word++) {
-    const at = word === -1 ? 0 : offset + laterWords![word]!;
-    const first = text.charCodeAt(at);
-    if (first >= 0) shelves[shelfOf(first)]!.push(first, text.charCodeAt(at + 1) || 0, line, at);
-  }
+export function addWord({ shelves }: WordList, line: number, text: string, at: number): void {
+  const first = text.charCodeAt(at);
+  if (first >= 0) shelves[shelfOf(first)]!.push(first, text.charCodeAt(at + 1) || 0, line, at);
+}
+
+/** Adds a line that is one word. */
+export function addLine(list: WordList, text: string): void {
+  addWord(list, list.lines.push(text) - 1, text, 0);
 }
 
 /** Visits every word that begins with one of these readings. The letters may run on into the next words. */

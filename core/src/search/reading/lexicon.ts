@@ -2,7 +2,7 @@ import { TOWNSHIPS, type Township } from '../../places/townships';
 import { soundOf } from '../english/sounds';
 import { lettersOf } from '../matching/letters';
 import { addLine, emptyWordList, scanWordStarts, type WordList } from '../matching/wordList';
-import { nameAreas, placeOfTownship, stemOf, type Place } from './places';
+import { isDistrict, nameAreas, placeOfTownship, stemOf, type Place } from './places';
 import { VOCABULARY, type Meaning } from './vocabulary';
 
 /** Words that can be looked up whole, for their meaning, or by their beginning. */
@@ -72,9 +72,16 @@ export const vocabulary = (): Lexicon => (made.vocabulary ??= lexiconOf(VOCABULA
 export const areas = (): Lexicon => (made.areas ??= areaLexicon());
 export const townships = (): Lexicon => (made.townships ??= townshipLexicon());
 
+const isRural = ({ name }: Place): boolean => !name.endsWith('동');
+
 /** 수영 is swimming before it is a district, and 가평 a county before it is a township. */
 export function meaningOf(word: string): Meaning | undefined {
-  return VOCABULARY.get(word) ?? areas().meaningOf(word) ?? townships().meaningOf(word);
+  const meaning = VOCABULARY.get(word) ?? areas().meaningOf(word);
+  if (meaning?.kind !== 'area' || !meaning.places.some(isDistrict)) return meaning ?? townships().meaningOf(word);
+  // A district has no such claim: 성산 is as likely the township on Jeju as the district of 창원.
+  const township = ALL_SYLLABLES.test(word) ? townships().meaningOf(word) : undefined;
+  const rural = township?.kind === 'township' ? township.places.filter(isRural) : [];
+  return rural.length > 0 ? { kind: 'township', places: [...meaning.places, ...rural] } : meaning;
 }
 
 export function hasNamesakes({ kind, name }: Place): boolean {

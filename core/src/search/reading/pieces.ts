@@ -41,6 +41,7 @@ const isLatinLetter = (letter: string): boolean => letter >= 'a' && letter <= 'z
 
 /** One syllable inside a word counts only after a word that is known: 가평의, but not 가마소 or 백운도. */
 function mayStandInside(text: string, meaning: Meaning, startsWord: boolean, before: Meaning | null): boolean {
+  if (meaning.kind === 'particle' && startsWord) return false;
   if (isLatinLetter(text[0]!)) return text.length >= LATIN_PART_MIN || meaning.kind === 'particle';
   if (text.length > 1) return true;
   if (startsWord) return text === '내';
@@ -60,8 +61,8 @@ function cutWords(words: readonly string[]): Piece[] {
     const before = steps[start];
     if (before === undefined) continue;
     const offer = (end: number, meaning: Meaning | null, cost: number): void => {
-      if (before.cost + cost < (steps[end]?.cost ?? Infinity))
-        steps[end] = { cost: before.cost + cost, start, meaning };
+      const total = before.cost + cost;
+      if (total < (steps[end]?.cost ?? Infinity)) steps[end] = { cost: total, start, meaning };
     };
     const latin = isLatinLetter(letters[start]!);
     const wordEnd = wordEnds[start]!;
@@ -75,25 +76,20 @@ function cutWords(words: readonly string[]): Piece[] {
       const text = letters.slice(start, end);
       const meaning = meaningOf(text);
       if (meaning === undefined || (!isWhole && !mayStandInside(text, meaning, startsWord, before.meaning))) continue;
+      const isTownship = meaning.kind === 'township';
       // Only 남면 and the like are written in two words, and only in English.
-      if (meaning.kind === 'township' && acrossSpace && !latin) continue;
-      if (meaning.kind === 'particle' && startsWord && !isWhole) continue;
-      offer(
-        end,
-        meaning,
-        (meaning.kind === 'township' ? COST.township : COST.known) + (acrossSpace ? COST.acrossSpace : 0),
-      );
+      if (isTownship && acrossSpace && !latin) continue;
+      offer(end, meaning, (isTownship ? COST.township : COST.known) + (acrossSpace ? COST.acrossSpace : 0));
     }
 
     // What is unknown is a whole word or, in Korean, two or more letters of one.
-    if (startsWord)
-      offer(wordEnd, null, COST.unknown + (wordEnd - start) * (latin ? COST.unknownLetter : COST.unknownSyllable));
-    // A last letter after a word of the vocabulary is the next word, just begun.
-    if (start === letters.length - 1 && before.meaning && !('places' in before.meaning) && !latin)
-      offer(start + 1, null, COST.unknown);
+    const perLetter = latin ? COST.unknownLetter : COST.unknownSyllable;
+    const offerUnknown = (end: number): void => offer(end, null, COST.unknown + (end - start) * perLetter);
+    if (startsWord) offerUnknown(wordEnd);
     if (latin || (!startsWord && before.meaning === null)) continue;
-    for (let end = start + 2; end <= wordEnd; end++)
-      offer(end, null, COST.unknown + (end - start) * COST.unknownSyllable);
+    for (let end = start + 2; end <= wordEnd; end++) offerUnknown(end);
+    // Or it is the query's last letter, which begins the next word after one of the vocabulary.
+    if (start === letters.length - 1 && before.meaning && !('places' in before.meaning)) offerUnknown(start + 1);
   }
 
   const pieces: Piece[] = [];

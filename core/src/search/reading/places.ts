@@ -26,7 +26,7 @@ export function stemOf(name: string): string {
   return name.length > 2 ? name.slice(0, -1) : name;
 }
 
-const isDistrict = (town: Town): boolean => town.name.endsWith('구');
+export const isDistrict = ({ name }: Town | Place): boolean => name.endsWith('구');
 
 /** A city's middle is among its districts, however far its counties and islands reach. */
 function gathered(kind: Place['kind'], name: string, towns: readonly Town[], more: Partial<Place> = {}): Place {
