@@ -10,7 +10,7 @@ export const MOST_ZONES = 40;
 /** A little less than a degree of longitude anywhere in Korea. */
 const METRES_PER_DEGREE = 86_000;
 
-/** The zones that reach into the view, gravest and then most central first. */
+/** The gravest and then most central of the zones that reach into the view: gravest first, in an order that a pan keeps. */
 export function zonesInView(zones: readonly DangerZone[], camera: Camera, size: Size): DangerZone[] {
   if (camera.zoom < ZONES_FROM_ZOOM) return [];
   const { west, south, east, north } = visibleBox(camera, size);
@@ -19,8 +19,9 @@ export function zonesInView(zones: readonly DangerZone[], camera: Camera, size: 
       const reach = (radiusM ?? 0) / METRES_PER_DEGREE;
       return lat + reach >= south && lat - reach <= north && lng + reach >= west && lng - reach <= east;
     })
-    .map((zone) => ({ zone, rank: ZONE_KINDS.indexOf(zone.kind), metres: metresBetween(camera, zone) }))
+    .map((zone, index) => ({ zone, index, rank: ZONE_KINDS.indexOf(zone.kind), metres: metresBetween(camera, zone) }))
     .sort((a, b) => a.rank - b.rank || a.metres - b.metres)
     .slice(0, MOST_ZONES)
+    .sort((a, b) => a.rank - b.rank || a.index - b.index)
     .map(({ zone }) => zone);
 }
