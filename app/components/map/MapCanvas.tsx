@@ -1,4 +1,5 @@
 import type { Position } from '@waterspot/core/geo/position';
+import { isSameView } from '@waterspot/core/map/rects';
 import type { DangerZone } from '@waterspot/core/zones/zones';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useZones } from '@/catalogue/zones';
@@ -49,7 +50,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
         onMapPress={pressMap}
         onCameraChange={(moved) => {
           setCamera(moved);
-          setAsked(null);
+          if (!isSameView(moved, camera)) setAsked(null);
           onCameraChange?.(moved);
         }}
       >

@@ -1,5 +1,5 @@
 import type { Position } from '../geo/position';
-import { worldWidth, worldX, worldY, type Size } from './camera';
+import { worldWidth, worldX, worldY, type Camera, type Size } from './camera';
 
 /** In points from the world's north-west corner at some zoom, so that a pan changes none of them. */
 export interface Point {
@@ -22,6 +22,11 @@ export function pointAt({ lat, lng }: Position, zoom: number): Point {
 }
 
 export const pointsApart = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** To the eye, and within the rounding with which maps report a camera. */
+export function isSameView(a: Camera, b: Camera): boolean {
+  return Math.abs(a.zoom - b.zoom) < 0.05 && pointsApart(pointAt(a, b.zoom), pointAt(b, b.zoom)) < 4;
+}
 
 export const centredFrame = (side: number): Frame => ({ width: side, height: side, x: side / 2, y: side / 2 });
 

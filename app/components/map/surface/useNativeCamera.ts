@@ -1,14 +1,11 @@
 import { cameraOf, regionOf, type Camera, type Region } from '@waterspot/core/map/camera';
-import { pointAt, pointsApart } from '@waterspot/core/map/rects';
+import { isSameView } from '@waterspot/core/map/rects';
 import { useImperativeHandle, useRef, type RefObject } from 'react';
 import type MapView from 'react-native-maps';
 import type { MapViewProps } from 'react-native-maps';
 import type { HostProps } from './shapes';
 
 const MOVE_MS = 300;
-
-const hasArrived = (camera: Camera, goal: Camera): boolean =>
-  Math.abs(camera.zoom - goal.zoom) < 0.05 && pointsApart(pointAt(camera, goal.zoom), pointAt(goal, goal.zoom)) < 4;
 
 /** The props that keep a native map's camera and the app's the same. */
 export function useNativeCamera(
@@ -38,7 +35,7 @@ export function useNativeCamera(
     onRegionChangeComplete(region, details) {
       const reported = cameraOf(region, size);
       if (reported === null) return;
-      if (goal.current && (details?.isGesture || hasArrived(reported, goal.current))) goal.current = null;
+      if (goal.current && (details?.isGesture || isSameView(reported, goal.current))) goal.current = null;
       onCameraChange?.(reported);
     },
   };
