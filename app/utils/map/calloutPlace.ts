@@ -3,12 +3,13 @@ import type { Camera, Size } from '@waterspot/core/map/camera';
 import { pointAt } from '@waterspot/core/map/rects';
 import { SIZE, SPACE } from '@/constants/tokens';
 import type { SurfaceProps } from './canvasProps';
+import { FLAG_FRAME } from './frames';
 
 const WIDEST = 260;
 /** Left free at the right, where every map has its buttons. */
 const BUTTON_COLUMN = SPACE.lg + SIZE.target + SPACE.xs;
 
-/** Over or under a place, on the side where more of the map shows. */
+/** Over or under a place, on the side where more of the map shows. Over it, a pin just put there has room. */
 export function calloutPlace(
   place: Position,
   camera: Camera,
@@ -20,5 +21,5 @@ export function calloutPlace(
   const width = Math.min(WIDEST, size.width - BUTTON_COLUMN - SPACE.sm);
   const left = Math.max(SPACE.sm, Math.min(size.width - BUTTON_COLUMN - width, x - width / 2));
   const moreAbove = y - covered.top > size.height - covered.bottom - y;
-  return { left, width, ...(moreAbove ? { bottom: size.height - y + SPACE.lg } : { top: y + SPACE.lg }) };
+  return { left, width, ...(moreAbove ? { bottom: size.height - y + FLAG_FRAME.y } : { top: y + SPACE.lg }) };
 }

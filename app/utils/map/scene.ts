@@ -86,15 +86,16 @@ function placeSigns(scene: Scene, steps: readonly Point[], taken: Rect[], camera
   }
 }
 
-/** What lies beyond the sides of the map and under its top, where a name would be cut off. */
-function outOfSight(camera: Camera, { width, height }: Size, coveredTop: number): Rect[] {
-  const { x, y } = pointAt(camera, camera.zoom);
-  const all = { left: -Infinity, top: -Infinity, right: Infinity, bottom: Infinity };
-  return [
-    { ...all, right: x - width / 2 },
-    { ...all, left: x + width / 2 },
-    { ...all, bottom: y - height / 2 + coveredTop },
-  ];
+/** Where a name would be cut off: under what covers the top of the map, and beyond its sides. */
+function outOfSight(camera: Camera, size: Size, coveredTop: number): { underTop: Rect; beyondSides: Rect[] } {
+  const view = rectOf({ ...size, x: size.width / 2, y: size.height / 2 }, pointAt(camera, camera.zoom));
+  return {
+    underTop: { ...view, top: view.top - size.height, bottom: view.top + coveredTop },
+    beyondSides: [
+      { ...view, left: -Infinity, right: view.left },
+      { ...view, left: view.right, right: Infinity },
+    ],
+  };
 }
 
 function precedence({ highlighted, standing, kind }: MarkerLook): number {
@@ -129,7 +130,9 @@ export function arrangeScene({ here, flag, coveredTop, ...contents }: Contents, 
   const zones = zonesInView(contents.zones, camera, size);
   const scene: Scene = { zoom, markers, zones, signs: [], names: [], taken: [] };
   placeSigns(scene, [{ x: 0, y: 0 }], taken, camera);
-  const names = placeNames(markers, [...taken, ...outOfSight(camera, size, coveredTop)], zoom);
+  const { underTop, beyondSides } = outOfSight(camera, size, coveredTop);
+  taken.push(underTop);
+  const names = placeNames(markers, [...taken, ...beyondSides], zoom);
   taken.push(...names.map(({ rect }) => rect));
   if (zoom >= ASIDE_FROM_ZOOM) placeSigns(scene, ASIDE, taken, camera);
   return { ...scene, names, taken: taken.map((rect) => boxOf(rect, camera)) };
