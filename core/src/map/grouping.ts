@@ -92,14 +92,15 @@ export function groupSpots<T extends Position>(spots: readonly T[], level: numbe
   const order = largestFirst(piles);
   const scale = worldWidth(level);
   const perDegree = scale / 360;
-  // A cell is two spacings wide, so every marker that is too close is in one of four. Cells may share a slot.
-  const perCell = 1 / (2 * spacing);
+  // Markers are found by their cell of a grid. Cells may share a slot.
+  const perCell = 1 / (1.5 * spacing);
   const cells = tableFor(order.length);
   const mask = cells.length - 1;
   const nextInCell = new Int32Array(spots.length);
   const xs = new Float64Array(spots.length);
   const ys = new Float64Array(spots.length);
   const pinRoom = markerWidth(1) / 2 + AIR + (order.length > MANY_PILES ? spacing - LEAST_SPACING : 0);
+  const loneReach = Math.min(spacing, pinRoom + markerWidth(Infinity) / 2);
   const anchors: number[] = [];
 
   for (let i = 0; i < order.length; i++) {
@@ -107,22 +108,23 @@ export function groupSpots<T extends Position>(spots: readonly T[], level: numbe
     const size = sizes[pile]!;
     const x = spots[pile]!.lng * perDegree;
     const y = worldY(spots[pile]!.lat) * scale;
-    const corner = ((x * perCell - 0.5) | 0) * A + ((y * perCell - 0.5) | 0) * B;
+    const within = size === 1 ? loneReach : spacing;
+    const topRow = ((y - within) * perCell) | 0;
+    const lastRow = ((y + within) * perCell) | 0;
+    const lastColumn = ((x + within) * perCell) | 0;
     let nearest = -1;
-    let least = spacing * spacing;
-    for (let cell = 0; cell < 4; cell++) {
-      for (
-        let other = cells[(corner + (cell >> 1) * A + (cell & 1) * B) & mask]!;
-        other >= 0;
-        other = nextInCell[other]!
-      ) {
-        const east = xs[other]! - x;
-        const south = ys[other]! - y;
-        const squared = east * east + south * south;
-        if (squared >= least) continue;
-        if (size === 1 && Math.sqrt(squared) >= pinRoom + markerWidth(sizes[other]!) / 2) continue;
-        least = squared;
-        nearest = other;
+    let least = within * within;
+    for (let column = ((x - within) * perCell) | 0; column <= lastColumn; column++) {
+      for (let row = topRow; row <= lastRow; row++) {
+        for (let other = cells[(column * A + row * B) & mask]!; other >= 0; other = nextInCell[other]!) {
+          const east = xs[other]! - x;
+          const south = ys[other]! - y;
+          const squared = east * east + south * south;
+          if (squared >= least) continue;
+          if (size === 1 && Math.sqrt(squared) >= pinRoom + markerWidth(sizes[other]!) / 2) continue;
+          least = squared;
+          nearest = other;
+        }
       }
     }
 
