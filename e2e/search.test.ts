@@ -4,7 +4,7 @@ import { localityOf } from '../core/src/places/locality';
 import { readCoordinates } from '../core/src/search/coordinates';
 import { expectCase, SEARCH_CASES } from '../core/test/support/searchCases';
 import { starterSpots } from '../core/test/support/starterSpots';
-import { ask, firstCard, labelsOf, starterMap } from './support/map';
+import { ask, atRest, firstCard, labelsOf, starterMap } from './support/map';
 import { accessFaults, button, chip, sees, SEOUL, type PhoneOptions } from './support/phone';
 
 const field = (page: Page) => page.getByRole('textbox', { name: /^(Search spots|장소 검색)$/ });
@@ -93,7 +93,9 @@ it('opens a spot that the filter hides on Enter, and remembers it after a restar
 
 it.each(['light', 'dark'] as const)('is accessible on a narrow phone in %s', async (colorScheme) => {
   const page = await openMap({ colorScheme, geolocation: SEOUL, viewport: { width: 320, height: 568 } });
+  await atRest(page);
   await field(page).fill('quiet snorkeling near goseong');
   await rows(page).first().waitFor();
+  await atRest(page);
   expect(await accessFaults(page)).toEqual([]);
 });

@@ -4,8 +4,9 @@ import { liesIn, narrowed, PLACE_KINDS, type Place } from '../reading/places';
 import { bestRows } from '../hits';
 import { placesOf } from './areas';
 import type { LookUp } from './lookUp';
-import { FIT } from './nameRows';
+import { FIT, type Fits } from './nameRows';
 import { rowsInPlaces } from './placeRows';
+import type { SpotIndex } from './spotIndex';
 
 /** The likeliest of namesakes first: the wider kind of place, and then the nearer to the user. */
 export function likeliestFirst(places: readonly Place[], user: Position | null): Place[] {
@@ -19,28 +20,13 @@ export function townshipsNamed(piece: Piece, areas: readonly Place[]): Place[] {
   return placesOf(piece).filter((township) => areas.length === 0 || areas.some((area) => liesIn(township, area)));
 }
 
-/** The spot that a word names best, as a place to measure from. */
-function spotNamed(
-  lookUp: LookUp,
-  piece: Piece,
-  areas: readonly Place[],
-  worstFit: number,
-  user: Position | null,
-): Place[] {
-  const { index } = lookUp;
-  if (lettersIn([piece]).length < 2) return [];
-  const inAreas = areas.length > 0 ? rowsInPlaces(index, areas) : index.all;
-  const fits = lookUp.piece(piece, false).slice(0, worstFit + 1);
-  return bestRows(index.spots, fits, inAreas, { from: user, deepestFirst: false }, 1).map(
-    ({ spot: { name, lat, lng } }) => ({
-      kind: 'spot',
-      name,
-      lat,
-      lng,
-      towns: [],
-      provinces: [],
-    }),
-  );
+/** The spot that fits best, as a place to measure from. */
+function bestSpot(index: SpotIndex, fits: Fits, areas: readonly Place[], user: Position | null): Place[] {
+  const among = areas.length > 0 ? rowsInPlaces(index, areas) : index.all;
+  const [best] = bestRows(index.spots, fits, among, { from: user, deepestFirst: false }, 1);
+  if (best === undefined) return [];
+  const { name, lat, lng } = best.spot;
+  return [{ kind: 'spot', name, lat, lng, towns: [], provinces: [] }];
 }
 
 const SAME_PLACE_M = 10_000;
@@ -59,11 +45,12 @@ export function placesOfWord(
   worstFit: number,
   user: Position | null,
 ): Place[] {
+  if (lettersIn([piece]).length < 2) return [];
   const townships = likeliestFirst(townshipsNamed(piece, areas), user);
-  if (townships.length === 0) return spotNamed(lookUp, piece, areas, worstFit, user);
-  return townships.length === 1
-    ? townships
-    : besideSpotFirst(townships, spotNamed(lookUp, piece, areas, FIT.prefix, user)[0]);
+  if (townships.length === 1) return townships;
+  const fits = lookUp.piece(piece, false).slice(0, (townships.length > 0 ? FIT.prefix : worstFit) + 1);
+  const spots = bestSpot(lookUp.index, fits, areas, user);
+  return townships.length > 0 ? besideSpotFirst(townships, spots[0]) : spots;
 }
 
 /** Where `near` points, likeliest first: the narrowest thing that its words name. Other words are given back. */
