@@ -85,3 +85,12 @@ describe('the connection', () => {
     stop();
   });
 });
+
+it.each([
+  ['storage_unavailable', true],
+  ['database_unavailable', false],
+])('a health check that fails with %s leaves the app online: %s', async (code, online) => {
+  const { reachabilityTest } = jest.mocked(NetInfo.configure).mock.calls[0]![0];
+  const health = { ok: false, text: async () => JSON.stringify({ code, message: '' }) } as Response;
+  expect(await reachabilityTest!(health)).toBe(online);
+});

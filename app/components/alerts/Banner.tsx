@@ -30,7 +30,7 @@ export function Banner({ alert, onOpen, onDismiss }: Props): ReactElement {
           <Icon name={GLYPHS[alert.kind]} size="lg" tone="accent" />
           <View style={styles.words}>
             <Txt variant="label">{title}</Txt>
-            <Txt variant="caption" tone="muted" numberOfLines={2}>
+            <Txt variant="caption" tone="muted" numberOfLines={3}>
               {body}
             </Txt>
           </View>

@@ -19,7 +19,6 @@ export async function fill(server) {
   await member.post('/comments', { postId: post.id, body: 'first' });
   await member.put(`/spots/${spot.id}/reviews/mine`, { stars: 4 });
   await member.put(`/favorites/${spot.id}`);
-  await member.post(`/spots/${counted.id}/headcount`, { count: 7 });
   await (await openRoom(server, member)).say('hello');
 
   /** What the member can see of all that, on any server. */
