@@ -78,7 +78,12 @@ function pileUp(spots: readonly Position[], level: number): Piles {
 /** Only roughly, by powers of two, which needs no sort. Lone spots come last. */
 function largestFirst({ firsts, sizes }: Piles): number[] {
   const ranks: number[][] = Array.from({ length: 32 }, () => []);
-  for (let i = 0; i < firsts.length; i++) ranks[Math.clz32(sizes[firsts[i]!]!)]!.push(firsts[i]!);
+  const lone = ranks[Math.clz32(1)]!;
+  for (let i = 0, total = firsts.length; i < total; i++) {
+    const pile = firsts[i]!;
+    const rank = sizes[pile] === 1 ? lone : ranks[Math.clz32(sizes[pile]!)]!;
+    rank.push(pile);
+  }
   return ([] as number[]).concat(...ranks);
 }
 
@@ -100,6 +105,7 @@ export function groupSpots<T extends Position>(spots: readonly T[], level: numbe
   const xs = new Float64Array(spots.length);
   const ys = new Float64Array(spots.length);
   const pinRoom = markerWidth(1) / 2 + AIR + (order.length > MANY_PILES ? spacing - LEAST_SPACING : 0);
+  const pinsApartSquared = (pinRoom + markerWidth(1) / 2) ** 2;
   const loneReach = Math.min(spacing, pinRoom + markerWidth(Infinity) / 2);
   const anchors: number[] = [];
 
@@ -121,7 +127,8 @@ export function groupSpots<T extends Position>(spots: readonly T[], level: numbe
           const south = ys[other]! - y;
           const squared = east * east + south * south;
           if (squared >= least) continue;
-          if (size === 1 && Math.sqrt(squared) >= pinRoom + markerWidth(sizes[other]!) / 2) continue;
+          const mayFit = size === 1 && squared >= pinsApartSquared;
+          if (mayFit && Math.sqrt(squared) >= pinRoom + markerWidth(sizes[other]!) / 2) continue;
           least = squared;
           nearest = other;
         }
