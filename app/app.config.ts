@@ -52,7 +52,7 @@ if (kakaoAppKey) {
 const config: ExpoConfig = {
   name: ENGLISH.name,
   slug: 'water-spot-map',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'waterspot',
   icon: './assets/icon.png',
   orientation: 'portrait',

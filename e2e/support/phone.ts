@@ -46,7 +46,7 @@ export async function openPhone(url: string, { path = '/', keepNotice, prepare, 
   onTestFinished(async ({ task }) => {
     if (task.result?.state === 'fail') {
       for (const [index, page] of context.pages().entries())
-        await screenshot(page, `failed-${task.id}-${Date.now()}-${index}`);
+        await saveScreenshot(page, `failed-${task.id}-${Date.now()}-${index}`);
     }
     await context.close();
     expect(thrown).toEqual([]);
@@ -66,7 +66,12 @@ export const sees = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
 
 /** Saved under `.screenshots/`, which is not committed. */
-export const screenshot = (page: Page, name: string) => page.screenshot({ path: `.screenshots/${name}.png` });
+const saveScreenshot = (page: Page, name: string) => page.screenshot({ path: `.screenshots/${name}.png` });
+
+/** For a person to look at, so it is taken only with `SCREENSHOTS=1`. */
+export async function screenshot(page: Page, name: string) {
+  if (process.env.SCREENSHOTS) await saveScreenshot(page, name);
+}
 
 const axeSource = () => readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
