@@ -34,8 +34,6 @@ const MOST_GROWTH_BYTES = 1024 * 1024;
 const SLACK_S = 0.5;
 /** Less than a frame at any usual rate. */
 const NO_TIME_S = 0.004;
-/** Phones put a key frame about this often. */
-const KEY_FRAME_EVERY_S = 1.1;
 
 function inputOf(file: FileHandle): Input {
   const source = new CustomSource({
@@ -52,18 +50,10 @@ function inputOf(file: FileHandle): Input {
   return new Input({ source, formats: [MP4, QTFF, WEBM] });
 }
 
-/**
- * A clip that was cut between key frames needs the cut footage back to the last one in order to play. It starts at the
- * next one instead, unless that would cost too much of what its author chose to show.
- */
-async function startWithoutCutFootage(track: InputVideoTrack, start: number, end: number): Promise<number> {
-  const packets = new EncodedPacketSink(track);
-  const last = await packets.getKeyPacket(start + NO_TIME_S, { verifyKeyPackets: true });
-  if (last === null) return start;
-  if (last.timestamp + last.duration > start) return Math.max(start, last.timestamp);
-  const next = await packets.getNextKeyPacket(last, { verifyKeyPackets: true });
-  const affordable = Math.min(Math.max(KEY_FRAME_EVERY_S, start - last.timestamp), (end - start) / 2);
-  return next !== null && next.timestamp - start <= affordable ? next.timestamp : start;
+/** A cut that rounding put just before a key frame must not bring along the footage back to the one before. */
+async function startOf(track: InputVideoTrack, cutAt: number): Promise<number> {
+  const key = await new EncodedPacketSink(track).getKeyPacket(cutAt + NO_TIME_S, { verifyKeyPackets: true });
+  return Math.max(cutAt, key?.timestamp ?? cutAt);
 }
 
 /** Measures the frames themselves, since a header can claim any length. */
@@ -81,7 +71,7 @@ async function measure(input: Input, file: FileHandle): Promise<{ facts: FileFac
   // A file that was cut short still claims its whole length.
   if (((await track.getDurationFromMetadata()) ?? 0) > tracksEnd + SLACK_S) throw unreadable();
 
-  const start = await startWithoutCutFootage(track, Math.max(await input.getFirstTimestamp(), 0), end);
+  const start = await startOf(track, Math.max(await input.getFirstTimestamp(), 0));
   if (!(end > start && width > 0 && height > 0)) throw unreadable();
   return { facts: { width, height, durationS: end - start }, trim: { start, end: cutAt } };
 }
