@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addPost } from './support/board';
 import { uploadPhoto } from './support/media';
@@ -60,4 +61,28 @@ test('an Idempotency-Key names a write together with its body, and a Draft-Key t
   const first = await post('One', { 'idempotency-key': 'k' });
   expect(await post('Two', { 'idempotency-key': 'k' })).not.toBe(first);
   expect(await post('One', DRAFT)).toBe(first);
+});
+
+test('a retry finds the receipt that release 0.1.0 left for a spot or an edit request', async () => {
+  const { server, ana, spotId } = await valleyServer();
+  const mediaIds = [await uploadPhoto(ana)];
+  const sent = { name: 'Cove', type: 'sea', activities: ['play'], lat: 37.29, lng: 129.3 };
+  const unsent = { address: null, description: null, depthM: null, waterQuality: null, hasParking: 'unknown' };
+  // The bodies as that release read them, in its order.
+  const writes = {
+    '/spots': { ...sent, ...unsent, parking: null, hazards: null, mediaIds },
+    [`/spots/${spotId}/edit-requests`]: {
+      changes: { type: 'sea', address: 'Here', description: 'Deep', depthM: 4 },
+      reason: 'I measured it today',
+    },
+  };
+  for (const [path, body] of Object.entries(writes)) {
+    const recordId = (await ana.post(path, body)).body.id;
+    const id = createHash('sha256')
+      .update(JSON.stringify([ana.id, 'k', [path, body]]))
+      .digest('hex');
+    await server.context.db.insertInto('receipts').values({ id, recordId, createdAt: server.clock.now() }).execute();
+    for (const headers of [{ 'idempotency-key': 'k' }, DRAFT])
+      expect((await ana.post(path, body, headers)).body, path).toMatchObject({ id: recordId });
+  }
 });

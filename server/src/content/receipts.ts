@@ -31,9 +31,9 @@ export function writeKey(
   return isKey(key) ? { tryId: receiptId(userId, key, content), draftId: null } : null;
 }
 
-export function writeKeyOf(request: FastifyRequest): WriteKey {
+export function writeKeyOf(request: FastifyRequest, body = request.body): WriteKey {
   const { 'idempotency-key': key, 'draft-key': draftKey } = request.headers;
-  return writeKey(memberOf(request).id, { key, draftKey }, [request.url, request.body]);
+  return writeKey(memberOf(request).id, { key, draftKey }, [request.url, body]);
 }
 
 export const alreadyWritten = (): Refusal =>

@@ -11,6 +11,7 @@ import { memberOf, MEMBERS, OPERATORS } from '../accounts/access';
 import { writeKeyOf } from '../content/receipts';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { inReceiptOrder } from '../spots/receiptFacts';
 import { editsBy, pendingEdits } from './queries';
 import { eraseReasonsOf } from './reasons';
 import { decideEdit, handOverRequests, rejectIfRemoved, requestEdit } from './requests';
@@ -38,7 +39,8 @@ export function editRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       const edit = { ...request.body, spotId: request.params.id };
-      return reply.code(201).send(await requestEdit(context, memberOf(request), edit, writeKeyOf(request)));
+      const key = writeKeyOf(request, { ...request.body, changes: inReceiptOrder(edit.changes) });
+      return reply.code(201).send(await requestEdit(context, memberOf(request), edit, key));
     },
   );
 

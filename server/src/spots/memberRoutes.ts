@@ -10,6 +10,7 @@ import { notFound } from '../errors';
 import type { Api } from '../http/api';
 import { findSpot, requireVisibleSpot } from './lookup';
 import { addOwnSpot, withdrawSpot } from './ownSpots';
+import { newSpotForReceipt } from './receiptFacts';
 import { spotPresenter } from './replies';
 import { toStoredSpot } from './storedSpot';
 import { writeSpots } from './writeSpots';
@@ -32,7 +33,7 @@ export function memberSpotRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       const now = context.now();
       const written = await writeSpots(context, (writer) =>
-        writeOnce(writer.trx, writeKeyOf(request), now, () =>
+        writeOnce(writer.trx, writeKeyOf(request, newSpotForReceipt(request.body)), now, () =>
           addOwnSpot(writer, memberOf(request).id, request.body, now),
         ),
       );
