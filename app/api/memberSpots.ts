@@ -4,6 +4,8 @@ import type { SpotFacts } from '@waterspot/core/spots/spot';
 import { onceBy } from '@/utils/writeKey';
 import { http } from './http';
 
+export const OWN_SPOTS_KEY = ['me', 'spots'];
+
 export async function publishSpot(spot: SpotFacts & { mediaIds: string[] }, writeKey: string): Promise<SpotReply> {
   return (await http.post<SpotReply>('/spots', spot, onceBy(writeKey))).data;
 }

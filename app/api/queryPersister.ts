@@ -3,8 +3,9 @@ import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react
 
 import { largeValues, warnOfStorage } from '@/utils/storage/storage';
 import { bytesAtMost, MAX_ENTRY_BYTES, parseSaved } from '@/utils/storage/valueStore';
+import { fillEarlierReads } from './earlierReads';
 
-/** Raise this when a saved reply's shape changes: saved reads of another format are dropped. */
+/** Saved reads of another format are dropped. A reply that only gains fields is filled in by `earlierReads.ts`. */
 const QUERY_FORMAT = '1';
 
 /** Keeps the most recently fetched replies that fit in one entry. */
@@ -35,7 +36,10 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
       removeItem: (key) => largeValues.remove([key]),
     },
     serialize: packQueries,
-    deserialize: (text) => parseSaved(text) as PersistedClient,
+    deserialize: (text) => {
+      const saved = parseSaved(text) as PersistedClient;
+      return saved && fillEarlierReads(saved);
+    },
   }),
   buster: QUERY_FORMAT,
   // Without a signal, an old reply is better than none.

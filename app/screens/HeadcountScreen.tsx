@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@waterspot/core/spots/crowd';
 import { HEADCOUNT_LIMITS, headcountSchema } from '@waterspot/core/visits/headcount';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,6 @@ export function HeadcountScreen({ route, navigation }: ScreenProps<'Headcount'>)
     name: `headcount/${spotId}`,
     schema: headcountSchema,
     defaults: { count: 0 },
-    lifeMs: HEADCOUNT_LIMITS.everyMin * MINUTE_MS,
     send: ({ count }, { writeKey }) => sendHeadcount(spotId, count, writeKey),
     onDone: () => {
       void syncCatalogue();

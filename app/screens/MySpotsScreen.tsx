@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fetchOwnSpots } from '@/api/memberSpots';
+import { fetchOwnSpots, OWN_SPOTS_KEY } from '@/api/memberSpots';
 import { SpotCard } from '@/components/spots/SpotCard';
 import { Blank } from '@/components/ui/Blank';
 import { Page } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/tokens';
-import { OWN_SPOTS_KEY } from '@/hooks/spots/useNewSpot';
 import { usePaged } from '@/hooks/ui/usePaged';
 import type { ScreenProps } from '@/constants/routes';
 import { usePosition } from '@/stores/position';

@@ -27,6 +27,18 @@ export function keepDraft(name: string, draft: unknown): void {
   useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey(name)]: draft } }));
 }
 
+/** Gives a draft, and the parts that are kept under its name and a `#`, another name. It never replaces a draft. */
+export function renameDraft(from: string, to: string): void {
+  const keysOf = (name: string): string[] =>
+    Object.keys(useDrafts.getState().drafts).filter((key) => key.split('#')[0] === draftKey(name));
+  if (keysOf(to).length > 0) return;
+  const moving = keysOf(from);
+  const renamed = (key: string): string => (moving.includes(key) ? key.replace(draftKey(from), draftKey(to)) : key);
+  useDrafts.setState(({ drafts }) => ({
+    drafts: Object.fromEntries(Object.entries(drafts).map(([key, draft]) => [renamed(key), draft])),
+  }));
+}
+
 function dropWhere(test: (key: string) => boolean): void {
   useDrafts.setState(({ drafts }) => ({
     drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !test(key))),

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@waterspot/core/spots/crowd';
+import { HEADCOUNT_LIMITS } from '@waterspot/core/visits/headcount';
 import type { ValueChanges } from '@/utils/draftChanges';
 import { newWriteKey } from '@/utils/writeKey';
 import { dropChanges, readChanges } from './attachments';
@@ -11,12 +13,16 @@ export type DraftName = DraftKind | `${DraftKind}/${string}`;
 
 export const kindOfDraft = (name: DraftName): DraftKind => name.split('/')[0] as DraftKind;
 
+/** How long a draft of what is true only now is kept. It also goes when it is refused. */
+const LIFE_MS: Partial<Record<DraftKind, number>> = { headcount: HEADCOUNT_LIMITS.everyMin * MINUTE_MS };
+
+export const isFleeting = (name: DraftName): boolean => kindOfDraft(name) in LIFE_MS;
+
 export interface FormDraft extends ValueChanges {
   /** The same across tries and restarts, so that the server makes one record of them. */
   writeKey: string;
+  /** Release 0.1.0 did not record it. */
   savedAt?: number;
-  /** For what is true only now. Such a draft also goes when it is refused. */
-  lapsesAt?: number;
   /** A try that went out and got no answer, so it may have arrived. */
   unanswered?: { content: string; at: number };
   /** The record that an earlier try made, without the changes since. */
@@ -25,7 +31,8 @@ export interface FormDraft extends ValueChanges {
 
 export function readFormDraft(name: DraftName): FormDraft | undefined {
   const draft = readDraft<FormDraft>(name);
-  return (draft?.lapsesAt ?? Infinity) > Date.now() ? draft : undefined;
+  const age = Date.now() - (draft?.savedAt ?? 0);
+  return age < (LIFE_MS[kindOfDraft(name)] ?? Infinity) ? draft : undefined;
 }
 
 export function amendFormDraft(name: DraftName, changes: Partial<FormDraft>): FormDraft {

@@ -5,15 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { useLostReplies } from '@/hooks/forms/useLostReplies';
+import { useTwinDrafts } from '@/hooks/forms/useTwinDrafts';
 import { themedStyles, usePalette } from '@/hooks/ui/usePalette';
 import { kindOfDraft } from '@/stores/formDrafts';
 import { useSends } from '@/stores/sends';
 import { useToastReach } from '@/stores/toast';
 import { progressText } from './sendWords';
 
-/** Shows the progress of a send whose form the member has left, and follows up lost replies. Mount it once. */
+/** Shows the progress of a send whose form the member has left, and looks after waiting drafts. Mount it once. */
 export function BackgroundSends(): ReactElement | null {
   useLostReplies();
+  useTwinDrafts();
   const { t } = useTranslation('sending');
   const styles = useStyles();
   const { accent } = usePalette();

@@ -7,6 +7,7 @@ import {
   amendFormDraft,
   contentOf,
   dropFormDraft,
+  isFleeting,
   kindOfDraft,
   readFormDraft,
   type DraftName,
@@ -77,7 +78,7 @@ async function tryOnce(
 function noteFailure(name: DraftName, failure: Error): void {
   const draft = readFormDraft(name);
   if (draft === undefined) return;
-  if (draft.lapsesAt !== undefined && isRefusal(failure)) dropFormDraft(name);
+  if (isFleeting(name) && isRefusal(failure)) dropFormDraft(name);
   noteSend('failures', draftKey(name), failure);
   if (hasCode(failure, 'cancelled')) return;
   const reason = failureText(failure);

@@ -13,8 +13,6 @@ export interface ValueOptions<Values extends FieldValues, Checked extends FieldV
   schema: z.ZodType<Checked, Values>;
   /** For an edit, the item as it is now. When they change, so does every field that the member has not. */
   defaults: DefaultValues<Values>;
-  /** How long the draft is kept, for what is true only now. */
-  lifeMs?: number;
 }
 
 interface DraftValues<Values extends FieldValues, Checked extends FieldValues> {
@@ -26,7 +24,7 @@ interface DraftValues<Values extends FieldValues, Checked extends FieldValues> {
 
 /** A form's fields, saved as they are typed. */
 export function useDraftValues<Values extends FieldValues, Checked extends FieldValues>(
-  { name, schema, defaults, lifeMs }: ValueOptions<Values, Checked>,
+  { name, schema, defaults }: ValueOptions<Values, Checked>,
   onChange: (byMember: boolean) => void,
 ): DraftValues<Values, Checked> {
   const saved = (): FieldValues => withChanges(defaults, readFormDraft(name) ?? { changed: {} });
@@ -36,11 +34,8 @@ export function useDraftValues<Values extends FieldValues, Checked extends Field
     defaultValues,
   });
 
-  const save = (): FormDraft => {
-    const savedAt = Date.now();
-    const lapsesAt = lifeMs === undefined ? undefined : savedAt + lifeMs;
-    return amendFormDraft(name, { ...changesFrom(defaults, form.getValues()), savedAt, lapsesAt });
-  };
+  const save = (): FormDraft =>
+    amendFormDraft(name, { ...changesFrom(defaults, form.getValues()), savedAt: Date.now() });
   const reload = (): void => {
     // A field that is reset to undefined goes on showing the value that it was mounted with.
     const filled = Object.entries(saved()).filter(([, value]) => value !== undefined);

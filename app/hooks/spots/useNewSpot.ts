@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { sendEditRequest } from '@/api/edits';
-import { publishSpot } from '@/api/memberSpots';
+import { OWN_SPOTS_KEY, publishSpot } from '@/api/memberSpots';
 import { queryClient } from '@/api/queryClient';
 import { showSpotNow, syncCatalogue, useCatalogue } from '@/catalogue/store';
 import { useZones } from '@/catalogue/zones';
@@ -19,7 +19,6 @@ import { useDraftForm, type DraftForm } from '@/hooks/forms/useDraftForm';
 import { useMatches } from '@/hooks/finder/useMatches';
 
 const DRAFT = 'new-spot';
-export const OWN_SPOTS_KEY = ['me', 'spots'];
 
 type Facts = z.output<typeof newSpotFormSchema>;
 
