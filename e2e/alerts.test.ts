@@ -83,7 +83,7 @@ test('alerts that were missed while the link was cut come on reconnecting, each 
 
   await sees(page, 'Bo commented on your post');
   await button(page, 'Dismiss alert').click();
-  await button(page, /^Your reservation was cancelled, 용소 계곡/).click();
-  await button(page, /^용소 계곡.*cancelled$/).waitFor();
+  await button(page, /^Your reservation was cancelled, Yongso Valley/).click();
+  await button(page, /^Yongso Valley.*cancelled$/).waitFor();
   await expect.poll(async () => (await ana.get('/me/alerts')).body.items).toEqual([]);
 });

@@ -83,12 +83,12 @@ test('a spot shared to the board shows the post under Tagged Posts, and its tag 
   await sees(page, 'No posts tag this spot yet');
   await button(page, 'Share').click();
   await button(page, 'Post on the board').click();
-  await button(page, '시험 계곡, Tag a spot').waitFor();
+  await button(page, 'Siheom Valley, Tag a spot').waitFor();
   await field(page, 'Title').fill('Shady and cool');
   await field(page, 'Body').fill('Go early.');
   await button(page, 'Post').click();
 
-  await button(page, '시험 계곡').click();
+  await button(page, 'Siheom Valley').click();
   await tab(page, 'Tagged Posts').click();
   await card(page, 'Shady and cool').waitFor();
 });
@@ -109,7 +109,7 @@ test('a guest reads by category and spot, and is asked to sign in to take part',
   await field(page, 'Spot name or area').fill('시험');
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /^시험 계곡/ })
+    .getByRole('button', { name: /^Siheom Valley/ })
     .click();
   await card(page, 'Asked').waitFor({ state: 'detached' });
   await card(page, 'Tagged').click();
@@ -226,6 +226,9 @@ test.each([
   await check('composer');
   await button(page, words.tag).click();
   await page.getByRole('dialog').getByRole('textbox').fill('명지');
-  await page.getByRole('dialog').getByRole('button', { name: /^명지/ }).waitFor();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(명지|Myeongji)/ })
+    .waitFor();
   await check('chooser');
 });

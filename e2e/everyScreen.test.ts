@@ -112,7 +112,7 @@ describe.each(LOOKS)('every screen, $name', ({ name, language, colorScheme, view
     const { page, press, check, visit } = await begin(() => '/my');
     await check('My', '물놀이지기');
     for (const screen of ['Favorites', 'MySpots', 'MyReservations', 'MyEdits'] as const)
-      await visit(screens[screen], screen, /달빛소/);
+      await visit(screens[screen], screen, /달빛소|Dalbitso/);
     await visit(screens.MyPosts, 'MyPosts', '주말 시야');
     await visit(screens.MyReviews, 'MyReviews');
     await visit(screens.MyComments, 'MyComments');

@@ -76,6 +76,7 @@ test.each(EVERY_FORM.filter(([name]) => name !== 'review'))(
       await button(page, 'Update').click();
       await expect.poll(() => form.stored(site)).toEqual([second]);
     } else if (name === 'spot') {
+      await sees(page, 'but not its photo or video.');
       await button(page, 'Request these changes').click();
       await button(page, 'Open photo 1 of 1').waitFor();
       expect((await site.member.get('/edit-requests')).body.items.map(({ changes }: any) => changes)).toEqual([

@@ -170,7 +170,7 @@ describe('reservations', () => {
     await button(page, 'My reservations').click();
     await button(page, 'Cancel reservation').click();
     await button(page, 'Yes, cancel it').click();
-    await button(page, '용소 계곡, Sat, Jul 17 · 10:00 · 1 person, cancelled').click();
+    await button(page, 'Yongso Valley, Sat, Jul 17 · 10:00 · 1 person, cancelled').click();
     await sees(page, 'no recent report');
     await expect.poll(() => page.getByText('1 planned').count()).toBe(0);
   });

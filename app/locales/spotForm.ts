@@ -37,6 +37,7 @@ export const spotForm = wording(
     },
     amend: {
       action: 'Request these changes',
+      note: 'This spot is already on the map. A request can change its details, but not its photo or video.',
       reason: 'A correction to the spot that I have just added.',
       sent: 'Your spot is on the map, and an operator will review your changes.',
     },
@@ -84,6 +85,7 @@ export const spotForm = wording(
     },
     amend: {
       action: '고친 내용으로 수정 요청',
+      note: '이미 등록된 장소예요. 정보는 수정 요청으로 고칠 수 있지만 사진과 영상은 바뀌지 않아요.',
       reason: '방금 등록한 장소의 내용을 바로잡습니다.',
       sent: '장소는 등록됐고, 고친 내용은 운영자가 검토해요.',
     },

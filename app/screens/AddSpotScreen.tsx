@@ -6,18 +6,20 @@ import { SpotFactsFields } from '@/components/spotForm/SpotFactsFields';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
 import { useNewSpot, type PinWarning } from '@/hooks/spots/useNewSpot';
+import { useLanguage, type Language } from '@/hooks/ui/useLanguage';
 import type { ScreenProps } from '@/constants/routes';
 import { i18n } from '@/locales';
+import { shownName } from '@/utils/words/spotWords';
 import { zoneDistance } from '@/utils/words/zoneWords';
 
 const ZONES_NAMED = 3;
 
-function warningWords(warning: PinWarning): { title: string; text: string; action: string } {
+function warningWords(warning: PinWarning, language: Language): { title: string; text: string; action: string } {
   if ('twin' in warning) {
     const { place, metres } = warning.twin;
     return {
       title: i18n.t('spotForm:duplicate.title'),
-      text: i18n.t('spotForm:duplicate.text', { name: place.name, metres: Math.round(metres) }),
+      text: i18n.t('spotForm:duplicate.text', { name: shownName(place, language), metres: Math.round(metres) }),
       action: i18n.t('spotForm:duplicate.anyway'),
     };
   }
@@ -33,13 +35,17 @@ function warningWords(warning: PinWarning): { title: string; text: string; actio
 
 export function AddSpotScreen({ navigation }: ScreenProps<'AddSpot'>): ReactElement {
   const { t } = useTranslation(['spotForm', 'media']);
+  const language = useLanguage();
   const { draft, attachments, lacksMedia, asking } = useNewSpot((id) => navigation.replace('Spot', { id }));
   return (
     <FormPage draft={draft} label={t('publish')}>
+      {draft.arrived && <Notice tone="accent" text={t('amend.note')} />}
       <MediaField attachments={attachments} error={lacksMedia ? t('media:errors.media_required') : undefined} />
       <SpotFactsFields control={draft.form.control} />
       <Notice text={t('publicAtOnce')} />
-      {asking && <Confirm {...warningWords(asking.warning)} onConfirm={asking.pass} onClose={asking.dismiss} />}
+      {asking && (
+        <Confirm {...warningWords(asking.warning, language)} onConfirm={asking.pass} onClose={asking.dismiss} />
+      )}
     </FormPage>
   );
 }

@@ -65,7 +65,7 @@ it('lists a member’s reviews and comments, which they can delete even where th
   await reportByMany(server, { type: 'post', id: hidden.id });
 
   expect((await author.get('/me/reviews')).body.items).toMatchObject([
-    { stars: 3, text: 'Cold', place: { id: spot.id, name: 'Cold pool' } },
+    { stars: 3, text: 'Cold', mediaIds: [], place: { id: spot.id, name: 'Cold pool' } },
   ]);
   expect((await author.get('/me/comments')).body.items).toMatchObject([
     { text: 'second', place: null },

@@ -7,6 +7,7 @@ import { withdrawComment } from '@/api/board';
 import { fetchWritings } from '@/api/ownItems';
 import { deleteReview } from '@/api/reviews';
 import { Byline } from '@/components/content/Byline';
+import { MediaStrip } from '@/components/media/MediaStrip';
 import { Entry } from '@/components/moderation/Entry';
 import { ItemMenu } from '@/components/moderation/ItemMenu';
 import { refreshAfter } from '@/components/moderation/refreshShown';
@@ -16,8 +17,10 @@ import { Page } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { usePaged } from '@/hooks/ui/usePaged';
 import { dropFormDraft } from '@/stores/formDrafts';
+import { shownName } from '@/utils/words/spotWords';
 
 const KINDS = {
   review: { icon: 'star-outline', screen: 'Spot', erase: deleteReview },
@@ -28,7 +31,9 @@ function WritingEntry({ type, writing }: { type: WritingType; writing: Writing }
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
   const { screen, erase } = KINDS[type];
-  const { id, authorId, place, stars, text } = writing;
+  const { id, authorId, place, stars, text, mediaIds } = writing;
+  const language = useLanguage();
+  const title = place && (type === 'review' ? shownName(place, language) : place.name);
   const remove = async (): Promise<void> => {
     await refreshAfter(erase(id));
     dropFormDraft(type === 'review' ? `review/${place?.id}` : `comment/edit/${id}`);
@@ -36,10 +41,10 @@ function WritingEntry({ type, writing }: { type: WritingType; writing: Writing }
   return (
     <Entry>
       <View style={styles.head}>
-        {place ? (
-          <Tap label={place.name} onPress={() => navigation.navigate(screen, { id: place.id })} style={styles.place}>
+        {place && title ? (
+          <Tap label={title} onPress={() => navigation.navigate(screen, { id: place.id })} style={styles.place}>
             <Txt variant="name" tone="accent">
-              {place.name}
+              {title}
             </Txt>
           </Tap>
         ) : (
@@ -51,6 +56,7 @@ function WritingEntry({ type, writing }: { type: WritingType; writing: Writing }
       </View>
       {stars !== null && <Stars stars={stars} />}
       {text !== '' && <Txt>{text}</Txt>}
+      <MediaStrip ids={mediaIds} />
       <Byline item={writing} />
     </Entry>
   );

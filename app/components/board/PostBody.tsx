@@ -11,12 +11,15 @@ import { Band } from '@/components/ui/Page';
 import { Tags, type TagLook } from '@/components/ui/Tag';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { shownName } from '@/utils/words/spotWords';
 import { LikeButton } from './LikeButton';
 
 /** Everything on a post's page above its comments. */
 export function PostBody({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation('board');
   const navigation = useNavigation();
+  const language = useLanguage();
   const { spotId, spotName } = post;
   const tags: TagLook[] = [{ text: t(`category.${post.category}`), tone: 'accent' }];
   if (post.editedAt !== null) tags.push({ text: t('edited') });
@@ -39,7 +42,7 @@ export function PostBody({ post }: { post: Post }): ReactElement {
           <Button
             kind="secondary"
             icon="location-outline"
-            label={spotName}
+            label={shownName({ name: spotName }, language)}
             onPress={() => navigation.navigate('Spot', { id: spotId })}
             style={styles.spot}
           />

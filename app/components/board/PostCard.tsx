@@ -13,6 +13,7 @@ import { keepPost } from '@/hooks/board/useBoard';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { themedStyles } from '@/hooks/ui/usePalette';
 import { formatMoment } from '@/utils/words/formatTime';
+import { shownName } from '@/utils/words/spotWords';
 
 /** More than two lines can hold, and short enough for a screen reader to say. */
 const EXCERPT_LENGTH = 160;
@@ -24,7 +25,8 @@ export function PostCard({ post }: { post: Post }): ReactElement {
   const language = useLanguage();
 
   const tags: TagLook[] = [{ text: t(`category.${post.category}`), tone: 'accent' }];
-  if (post.spotName !== null) tags.push({ text: post.spotName, icon: 'location-outline' });
+  if (post.spotName !== null)
+    tags.push({ text: shownName({ name: post.spotName }, language), icon: 'location-outline' });
   const excerpt = [...post.body.replace(/\s+/g, ' ')].slice(0, EXCERPT_LENGTH).join('');
   const counts = `${t('likeCount', { number: post.likeCount })} · ${t('commentCount', { number: post.commentCount })}`;
   const spoken = [

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
-import { useSpot } from '@/catalogue/store';
+import { useSpotName } from '@/hooks/spots/useSpotName';
 
 interface Props {
   spotId: string | null;
@@ -21,12 +21,12 @@ interface Props {
 export function SpotSlot({ spotId, onChange, chooseLabel, clearLabel }: Props): ReactElement {
   const { t } = useTranslation('board');
   const chip = useChipStyles();
-  const spot = useSpot(spotId);
+  const name = useSpotName(spotId);
   const [choosing, setChoosing] = useState(false);
   const filled = spotId !== null;
-  useCataloguePolling(filled && spot === undefined);
+  useCataloguePolling(filled && name === undefined);
 
-  const text = filled ? (spot?.name ?? t('unnamedSpot')) : chooseLabel;
+  const text = filled ? (name ?? t('unnamedSpot')) : chooseLabel;
   return (
     <View style={styles.slot}>
       <Tap

@@ -9,6 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { shownName } from '@/utils/words/spotWords';
 import { ChangeList } from './ChangeList';
 import { changeLines } from './factWords';
 
@@ -16,17 +18,18 @@ import { changeLines } from './factWords';
 export function EditSummary({ edit, changedSince }: { edit: EditRequest; changedSince?: FactChanges }): ReactElement {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
+  const name = shownName({ name: edit.spotName }, useLanguage());
   // A request names only the coordinates that it changes.
   const before = { ...useSpot(edit.spotId), ...edit.before };
   return (
     <>
       <Tap
-        label={`${edit.spotName}, ${t('edit.openSpot')}`}
+        label={`${name}, ${t('edit.openSpot')}`}
         onPress={() => navigation.navigate('Spot', { id: edit.spotId })}
         style={styles.spot}
       >
         <Txt variant="name" style={styles.name}>
-          {edit.spotName}
+          {name}
         </Txt>
         <Icon name="chevron-forward" size="sm" tone="muted" />
       </Tap>

@@ -30,7 +30,11 @@ export function DraftNote({ draft }: { draft: DraftState }): ReactElement | null
   if (failure) {
     const sentences = [failureText(failure), inDoubt && t('mayHaveArrived'), kept && t('common:form.draftKept')];
     return (
-      <FormNote tone="danger" text={sentences.filter(Boolean).join(' ')} action={restored ? discarding : undefined} />
+      <FormNote
+        tone="danger"
+        text={sentences.filter(Boolean).join(' ')}
+        action={restored || arrived ? discarding : undefined}
+      />
     );
   }
   if (arrived) return <FormNote tone="ink" text={t('changesWaiting')} action={discarding} />;

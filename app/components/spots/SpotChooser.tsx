@@ -12,7 +12,7 @@ import { useCataloguePolling } from '@/catalogue/useCataloguePolling';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useCatalogue } from '@/catalogue/store';
 import { searchOf } from '@/utils/search/searchOf';
-import { townText } from '@/utils/words/spotWords';
+import { shownName, townText } from '@/utils/words/spotWords';
 
 interface Props {
   /** The chooser stays open until it is unmounted. */
@@ -54,7 +54,7 @@ export function SpotChooser({ onPick, onClose }: Props): ReactElement {
           <Row
             key={spot.id}
             icon={spot.type}
-            label={spot.name}
+            label={shownName(spot, language)}
             hint={spot.address ?? townText(spot, language)}
             onPress={() => onPick(spot)}
           />

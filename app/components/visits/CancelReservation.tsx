@@ -2,7 +2,7 @@ import type { Reservation } from '@waterspot/core/visits/reservation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelReservation } from '@/api/visits';
-import { useSpot } from '@/catalogue/store';
+import { useSpotName } from '@/hooks/spots/useSpotName';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { refreshReservations } from '@/hooks/visits/useReservations';
@@ -14,7 +14,7 @@ import { reservationText } from './slotWords';
 export function CancelReservation({ reservation }: { reservation: Reservation }): ReactElement {
   const { t } = useTranslation('visits');
   const language = useLanguage();
-  const spot = useSpot(reservation.spotId);
+  const spotName = useSpotName(reservation.spotId);
   const [asking, setAsking] = useState(false);
   const { run, busy } = useWrite(
     () => cancelReservation(reservation.id).then(refreshReservations),
@@ -30,7 +30,7 @@ export function CancelReservation({ reservation }: { reservation: Reservation })
       {asking && (
         <Confirm
           title={t('cancel.question')}
-          text={[spot?.name, reservationText(reservation, language)].filter(Boolean).join('\n')}
+          text={[spotName, reservationText(reservation, language)].filter(Boolean).join('\n')}
           refusal={t('cancel.keep')}
           action={t('cancel.confirm')}
           danger

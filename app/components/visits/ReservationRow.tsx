@@ -10,7 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { themedStyles } from '@/hooks/ui/usePalette';
-import { useSpot } from '@/catalogue/store';
+import { useSpotName } from '@/hooks/spots/useSpotName';
 import { CancelReservation } from './CancelReservation';
 import { reservationText } from './slotWords';
 
@@ -19,7 +19,7 @@ export function ReservationRow({ reservation, now }: { reservation: Reservation;
   const styles = useStyles();
   const navigation = useNavigation();
   const { spotId, date, status } = reservation;
-  const name = useSpot(spotId)?.name ?? t('spot:gone');
+  const name = useSpotName(spotId) ?? t('spot:gone');
   const when = reservationText(reservation, useLanguage());
   // It can be cancelled all day, since that is how a member moves a missed hour to a later one.
   const standing = status === 'active' && date < seoulClock(now).date ? 'past' : status;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useSpot } from '@/catalogue/store';
-import { townText } from '@/utils/words/spotWords';
+import { shownName, townText } from '@/utils/words/spotWords';
 
 /** Says which spot a form is about. */
 export function SpotTitle({ spotId }: { spotId: string }): ReactElement | null {
@@ -13,7 +13,7 @@ export function SpotTitle({ spotId }: { spotId: string }): ReactElement | null {
   return (
     <View>
       <Txt variant="heading" role="heading">
-        {spot.name}
+        {shownName(spot, language)}
       </Txt>
       <Txt variant="caption" tone="muted">
         {townText(spot, language)}

@@ -3,13 +3,15 @@ import { roomName } from '@waterspot/core/chat/rooms';
 import { seoulMoment } from '@waterspot/core/seoulTime';
 import { i18n } from '@/locales';
 import { formatMoment } from './formatTime';
+import { shownName } from './spotWords';
 
 export function alertWords(alert: Alert): { title: string; body: string } {
   const t = i18n.getFixedT(null, 'alerts');
   const language = i18n.language === 'ko' ? 'ko' : 'en';
   if (alert.kind === 'reservation') {
     const time = formatMoment(seoulMoment(alert.date, alert.hour), language);
-    return { title: t('reservation'), body: t('reservationHint', { spot: alert.spotName, time }) };
+    const spot = shownName({ name: alert.spotName }, language);
+    return { title: t('reservation'), body: t('reservationHint', { spot, time }) };
   }
   if (alert.kind === 'edit') return { title: t(`edit.${alert.status}`), body: t('editHint') };
   const { nickname, excerpt: body } = alert;

@@ -8,6 +8,7 @@ export type WritingType = (typeof WRITING_TYPES)[number];
 export const writingSchema = authoredSchema.extend({
   text: z.string(),
   stars: z.number().nullable(),
+  mediaIds: z.array(z.string()),
   /** Its spot or post. Null while the member cannot see that. */
   place: z.object({ id: z.string(), name: z.string() }).nullable(),
 });

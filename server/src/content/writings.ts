@@ -24,7 +24,8 @@ const reviewsBy: Lister = (db, author, page) =>
     page,
     ({ text, stars, spotId, name, createdBy, spotHidden, spotRemoved, ...row }) => {
       const seen = spotVisibleTo(author, { createdBy, hidden: spotHidden, removed: spotRemoved });
-      return { ...authored(row), text, stars, place: seen ? { id: spotId, name } : null };
+      const mediaIds = JSON.parse(row.mediaIds) as string[];
+      return { ...authored(row), text, stars, mediaIds, place: seen ? { id: spotId, name } : null };
     },
   );
 
@@ -41,7 +42,8 @@ const commentsBy: Lister = (db, author, page) =>
     'comments.id',
     page,
     ({ body, postId, title, ...row }) => {
-      return { ...authored(row), text: body, stars: null, place: title === null ? null : { id: postId, name: title } };
+      const place = title === null ? null : { id: postId, name: title };
+      return { ...authored(row), text: body, stars: null, mediaIds: [], place };
     },
   );
 
