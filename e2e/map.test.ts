@@ -25,6 +25,7 @@ const scroller = (page) => page.getByRole('group', { name: 'List of spots' });
 describe('the filter', () => {
   test('each chip gives the published count, and neither filtering nor panning makes a request', async () => {
     const { page } = await starterMap();
+    await button(page, 'Zoom out').click();
     await onMap(page).toBe(STARTER_SPOTS);
     await page.waitForLoadState('networkidle');
     // The 30-second poll is not caused by a tap, so it is held still.
@@ -37,7 +38,7 @@ describe('the filter', () => {
       expect(box.x + box.width).toBeLessThan(390);
       await chip(page, name).click();
       await onMap(page).toBe(count);
-      await tab(page, `Near me ${count}`).waitFor();
+      await tab(page, `All ${count}`).waitFor();
       await button(page, 'Clear filters').click();
     }
     await button(page, 'Zoom in').click();
@@ -68,6 +69,7 @@ describe('the filter', () => {
     const { page, spots } = await starterMap();
     await chip(page, 'Snorkeling').click();
     await chip(page, 'Scuba').click();
+    await button(page, 'Zoom out').click();
     await onMap(page).toBe((await spots('activity=snorkel,scuba')).length);
     await button(page, 'Clear filters').click();
 
@@ -86,7 +88,7 @@ describe('the filter', () => {
     await button(page, /^Show results/).click();
     await button(page, 'Filter 4: Valley, Depth up to 1.5 m, Toilets, Managed area').waitFor();
     await button(page, 'Remove Depth up to 1.5 m').click();
-    await tab(page, `Near me ${(await spots('type=valley&toilet=yes&managed=yes')).length}`).waitFor();
+    await tab(page, `All ${(await spots('type=valley&toilet=yes&managed=yes')).length}`).waitFor();
     await button(page, 'Clear filters').click();
     await foldList(page);
 
@@ -95,7 +97,7 @@ describe('the filter', () => {
     await onMap(page).toBe(0);
     await chip(page, 'Freediving, 0').waitFor();
     await button(page, /^No spot matches these filters/).click();
-    await tab(page, `Near me ${STARTER_SPOTS}`).waitFor();
+    await tab(page, `All ${STARTER_SPOTS}`).waitFor();
   });
 
   test('with no match in view it names the nearest, and goes there on a tap', async () => {
@@ -196,7 +198,7 @@ describe('the map', () => {
     await retry.waitFor();
     await page.context().unroute('**/catalogue*');
     await retry.click();
-    await onMap(page).toBe(STARTER_SPOTS);
+    await tab(page, `All ${STARTER_SPOTS}`).waitFor();
   });
 });
 

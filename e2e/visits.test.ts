@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { describe, expect, test } from 'vitest';
 import { photoBytes } from '../server/test/support/media';
 import { addMember } from '../server/test/support/members';
-import { cards, labelsOf, markers, settled, spotsOnMap } from './support/map';
+import { cards, labelsOf, markers, settled, spotsOnMap, toggleFilters } from './support/map';
 import { openPhoneAs } from './support/members';
 import { accessFaults, button, chip, openPhone, screenshot, sees, serverForTest, tab } from './support/phone';
 import type { PhoneOptions } from './support/phone';
@@ -215,13 +215,13 @@ describe('favorites', () => {
 
     await button(page, 'Show on map').click();
     await button(page, 'Got it').click();
-    await chip(page, 'Favorites').click();
-    await tab(page, 'Near me 1').waitFor();
+    await toggleFilters(page, 'Favorites');
+    await tab(page, 'All 1').waitFor();
     await expect.poll(() => spotsOnMap(page)).toBe(1);
     await page.waitForTimeout(2000);
     server.faults.offline();
     await page.reload();
-    await tab(page, 'Near me 1').waitFor();
+    await tab(page, 'All 1').waitFor();
   });
 
   test("a guest's tap opens Sign In, and then favorites", async () => {

@@ -71,14 +71,20 @@ export function choicesBeforeQuery({ choices, query }: Pick<FinderState, 'choice
   return { ...choices, ...Object.fromEntries(query.groups.map((group) => [group, query.before.conditions[group]])) };
 }
 
+function originBeforeQuery({ origin, query }: FinderState): FinderState['origin'] {
+  return query?.before.origin === undefined ? origin : query.before.origin;
+}
+
 export function applyQuery({ text, conditions, origin, words }: SubmittedQuery): void {
   useFinder.setState((state) => {
     const choices = choicesBeforeQuery(state);
     const groups = Object.keys(conditions) as (keyof Conditions)[];
-    const before = { conditions: choices, origin: origin === null ? undefined : state.origin };
+    // Conditions alone go on measuring from the last query's place. A name or a region asks about somewhere else.
+    const standing = origin === null && words === null ? state.origin : originBeforeQuery(state);
+    const before = { conditions: choices, origin: origin === null ? undefined : standing };
     return {
       choices: { ...choices, ...conditions },
-      origin: origin === 'me' ? null : (origin ?? state.origin),
+      origin: origin === 'me' ? null : (origin ?? standing),
       query: { text, words, groups, before },
     };
   });
@@ -86,10 +92,11 @@ export function applyQuery({ text, conditions, origin, words }: SubmittedQuery):
 
 /** Takes back whatever the standing query set, and keeps what the user has changed since. */
 export function undoQuery(): void {
-  useFinder.setState((state) => {
-    const origin = state.query?.before.origin;
-    return { choices: choicesBeforeQuery(state), origin: origin === undefined ? state.origin : origin, query: null };
-  });
+  useFinder.setState((state) => ({
+    choices: choicesBeforeQuery(state),
+    origin: originBeforeQuery(state),
+    query: null,
+  }));
 }
 
 /** Ends the standing query's words. Its conditions and place stay, as if chosen by hand. */

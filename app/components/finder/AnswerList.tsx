@@ -8,6 +8,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
+import type { FinderMoves } from '@/hooks/finder/useFinderMoves';
 import { useFinder } from '@/stores/finder';
 import {
   depthOrder,
@@ -35,12 +36,12 @@ interface Props {
   heightBelowScreen: number | null;
   onMayMatchOpen: (open: boolean) => void;
   onScope: (scope: ListScope) => void;
-  onFromMe: () => void;
+  moves: FinderMoves;
 }
 
 /** The certain matches, then those that may match. It follows the markers a moment later, so never holds them up. */
 export function AnswerList(props: Props): ReactElement {
-  const { scope, origin, mayMatchOpen, roomy, heightBelowScreen, onMayMatchOpen, onScope, onFromMe } = props;
+  const { scope, origin, mayMatchOpen, roomy, heightBelowScreen, onMayMatchOpen, onScope, moves } = props;
   const { t } = useTranslation('map');
   const outcome = useDeferredValue(props.outcome);
   const choices = useDeferredValue(useFinder((state) => state.choices));
@@ -97,7 +98,7 @@ export function AnswerList(props: Props): ReactElement {
   const header = (
     <>
       {(roomy || rows.length === 0) && <ConditionChips />}
-      {rows.length > 0 && <OrderLine isMeasured={origin !== null} onFromMe={onFromMe} />}
+      {rows.length > 0 && <OrderLine isMeasured={origin !== null} onFromMe={moves.measureFromMe} onSort={moves.sort} />}
       {rows.length > 0 && matches.length === 0 && (
         <Txt variant="label" style={styles.noneCertain}>
           {t('mayMatch.noneCertain')}
@@ -126,6 +127,8 @@ export function AnswerList(props: Props): ReactElement {
       initialNumToRender={6}
       maxToRenderPerBatch={6}
       windowSize={3}
+      // A keyboard can only scroll a list that has something to focus.
+      tabIndex={rows.length === 0 ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rows}
       ListHeaderComponent={header}

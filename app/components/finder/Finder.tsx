@@ -36,7 +36,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
   const isMapRoomy = panel || stop === 'folded' || (stop === 'half' && !short);
   const showMayMatch = (): void => {
     scene.setMayMatchOpen(true);
-    moves.showNearest(outcome.mayMatch);
+    moves.showLeaders(outcome.mayMatch);
   };
   const hint = hasMap && markers.length === 0 && (
     <MapHint outcome={outcome} centre={view.camera} onMayMatch={showMayMatch} />
@@ -65,7 +65,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
       heightBelowScreen={panel ? null : layout.sheet.full - layout.sheet[stop]}
       onMayMatchOpen={scene.setMayMatchOpen}
       onScope={sheet.showList}
-      onFromMe={moves.measureFromMe}
+      moves={moves}
     />
   );
   const buttonsBottom = panel ? CREDITS_HEIGHT : layout.sheet[stop] + (stop === 'full' ? SPACE.xs : CREDITS_HEIGHT);

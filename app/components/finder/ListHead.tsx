@@ -8,6 +8,7 @@ import { SPACE, TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { useIsNarrowed } from '@/hooks/finder/useChosenConditions';
 import { useObstacle } from '@/hooks/finder/useObstacle';
 import { clearChoices, useFinder } from '@/stores/finder';
+import { usePosition } from '@/stores/position';
 import type { ListScope } from '@/utils/finder/listRows';
 
 interface Props {
@@ -20,14 +21,15 @@ interface Props {
 /** The list's tabs, which count the matches even while it is folded, and the one tap that ends every filter. */
 export function ListHead({ scope, everywhere, inView, onScope }: Props): ReactElement {
   const { t } = useTranslation('map');
-  const hasOrigin = useFinder((state) => state.origin !== null);
+  const isElsewhere = useFinder(({ origin, query }) => origin !== null || Boolean(query?.words));
+  const isLocated = usePosition((state) => state.fix !== null);
   const isNarrowed = useIsNarrowed();
   const isCounted = useObstacle() === null;
   const counted = (name: string, total: number): string => (isCounted ? `${name} ${total}` : name);
 
   const stacked = typeof scope === 'object';
   const segments: Segment<'area' | 'near'>[] = [
-    { value: 'near', label: counted(t(hasOrigin ? 'list.all' : 'list.near'), everywhere) },
+    { value: 'near', label: counted(t(isLocated && !isElsewhere ? 'list.near' : 'list.all'), everywhere) },
     { value: 'area', label: stacked ? t('list.stack') : counted(t('list.area'), inView) },
   ];
   return (

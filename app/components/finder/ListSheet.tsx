@@ -1,11 +1,13 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { CORNER, FLOATING, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
 import { FOLDED_HEIGHT, SHEET_STOPS, type SheetHeights, type SheetStop } from '@/utils/finder/layout';
+
+const FRAMES_TO_GET_MOVING = 4;
 
 // The sheet takes its handle as a component, and would remount one that changed with every render.
 const HandleContent = createContext<ReactNode>(null);
@@ -33,6 +35,20 @@ export function ListSheet({ heights, stop, onStop, head, children }: Props): Rea
   const { t } = useTranslation('map');
   const styles = useStyles();
   const folded = stop === 'folded';
+  const index = SHEET_STOPS.indexOf(stop);
+  const sheet = useRef<BottomSheet>(null);
+  // The sheet drops a new index that comes before its last move has left the spot, so it is told again once that has.
+  // Until then, whatever it reports is the end of that last move, and no drag.
+  const framesToWait = useRef(0);
+  useEffect(() => {
+    framesToWait.current = FRAMES_TO_GET_MOVING;
+    let request = requestAnimationFrame(function count() {
+      if (--framesToWait.current > 0) request = requestAnimationFrame(count);
+      else sheet.current?.snapToIndex(index);
+    });
+    return () => cancelAnimationFrame(request);
+  }, [index]);
+
   const handle = (
     <>
       <View style={styles.tabs}>{head}</View>
@@ -47,9 +63,10 @@ export function ListSheet({ heights, stop, onStop, head, children }: Props): Rea
   return (
     <HandleContent value={handle}>
       <BottomSheet
-        index={SHEET_STOPS.indexOf(stop)}
+        ref={sheet}
+        index={index}
         snapPoints={SHEET_STOPS.map((name) => heights[name])}
-        onChange={(index) => index >= 0 && onStop(SHEET_STOPS[index]!)}
+        onChange={(reached) => reached >= 0 && framesToWait.current === 0 && onStop(SHEET_STOPS[reached]!)}
         animateOnMount={false}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}

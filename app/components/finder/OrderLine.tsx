@@ -7,8 +7,9 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CHROME_TEXT_SCALE, SIZE, SPACE, TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/ui/useLanguage';
-import { sortBy, useFinder } from '@/stores/finder';
+import { useFinder } from '@/stores/finder';
 import { findPosition, usePosition, type NoFixReason } from '@/stores/position';
+import type { FinderState } from '@/stores/savedFinder';
 import { depthOrder } from '@/utils/finder/listRows';
 import { townText } from '@/utils/words/spotWords';
 import { Pill } from './Pill';
@@ -68,8 +69,14 @@ function NoPosition({ reason }: { reason: NoFixReason }): ReactElement {
   );
 }
 
+interface Props {
+  isMeasured: boolean;
+  onFromMe: () => void;
+  onSort: (by: FinderState['sort']) => void;
+}
+
 /** Says what the list's order starts from, beside the pills that change it. */
-export function OrderLine({ isMeasured, onFromMe }: { isMeasured: boolean; onFromMe: () => void }): ReactElement {
+export function OrderLine({ isMeasured, onFromMe, onSort }: Props): ReactElement {
   const { t } = useTranslation('map');
   const sort = useFinder((state) => state.sort);
   const byDepth = useFinder((state) => depthOrder(state.choices));
@@ -92,7 +99,7 @@ export function OrderLine({ isMeasured, onFromMe }: { isMeasured: boolean; onFro
               aria-checked={value === sort}
               label={text}
               look={value === sort ? 'dark' : 'bare'}
-              onPress={() => sortBy(value)}
+              onPress={() => onSort(value)}
             >
               <Txt variant="tag" tone={value === sort ? 'surface' : 'muted'} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
                 {text}

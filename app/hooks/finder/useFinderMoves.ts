@@ -11,6 +11,7 @@ import { useSteady } from '@/hooks/ui/useSteady';
 import { applyQuery, dropQueryWords, measureFrom, sortBy, useFinder } from '@/stores/finder';
 import { focusMapOn, highlightSpot, useMapFocus } from '@/stores/mapFocus';
 import { usePosition } from '@/stores/position';
+import type { FinderState } from '@/stores/savedFinder';
 import { feelTap } from '@/utils/device/haptics';
 import {
   allOf,
@@ -23,6 +24,7 @@ import {
   type Subject,
 } from '@/utils/finder/framing';
 import type { FinderLayout, MapWindow } from '@/utils/finder/layout';
+import { depthOrder, orderSpots } from '@/utils/finder/listRows';
 import type { PickedPlace } from '@/utils/finder/pickedPlace';
 import type { SubmittedQuery } from '@/utils/finder/submittedQuery';
 import { townText } from '@/utils/words/spotWords';
@@ -46,8 +48,9 @@ export interface FinderMoves {
   measureFromMe: () => void;
   /** Opens the list, and moves the map only if it shows no match. */
   showMatches: () => void;
-  /** Frames the list's origin with the nearest of these spots or, with no origin, all of them. */
-  showNearest: (spots: readonly Spot[]) => void;
+  /** Opens the list, and frames those of these spots that lead it. */
+  showLeaders: (spots: readonly Spot[]) => void;
+  sort: (by: FinderState['sort']) => void;
   locate: () => void;
   pressMap: () => void;
   holdMap: (position: Position) => void;
@@ -59,6 +62,18 @@ const ZOOM_FOR: Record<PickedPlace['kind'], number> = { town: TOWN_ZOOM, townshi
 function userInKorea(): Position | null {
   const { fix } = usePosition.getState();
   return fix && isInKorea(fix) ? fix : null;
+}
+
+const DEEPEST_SHOWN = 3;
+
+/** What the map has to show of these spots to go with the top of the list. */
+function leadersOf(spots: readonly Spot[]): Subject | null {
+  const { choices, origin, query, sort } = useFinder.getState();
+  const from = origin ?? userInKorea();
+  // Words such as a region ask for all their matches.
+  if (query?.words || from === null) return allOf(spots);
+  if (sort === 'distance') return withNearest(from, spots, TOWNSHIP_ZOOM);
+  return allOf([from, ...orderSpots(spots, from, depthOrder(choices)).slice(0, DEEPEST_SHOWN)], TOWNSHIP_ZOOM);
 }
 
 /** What each tap on the map screen does to the filter, the camera and the sheet. */
@@ -74,10 +89,7 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
     view.show(subject);
   };
 
-  const showNearest = (spots: readonly Spot[]): void => {
-    const from = useFinder.getState().origin ?? userInKorea();
-    answer(from ? withNearest(from, spots, TOWNSHIP_ZOOM) : allOf(spots));
-  };
+  const showLeaders = (spots: readonly Spot[]): void => answer(leadersOf(spots));
 
   const pickPlace = (place: PickedPlace): void => {
     dropQueryWords();
@@ -89,15 +101,14 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
   const ask = (query: SubmittedQuery): void => {
     applyQuery(query);
     if (query.deepestFirst) sortBy('depth');
-    // Words such as a region ask for all their matches. Conditions alone ask for the nearest ones.
-    if (query.words !== null && query.origin === null) answer(allOf(matchesNow()));
-    else showNearest(matchesNow());
+    else if (query.origin !== null) sortBy('distance');
+    showLeaders(matchesNow());
   };
 
   const showMatches = (): void => {
     const matches = matchesNow();
     if (matches.some((spot) => isInBox(view.box, spot))) sheet.showList(sheet.scope);
-    else showNearest(matches);
+    else showLeaders(matches);
   };
 
   const holdMap = ({ lat, lng }: Position): void => {
@@ -108,7 +119,7 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
 
   const measureFromMe = (): void => {
     measureFrom(null);
-    if (userInKorea() && sheet.scope === 'near') showNearest(matchesNow());
+    if (userInKorea() && sheet.scope === 'near') showLeaders(matchesNow());
   };
 
   const target = useMapFocus((state) => state.target);
@@ -133,7 +144,7 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
     if (cluster === undefined) return;
     feelTap();
     if (isPin(cluster)) return openSpot(id);
-    const opened = openCluster(cluster, zoom, layout.mapSize, window.clearings[0]);
+    const opened = openCluster(cluster, zoom, layout.mapSize, window.clearings[0]!);
     if ('stack' in opened) {
       sheet.showBoth(opened.stack);
       return view.show(onePlace(opened.stack, zoom));
@@ -152,7 +163,11 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
     ask,
     measureFromMe,
     showMatches,
-    showNearest,
+    showLeaders,
+    sort: (by) => {
+      sortBy(by);
+      if (sheet.scope === 'near') view.show(leadersOf(matchesNow()));
+    },
     locate: useLocate((me) => view.show(centredOn(me, matchesNow(), Math.max(TOWN_ZOOM, zoom)))),
     pressMap: () => {
       if (!sheet.searching) highlightSpot(null);

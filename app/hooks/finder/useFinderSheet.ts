@@ -35,8 +35,12 @@ export function useFinderSheet(): FinderSheet {
   };
   return {
     stop,
-    // The sheet reports its own folding for search as it would a drag.
-    setStop: (next) => (searching && next === 'folded' ? undefined : setStop(next)),
+    setStop: (next) => {
+      // The sheet reports its own folding for search as it would a drag.
+      if (searching && next === 'folded') return;
+      if (searching) setSearching(false);
+      setStop(next);
+    },
     scope,
     searching,
     setSearching,

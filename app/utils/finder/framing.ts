@@ -1,10 +1,10 @@
-import { boxAround, KOREA, metresBetween, nearestTo, type Box, type Position } from '@waterspot/core/geo/position';
+import { boxAround, metresBetween, nearestTo, type Box, type Position } from '@waterspot/core/geo/position';
 import { cameraFitting, type Camera, type Size } from '@waterspot/core/map/camera';
 import { SIZE, SPACE } from '@/constants/tokens';
-import type { MapWindow } from './layout';
+import { CREDITS_HEIGHT, type MapWindow } from './layout';
 
-export const SPOT_ZOOM = 13;
-export const TOWNSHIP_ZOOM = 12;
+export const SPOT_ZOOM = 12;
+export const TOWNSHIP_ZOOM = 11.5;
 export const TOWN_ZOOM = 10.5;
 
 /** What the map is asked to keep in sight, wherever the sheet rests. */
@@ -27,15 +27,23 @@ export function cameraShowing(
   return fitting.zoom < minZoom ? { ...fitting, zoom: minZoom } : fitting;
 }
 
+/** The mainland and Jeju. The far islands would halve their size, so those are a pan away. */
+const MAINLAND: Box = { west: 125.9, south: 33.15, east: 129.7, north: 38.6 };
+
 export function wholeCountry(size: Size, { top, bottom }: MapWindow['covered']): Camera {
-  return cameraFitting(KOREA, size, { top, right: SPACE.sm, bottom: Math.max(bottom, SIZE.row), left: SPACE.sm });
+  return cameraFitting(MAINLAND, size, {
+    top: top + SPACE.sm,
+    right: SPACE.sm,
+    bottom: Math.max(bottom + SPACE.md, CREDITS_HEIGHT + SIZE.row),
+    left: SPACE.sm,
+  });
 }
 
 export function onePlace({ lat, lng }: Position, zoom: number): Subject {
   return { box: { west: lng, east: lng, south: lat, north: lat }, maxZoom: zoom };
 }
 
-export function allOf(places: readonly Position[], maxZoom = SPOT_ZOOM): Subject | null {
+export function allOf(places: readonly Position[], maxZoom = SPOT_ZOOM + 1): Subject | null {
   const box = boxAround(places);
   return box && { box, maxZoom };
 }

@@ -15,13 +15,14 @@ export const CREDITS_HEIGHT = SPACE.xl + SPACE.xs;
 
 /** A card with two rows of tags. In English it has two names. */
 const CARD_HEIGHT: Record<Language, number> = { ko: 116, en: 134 };
+const BUTTONS_IN_COLUMN = 4;
 const HALF_SHARE = 0.42;
 /** What SOS and the map buttons take of the map's sides, with their margins. */
-const BUTTON_WIDTH = { left: 92, right: SPACE.md + SIZE.target };
+const BUTTON_WIDTH = { left: 88, right: SPACE.md + SIZE.target };
 /** The least height at which a column of map buttons fits between the chips and the half-open sheet. */
 const COLUMN_NEEDS = 640;
 /** From a pin's place to the edge of its disc, and to the end of the name under it. */
-const PIN_REACH = { side: SIZE.target, above: SPACE.xl, below: SPACE.xxl + SPACE.xs };
+const PIN_REACH = { side: SPACE.xl + SPACE.xs, above: SPACE.xxl, below: SPACE.xxl + SPACE.xs };
 
 export interface FinderLayout {
   /** Whether the search field and the list sit in a side panel instead of over the map. */
@@ -62,8 +63,8 @@ export function finderLayout(screen: Size, { safeTop, hasMap, hasOrigin, languag
 /** The part of the map that the bar and the sheet leave visible. */
 export interface MapWindow {
   covered: { top: number; bottom: number };
-  /** The ways to keep pins and their names clear of the edges and the buttons too. */
-  clearings: [Insets, ...Insets[]];
+  /** At least one way to keep pins and their names clear of the edges and the buttons too. */
+  clearings: Insets[];
 }
 
 /** `notesHeight` is that of whatever stands under the chips. The full sheet leaves nothing to frame, so counts as half. */
@@ -74,23 +75,20 @@ export function mapWindow(
 ): MapWindow {
   const top = panel ? 0 : safeTop + BAR_HEIGHT + notesHeight;
   const bottom = panel || stop === 'folded' ? 0 : sheet.half - FOLDED_HEIGHT;
-  const aboveButtons = {
-    top: top + PIN_REACH.above,
-    right: PIN_REACH.side + (short ? 0 : BUTTON_WIDTH.right),
-    bottom: bottom + CREDITS_HEIGHT + SIZE.target + (short ? SPACE.xl : PIN_REACH.below),
-    left: PIN_REACH.side,
-  };
-  // Only SOS and Add stand over the open list on a short screen, where the strip above them is thin.
-  const betweenButtons = {
-    top: aboveButtons.top,
-    right: BUTTON_WIDTH.right + SPACE.xl,
-    bottom: bottom + PIN_REACH.below,
-    left: BUTTON_WIDTH.left + SPACE.xl,
-  };
-  const covered = { top, bottom };
-  if (mapSize.height - aboveButtons.top - aboveButtons.bottom < LEAST_ROOM)
-    return { covered, clearings: [betweenButtons] };
-  return { covered, clearings: short && bottom > 0 ? [aboveButtons, betweenButtons] : [aboveButtons] };
+  // The flag of a chosen place is taller than a pin.
+  const above = top + PIN_REACH.above + (short ? 0 : SPACE.md);
+  const clearing = (left: number, right: number, buttonRows: number): Insets => ({
+    top: above,
+    left: left + PIN_REACH.side,
+    right: right + PIN_REACH.side,
+    bottom: bottom + PIN_REACH.below + buttonRows * (SIZE.target + SPACE.sm) + (buttonRows > 0 ? SPACE.md : 0),
+  });
+  const betweenButtons = clearing(BUTTON_WIDTH.left, BUTTON_WIDTH.right, 0);
+  const others = short ? [clearing(0, 0, 1)] : [clearing(0, 0, BUTTONS_IN_COLUMN), clearing(0, BUTTON_WIDTH.right, 1)];
+  const roomy = others.filter((insets) => mapSize.height - insets.top - insets.bottom >= LEAST_ROOM);
+  // A short screen's folded list has a whole row of buttons over it, with no gap between them.
+  const hasGap = !short || bottom > 0 || roomy.length === 0;
+  return { covered: { top, bottom }, clearings: hasGap ? [...roomy, betweenButtons] : roomy };
 }
 
 /** The height between the chips and the SOS button, which nothing may cover. */
