@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { describe, expect, test } from 'vitest';
 import { photoBytes } from '../server/test/support/media';
 import { addMember } from '../server/test/support/members';
-import { cards, labelsOf, markers, settled, spotsOnMap, toggleFilters } from './support/map';
+import { cards, labelsOf, markers, settled, spotsOnMap, syncUntil, toggleFilters } from './support/map';
 import { openPhoneAs } from './support/members';
 import { accessFaults, button, chip, openPhone, screenshot, sees, serverForTest, tab } from './support/phone';
 import type { PhoneOptions } from './support/phone';
@@ -116,9 +116,8 @@ describe('headcounts', () => {
     });
 
     await ana.post(`/spots/${spotId}/headcount`, { count: 500 });
-    await poll(page);
     const pin = markers(page).filter({ hasText: '500' });
-    await pin.waitFor();
+    await syncUntil(page, pin);
     await screenshot(page, 'visits-badge');
     const labels = await touched.evaluate((all) => [...all].map((marker) => marker?.getAttribute('aria-label')));
     expect(labels).toEqual(await labelsOf(pin));

@@ -86,6 +86,12 @@ describe('the list', () => {
     expect(ids(orderSpots(spots, null, 'deepest'))).toEqual([2, 4, 1, 5, 3, 0]);
   });
 
+  it('goes by the name that the cards lead with when there is no origin', () => {
+    const named = ['가평계곡', '부연동계곡', '아침가리'].map((name, id) => ({ ...origin, id, name }));
+    expect(ids(orderSpots(named, null, 'nearest', 'ko'))).toEqual([0, 1, 2]);
+    expect(ids(orderSpots(named, null, 'nearest', 'en'))).toEqual([2, 1, 0]);
+  });
+
   it('holds back a long run of certain matches only to keep "May match" within reach', () => {
     const matches = Array.from({ length: 30 }, (_, id) => ({ id }));
     const groups = { matches, allMatchesOpen: false, mayMatchTotal: 1, mayMatchShown: [{ id: 99 }] };

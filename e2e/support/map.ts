@@ -132,3 +132,15 @@ export async function holdMap(page: Page, x: number, y: number, until: ReturnTyp
   await until.waitFor();
   await page.mouse.up();
 }
+
+/** Has the app sync until something shows. One nudge is not enough, since a sync under way absorbs it. */
+export const syncUntil = (page: Page, shown: ReturnType<typeof markers>) =>
+  expect
+    .poll(
+      async () => {
+        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+        return shown.count();
+      },
+      { interval: 300 },
+    )
+    .toBeGreaterThan(0);

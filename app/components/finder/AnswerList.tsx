@@ -9,6 +9,7 @@ import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/tokens';
 import type { FinderMoves } from '@/hooks/finder/useFinderMoves';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useFinder } from '@/stores/finder';
 import {
   depthOrder,
@@ -43,19 +44,20 @@ interface Props {
 export function AnswerList(props: Props): ReactElement {
   const { scope, origin, mayMatchOpen, roomy, heightBelowScreen, onMayMatchOpen, onScope, moves } = props;
   const { t } = useTranslation('map');
+  const language = useLanguage();
   const outcome = useDeferredValue(props.outcome);
   const choices = useDeferredValue(useFinder((state) => state.choices));
   const bounds = useDeferredValue(scope === 'near' ? null : scope === 'area' ? props.box : scope);
   const order = useFinder((state) => state.sort) === 'depth' ? depthOrder(choices) : 'nearest';
 
   const matches = useMemo(
-    () => orderSpots(spotsWithin(outcome.matches, bounds), origin, order),
-    [outcome, bounds, origin, order],
+    () => orderSpots(spotsWithin(outcome.matches, bounds), origin, order, language),
+    [outcome, bounds, origin, order, language],
   );
   const mayMatch = useMemo(() => spotsWithin(outcome.mayMatch, bounds), [outcome, bounds]);
   const mayMatchShown = useMemo(
-    () => (mayMatchOpen ? orderSpots(mayMatch, origin, 'nearest') : []),
-    [mayMatchOpen, mayMatch, origin],
+    () => (mayMatchOpen ? orderSpots(mayMatch, origin, 'nearest', language) : []),
+    [mayMatchOpen, mayMatch, origin, language],
   );
 
   // The list starts afresh for a new question, and not when a sync or a new fix changes its rows.

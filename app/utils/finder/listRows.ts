@@ -1,5 +1,7 @@
 import { isInBox, type Box, type Position } from '@waterspot/core/geo/position';
 import { isInStack, type Stack } from '@waterspot/core/map/clusters';
+import type { Language } from '@waterspot/core/places/locality';
+import { romanName } from '@waterspot/core/search/romanName';
 import type { Conditions } from '@waterspot/core/spots/filter';
 import { orderPlaces } from '@waterspot/core/spots/order';
 import type { Spot } from '@waterspot/core/spots/spot';
@@ -17,9 +19,25 @@ export function spotsWithin(spots: readonly Spot[], bounds: Box | Stack | null):
   return spots.filter((spot) => ('radiusM' in bounds ? isInStack(bounds, spot) : isInBox(bounds, spot)));
 }
 
+const englishKeys = new WeakMap<Spot, string>();
+
+/** English cards lead with the romanised name, whose alphabet is in another order than Hangul's. */
+function byEnglishName(spots: readonly Spot[]): Spot[] {
+  const keyed = spots.map((spot) => {
+    if (!englishKeys.has(spot)) englishKeys.set(spot, romanName(spot.name).toLowerCase());
+    return { lat: spot.lat, lng: spot.lng, name: englishKeys.get(spot)!, spot };
+  });
+  return orderPlaces(keyed, null).map(({ spot }) => spot);
+}
+
 /** Unknown depths come last. Among equal depths the nearer is first or, with no origin, the first by name. */
-export function orderSpots(spots: readonly Spot[], origin: Position | null, order: ListOrder): Spot[] {
-  const nearestFirst = orderPlaces(spots, origin);
+export function orderSpots(
+  spots: readonly Spot[],
+  origin: Position | null,
+  order: ListOrder,
+  language: Language = 'ko',
+): Spot[] {
+  const nearestFirst = origin === null && language === 'en' ? byEnglishName(spots) : orderPlaces(spots, origin);
   if (order === 'nearest') return nearestFirst;
   // There are far fewer depths than spots, so only those are sorted.
   const byDepth = new Map<number | null, Spot[]>();
