@@ -133,12 +133,17 @@ export async function holdMap(page: Page, x: number, y: number, until: ReturnTyp
   await page.mouse.up();
 }
 
-/** Has the app sync until something shows. One nudge is not enough, since a sync under way absorbs it. */
+/** Leaves the app and returns, which syncs it, until something shows. A sync under way absorbs one return. */
 export const syncUntil = (page: Page, shown: ReturnType<typeof markers>) =>
   expect
     .poll(
       async () => {
-        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+        await page.evaluate(() => {
+          for (const value of ['hidden', 'visible']) {
+            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+          }
+        });
         return shown.count();
       },
       { interval: 300 },
