@@ -20,6 +20,7 @@ import { spotForm } from './spotForm';
 import { trip } from './trip';
 import { visits } from './visits';
 import { weather } from './weather';
+import { yesNo } from './yesNo';
 import { zones } from './zones';
 
 const WORDS = {
@@ -42,6 +43,7 @@ const WORDS = {
   trip,
   visits,
   weather,
+  yesNo,
   zones,
 };
 

@@ -1,7 +1,9 @@
 import { moveOf, namesIn, type FactChanges, type FactName } from '@waterspot/core/edits/changes';
 import { formatPosition } from '@waterspot/core/geo/position';
+import { isYesNoFact, type YesNoFactName } from '@waterspot/core/spots/fields';
 import { i18n } from '@/locales';
 import { formatDistance } from '@/utils/words/formatDistance';
+import { answerText } from '@/utils/words/spotWords';
 
 const LABELS = {
   name: 'moderation:edit.fields.name',
@@ -13,22 +15,19 @@ const LABELS = {
   description: 'spot:info.description',
   depthM: 'spot:info.depth',
   waterQuality: 'spot:info.waterQuality',
-  hasParking: 'spot:info.parking',
-  hasToilet: 'spot:info.toilet',
   parking: 'moderation:edit.parkingDetails',
   hazards: 'spot:info.hazards',
-} as const satisfies Record<FactName, string>;
+} as const satisfies Record<Exclude<FactName, YesNoFactName>, string>;
 
-const factLabel = (name: FactName): string => i18n.t(LABELS[name]);
+const factLabel = (name: FactName): string => i18n.t(isYesNoFact(name) ? `yesNo:${name}.label` : LABELS[name]);
 
 export function factText(facts: FactChanges, name: FactName): string {
-  const { type, activities, depthM, waterQuality, hasParking, hasToilet } = facts;
+  const { type, activities, depthM, waterQuality } = facts;
   if (name === 'type' && type) return i18n.t(`type.${type}`);
   if (name === 'activities' && activities) return activities.map((each) => i18n.t(`activity.${each}`)).join(', ');
   if (name === 'depthM' && depthM) return i18n.t('moderation:edit.metres', { depth: depthM });
   if (name === 'waterQuality' && waterQuality) return i18n.t(`spot:quality.${waterQuality}`);
-  if (name === 'hasParking' && hasParking) return i18n.t(`spot:parking.${hasParking}`);
-  if (name === 'hasToilet' && hasToilet) return i18n.t(`spot:toilet.${hasToilet}`);
+  if (isYesNoFact(name)) return answerText(name, facts[name] ?? 'unknown');
   return String(facts[name] ?? i18n.t('spot:info.unknown'));
 }
 

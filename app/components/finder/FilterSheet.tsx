@@ -1,5 +1,4 @@
-import { partsOfFields, type YesNoFactName } from '@waterspot/core/spots/fields';
-import type { FilterOutcome, Need } from '@waterspot/core/spots/filter';
+import { FACT_OF_NEED, NEEDS, type FilterOutcome } from '@waterspot/core/spots/filter';
 import { SPOT_TYPES, type Spot } from '@waterspot/core/spots/spot';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +16,7 @@ import { choose, clearChoices, useFinder } from '@/stores/finder';
 import { DEPTH_BANDS } from '@/stores/savedFinder';
 import { useMember } from '@/stores/session';
 import { toggled } from '@/utils/toggled';
-import { ANSWER_ICONS } from '@/utils/words/spotWords';
-
-const NEEDS_BY_FACT = Object.entries(partsOfFields('filter')) as [YesNoFactName, Need][];
+import { ANSWER_ICONS, needText } from '@/utils/words/spotWords';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -111,11 +108,11 @@ export function FilterSheet({ outcome, onShow, onClose }: Props): ReactElement {
         ))}
       </Group>
       <Group title={t('filter.onlyWith')}>
-        {NEEDS_BY_FACT.map(([fact, need]) => (
+        {NEEDS.map((need) => (
           <Chip
             key={need}
-            text={t(`filter.${need}`)}
-            icon={ANSWER_ICONS[fact]}
+            text={needText(need)}
+            icon={ANSWER_ICONS[FACT_OF_NEED[need]]}
             on={choices[need]}
             onPress={() => choose({ [need]: !choices[need] })}
           />

@@ -10,6 +10,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/ui/usePalette';
+import { factNoun } from '@/utils/words/spotWords';
 
 /** A card that says which of the facts asked for are not known of its spot, if any. */
 export function AnswerCard({
@@ -22,7 +23,7 @@ export function AnswerCard({
   asked: Conditions;
 }): ReactElement {
   const { t } = useTranslation('map');
-  const facts = unknownFacts(spot, asked).map((fact) => t(`mayMatch.fact.${fact}`));
+  const facts = unknownFacts(spot, asked).map(factNoun);
   const note = facts.length > 0 ? t('mayMatch.unknown', { facts: facts.join(', ') }) : undefined;
   return <SpotCard spot={spot} origin={origin} note={note} />;
 }

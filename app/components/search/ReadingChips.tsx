@@ -8,6 +8,7 @@ import { SPACE } from '@/constants/tokens';
 import { ANY_DEPTH, useDepthText } from '@/hooks/finder/useChosenConditions';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { distinctName, placeName } from '@/utils/search/placeWords';
+import { needText } from '@/utils/words/spotWords';
 
 function usePartText(): (part: Part) => string {
   const { t } = useTranslation(['search', 'map', 'common']);
@@ -28,7 +29,7 @@ function usePartText(): (part: Part) => string {
       ...activities.map((activity) => t(`common:activity.${activity}`)),
       ...(hasDepth ? [`${t('map:filter.depth')} ${depthText({ ...ANY_DEPTH, ...part.conditions })}`] : []),
       ...(part.deepestFirst ? [t('map:sort.deepest')] : []),
-      ...NEEDS.filter((need) => part.conditions[need]).map((need) => t(`map:filter.${need}`)),
+      ...NEEDS.filter((need) => part.conditions[need]).map(needText),
     ].join(', ');
   };
 }

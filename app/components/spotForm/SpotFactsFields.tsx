@@ -1,3 +1,5 @@
+import { FACT_NAMES } from '@waterspot/core/edits/changes';
+import { isYesNoFact } from '@waterspot/core/spots/fields';
 import { ACTIVITIES, ANSWERS, SPOT_TYPES, WATER_QUALITIES } from '@waterspot/core/spots/spot';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
@@ -5,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Txt } from '@/components/ui/Txt';
-import { ACTIVITY_ICONS } from '@/utils/words/spotWords';
+import { ACTIVITY_ICONS, answerText } from '@/utils/words/spotWords';
 import type { FactsControl, FactsInput } from './factsForm';
 import { PinField } from './PinField';
 
@@ -13,7 +15,7 @@ import { PinField } from './PinField';
 export function SpotFactsFields<Values extends FactsInput, Checked>(props: {
   control: Control<Values, unknown, Checked>;
 }): ReactElement {
-  const { t } = useTranslation(['spotForm', 'spot', 'common']);
+  const { t } = useTranslation(['spotForm', 'spot', 'yesNo', 'common']);
   // react-hook-form's types cannot see that a larger form has every path of a smaller one.
   const control = props.control as unknown as FactsControl;
   return (
@@ -49,19 +51,16 @@ export function SpotFactsFields<Values extends FactsInput, Checked>(props: {
           ...WATER_QUALITIES.map((value) => ({ value, text: t(`spot:quality.${value}`) })),
         ]}
       />
-      <ChoiceField
-        control={control}
-        name="hasParking"
-        label={t('spot:info.parking')}
-        options={ANSWERS.map((value) => ({ value, text: t(`spot:parking.${value}`) }))}
-      />
+      {FACT_NAMES.filter((name) => isYesNoFact(name)).map((name) => (
+        <ChoiceField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`yesNo:${name}.label`)}
+          options={ANSWERS.map((value) => ({ value, text: answerText(name, value) }))}
+        />
+      ))}
       <TextField control={control} name="parking" label={t('parkingNote')} />
-      <ChoiceField
-        control={control}
-        name="hasToilet"
-        label={t('spot:info.toilet')}
-        options={ANSWERS.map((value) => ({ value, text: t(`spot:toilet.${value}`) }))}
-      />
       <TextField multiline control={control} name="hazards" label={t('spot:info.hazards')} hint={t('hazardsHint')} />
       <TextField multiline control={control} name="description" label={t('spot:info.description')} />
     </>

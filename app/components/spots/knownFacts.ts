@@ -1,9 +1,9 @@
 import { FACT_NAMES, type FactName } from '@waterspot/core/edits/changes';
-import type { FieldName } from '@waterspot/core/spots/fields';
+import { YES_NO_FACTS, type FieldName } from '@waterspot/core/spots/fields';
 import type { Spot } from '@waterspot/core/spots/spot';
 import type { IconName } from '@/constants/icons';
 import { i18n } from '@/locales';
-import { ANSWER_ICONS, YES_NO_FACTS } from '@/utils/words/spotWords';
+import { ANSWER_ICONS, answerText, factNoun } from '@/utils/words/spotWords';
 
 export interface KnownFact {
   name: FieldName;
@@ -19,18 +19,22 @@ export function knownFacts(spot: Spot): KnownFact[] {
   // A corrected greatest depth can be less than the published average.
   const usualDepthM = (spot.usualDepthM ?? 0) > (depthM ?? Infinity) ? null : spot.usualDepthM;
   const metres = (depth: number | null) => depth !== null && i18n.t('spot:facts.metres', { depth });
-  const facts = [
+  const measures = [
     { name: 'depthM', icon: 'depth', value: metres(depthM) },
     { name: 'usualDepthM', icon: 'sea', value: metres(usualDepthM) },
     { name: 'waterQuality', icon: 'water-outline', value: waterQuality && i18n.t(`spot:quality.${waterQuality}`) },
-    ...YES_NO_FACTS.map((name) => {
-      const answer = spot[name];
-      return { name, icon: ANSWER_ICONS[name], value: answer !== 'unknown' && i18n.t(`spot:facts.${name}.${answer}`) };
-    }),
   ] as const;
-  return facts.flatMap(({ name, icon, value }) =>
-    value ? [{ name, icon, value, label: i18n.t(`spot:facts.${name}.label`) }] : [],
-  );
+  return [
+    ...measures.flatMap(({ name, icon, value }) =>
+      value ? [{ name, icon, value, label: i18n.t(`spot:facts.${name}.label`) }] : [],
+    ),
+    ...YES_NO_FACTS.filter((name) => spot[name] !== 'unknown').map((name) => ({
+      name,
+      icon: ANSWER_ICONS[name],
+      value: answerText(name, spot[name]),
+      label: i18n.t(`yesNo:${name}.label`),
+    })),
+  ];
 }
 
 /** What the published facts do not promise. */
@@ -55,5 +59,5 @@ export function missingFacts(spot: Spot): string[] {
 
 /** "depth, parking". Facts that share a word have it once. */
 export function factNames(names: readonly string[]): string {
-  return [...new Set(names.filter(isMemberFact).map((name) => i18n.t(`spot:factNames.${name}`)))].join(', ');
+  return [...new Set(names.filter(isMemberFact).map(factNoun))].join(', ');
 }

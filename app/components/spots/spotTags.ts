@@ -1,9 +1,10 @@
 import type { CrowdReading } from '@waterspot/core/spots/crowd';
+import { YES_NO_FACTS } from '@waterspot/core/spots/fields';
 import type { Spot } from '@waterspot/core/spots/spot';
 import { isGrave, type DangerZone } from '@waterspot/core/zones/zones';
 import type { TagLook } from '@/components/ui/Tag';
 import { i18n } from '@/locales';
-import { ACTIVITY_ICONS, crowdText, isDanger, PIN_ICONS, YES_NO_FACTS } from '@/utils/words/spotWords';
+import { ACTIVITY_ICONS, crowdText, isDanger, PIN_ICONS } from '@/utils/words/spotWords';
 
 const when = (condition: unknown, tag: () => TagLook): TagLook[] => (condition ? [tag()] : []);
 
@@ -32,7 +33,7 @@ export function factTags(spot: Spot): TagLook[] {
     ...when(depth, () => ({ text: i18n.t(depthM === null ? 'spot:usualDepthTag' : 'spot:depthTag', { depth }) })),
     ...YES_NO_FACTS.flatMap((fact) => {
       const answer = spot[fact];
-      return answer === 'unknown' ? [] : [{ text: i18n.t(`spot:answers.${fact}.${answer}`) }];
+      return answer === 'unknown' ? [] : [{ text: i18n.t(`yesNo:${fact}.tag.${answer}`) }];
     }),
   ];
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFinder } from '@/stores/finder';
 import type { Choices } from '@/stores/savedFinder';
 import { toggled } from '@/utils/toggled';
+import { needText } from '@/utils/words/spotWords';
 
 export type DepthRange = Pick<Conditions, 'minDepth' | 'maxDepth'>;
 export const ANY_DEPTH: DepthRange = { minDepth: null, maxDepth: null };
@@ -31,7 +32,7 @@ export function useChosenConditions(): ChosenCondition[] {
     ...(hasDepth ? [{ text: `${t('filter.depth')} ${depthText(choices)}`, off: ANY_DEPTH }] : []),
     ...[...NEEDS, 'favorites' as const]
       .filter((name) => choices[name])
-      .map((name) => ({ text: t(`filter.${name}`), off: { [name]: false } })),
+      .map((name) => ({ text: name === 'favorites' ? t('filter.favorites') : needText(name), off: { [name]: false } })),
   ];
 }
 

@@ -1,3 +1,5 @@
+import { FACT_NAMES } from '@waterspot/core/edits/changes';
+import { isYesNoFact } from '@waterspot/core/spots/fields';
 import { MEDIA_RULES } from '@waterspot/core/media/rules';
 import { spotTest } from '@waterspot/core/spots/filter';
 import { likelyDuplicate, newSpotFormSchema } from '@waterspot/core/spots/newSpot';
@@ -49,8 +51,7 @@ export function useNewSpot(onPublished: (spotId: string) => void): NewSpotForm {
       activities: [],
       depthM: null,
       waterQuality: null,
-      hasParking: 'unknown',
-      hasToilet: 'unknown',
+      ...Object.fromEntries(FACT_NAMES.filter(isYesNoFact).map((name) => [name, 'unknown'])),
     },
     attachments,
     send: (facts, { mediaIds, writeKey }) => publishSpot({ ...facts, mediaIds }, writeKey),

@@ -1,9 +1,11 @@
+import type { FactName } from '@waterspot/core/edits/changes';
 import type { Position } from '@waterspot/core/geo/position';
 import { localityOf, type Language } from '@waterspot/core/places/locality';
 import { romanName } from '@waterspot/core/search/romanName';
 import type { CrowdReading } from '@waterspot/core/spots/crowd';
-import type { YesNoFactName } from '@waterspot/core/spots/fields';
-import type { Activity, Caution, PinKind, Spot } from '@waterspot/core/spots/spot';
+import { isYesNoFact, type YesNoFactName } from '@waterspot/core/spots/fields';
+import { FACT_OF_NEED, type Need } from '@waterspot/core/spots/filter';
+import type { Activity, Answer, Caution, PinKind, Spot } from '@waterspot/core/spots/spot';
 import type { IconName } from '@/constants/icons';
 import { i18n } from '@/locales';
 
@@ -26,7 +28,16 @@ export const PIN_ICONS: Record<PinKind, IconName> = {
   rough: 'location-outline',
 };
 
-export const YES_NO_FACTS = Object.keys(ANSWER_ICONS) as readonly YesNoFactName[];
+export function answerText(fact: YesNoFactName, answer: Answer): string {
+  return answer === 'unknown' ? i18n.t('spot:info.unknown') : i18n.t(`yesNo:${fact}.${answer}`);
+}
+
+export const needText = (need: Need): string => i18n.t(`yesNo:${FACT_OF_NEED[need]}.filter`);
+
+/** A fact's name, for a list within a sentence. */
+export function factNoun(name: FactName | YesNoFactName): string {
+  return isYesNoFact(name) ? i18n.t(`yesNo:${name}.noun`) : i18n.t(`spot:factNames.${name}`);
+}
 
 /** Red is kept for what can hurt. */
 export const isDanger = (caution: Caution): boolean => caution !== 'booking';

@@ -120,3 +120,7 @@ export function partsOfFields<Part extends keyof Field>(part: Part): Parts<Part>
   const entries = Object.entries<Field>(SPOT_FIELDS).map(([name, field]) => [name, field[part]]);
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined)) as Parts<Part>;
 }
+
+export const YES_NO_FACTS = Object.keys(partsOfFields('filter')) as readonly YesNoFactName[];
+
+export const isYesNoFact = (name: string): name is YesNoFactName => YES_NO_FACTS.includes(name as YesNoFactName);

@@ -5,7 +5,7 @@ import { ACTIVITIES, activitiesFromBits, activityBits, SPOT_TYPES, type Activity
 /** A condition that asks for a yes, such as `parking`. */
 export type Need = (typeof SPOT_FIELDS)[YesNoFactName]['filter'];
 
-const FACT_OF_NEED = Object.fromEntries(
+export const FACT_OF_NEED = Object.fromEntries(
   Object.entries(partsOfFields('filter')).map(([fact, need]) => [need, fact]),
 ) as Record<Need, YesNoFactName>;
 

@@ -1,11 +1,9 @@
-import { partsOfFields, type YesNoFactName } from '../../spots/fields';
+import { YES_NO_FACTS } from '../../spots/fields';
 import { NEEDS, NO_FILTER, spotTest, type Conditions, type SpotFilter } from '../../spots/filter';
 import { activityBits, SPOT_TYPES, type Spot } from '../../spots/spot';
 import { rowsWhere } from './groups';
 import { add, both, noRows, type RowSet } from './rowSet';
 import type { SpotIndex } from './spotIndex';
-
-const YES_NO_FACTS = Object.keys(partsOfFields('filter')) as YesNoFactName[];
 
 /** The same number for any two spots that only a depth can tell apart in a filter. */
 export function profileOf(spot: Spot): number {
