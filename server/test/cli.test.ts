@@ -56,6 +56,12 @@ test('without DATA_DIR, no command makes a stray database or takes the trial in 
   expect(await run(['backup', 'copy', '--trial'], unset)).toMatchObject({ code: 0, stderr: '' });
 });
 
+test('import says when DATA_DIR had no database', async () => {
+  const { run } = await installation();
+  const { stderr } = await run(['import', 'data/starter-spots.csv', '--dry-run'], { DATABASE_URL: '' });
+  expect(stderr).toContain('had no database');
+});
+
 test('two servers can start at once on an empty database', async () => {
   const { start } = await installation();
   const servers = await Promise.all([start(['serve']), start(['serve'])]);

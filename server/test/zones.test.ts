@@ -1,6 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { openDatabase } from '../src/db/open';
+import { readSettings } from '../src/settings';
 import { createCatalogue } from '../src/spots/catalogue';
 import { loadZones } from '../src/zones/lists';
 import { installation } from './support/cli';
@@ -62,6 +64,11 @@ test('import-zones takes a file as a spreadsheet saves it, and nothing of one wi
   });
 
   await writeFile(file, rows.join('\r\n'));
+  const mistyped = await site.run(['import-zones', file], { DATA_DIR: join(site.dataDir, 'typo'), DATABASE_URL: '' });
+  expect(mistyped).toMatchObject({ code: 1, stderr: expect.stringContaining('Check DATA_DIR') });
+
+  await (await openDatabase(readSettings(site.env, 'real'))).destroy();
   const { code, stdout } = await site.run(['import-zones', file]);
-  expect([code, stdout]).toEqual([0, expect.stringContaining('"MOIS", 2026: 1\n"KCG", 2023: 859')]);
+  const report = '"MOIS", 2026: 1, in place of 269 of 2025\n"KCG", 2023: 859\n';
+  expect([code, stdout]).toEqual([0, expect.stringContaining(report)]);
 });

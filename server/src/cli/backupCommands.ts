@@ -6,7 +6,7 @@ import { moveToPostgres } from '../backup/moveToPostgres';
 import { restore } from '../backup/restore';
 import { describeDatabase } from '../db/open';
 import { OperatorError } from '../errors';
-import { databaseExists, operatorSettings, trialOption } from './operatorSettings';
+import { operatorSettings, requireDatabase, trialOption } from './operatorSettings';
 
 type Options = CopyOptions & { trial?: boolean };
 
@@ -19,10 +19,9 @@ function mentionMissing(count: number): void {
 
 async function runBackup(dir: string, options: Options): Promise<void> {
   const settings = operatorSettings(options);
-  const database = describeDatabase(settings);
-  if (!databaseExists(settings)) throw new OperatorError(`There is no ${database}. Check DATA_DIR and DATABASE_URL.`);
+  requireDatabase(settings);
   const { files, missing } = await backUp(settings, resolve(dir), options);
-  console.log(`Backed up ${database} and ${files} media files to ${resolve(dir)}.`);
+  console.log(`Backed up ${describeDatabase(settings)} and ${files} media files to ${resolve(dir)}.`);
   mentionMissing(missing);
 }
 

@@ -2,12 +2,12 @@ import type { Command } from 'commander';
 import { grantOperator } from '../accounts/users';
 import { describeDatabase, openDatabase } from '../db/open';
 import { OperatorError } from '../errors';
-import { databaseExists, operatorSettings, trialOption } from './operatorSettings';
+import { operatorSettings, requireDatabase, trialOption } from './operatorSettings';
 
 async function runGrant(nickname: string, { trial }: { trial?: boolean }): Promise<void> {
   const settings = operatorSettings({ trial, mayTakeTrial: true });
+  requireDatabase(settings);
   const database = describeDatabase(settings);
-  if (!databaseExists(settings)) throw new OperatorError(`There is no database at ${database}. Check DATA_DIR.`);
   const name = JSON.stringify(nickname);
   const db = await openDatabase(settings);
   try {

@@ -28,8 +28,14 @@ async function runImport(path: string, options: ImportOptions): Promise<void> {
   for (const line of fileReport(file)) console.log(line);
   if (spots.length === 0) throw new OperatorError('The file has no row that can be imported. Nothing was added.');
 
+  const isNew = !databaseExists(settings);
   // A dry run does not create a database.
-  const db = await (dryRun && !databaseExists(settings) ? connect(sqliteDialect(IN_MEMORY)) : openDatabase(settings));
+  const db = await (dryRun && isNew ? connect(sqliteDialect(IN_MEMORY)) : openDatabase(settings));
+  if (isNew) {
+    console.error(
+      `${settings.DATA_DIR} had no database, so an import makes a new one. For a running server, check DATA_DIR and DATABASE_URL.`,
+    );
+  }
   try {
     const store = { db, now: Date.now, catalogue: createCatalogue(db), events: new Events(console.error) };
     followSpotChanges(store);

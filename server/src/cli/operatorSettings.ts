@@ -12,6 +12,12 @@ export function databaseExists({ DATABASE_URL, DATA_DIR }: Settings): boolean {
   return DATABASE_URL !== undefined || existsSync(sqliteFileIn(DATA_DIR));
 }
 
+/** For a command that has no use for a new database. */
+export function requireDatabase(settings: Settings): void {
+  if (databaseExists(settings)) return;
+  throw new OperatorError(`There is no ${sqliteFileIn(settings.DATA_DIR)}. Check DATA_DIR and DATABASE_URL.`);
+}
+
 interface Wanted {
   /** From `trialOption`. */
   trial?: boolean;

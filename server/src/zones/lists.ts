@@ -21,7 +21,7 @@ const shippedLists = async () =>
   byPublisher(await (shipped ??= readZoneFile(join(PACKAGE_ROOT, 'data/danger-zones.csv'))));
 
 /** For each publisher, the operator's list, unless this release ships one of a later year. */
-async function zonesInForce(db: Db): Promise<DangerZone[]> {
+export async function zonesInForce(db: Db): Promise<DangerZone[]> {
   const lists = await shippedLists();
   for (const row of await db.selectFrom('zoneLists').selectAll().orderBy('source').execute()) {
     const loaded = JSON.parse(row.zones) as DangerZone[];
