@@ -9,6 +9,7 @@ import { createEditTables, markEarlierCorrections } from '../edits/tables';
 import { createFavoriteTables } from '../favorites/tables';
 import { createMediaTables, createUploadTotals } from '../media/tables';
 import { addSuspensions, createModerationTables } from '../moderation/tables';
+import { supersedeRepeatedReviews } from '../reviews/superseded';
 import { allowSpareReviews, createReviewTables } from '../reviews/tables';
 import { createVisitTables } from '../visits/tables';
 import { createWeatherTables } from '../weather/tables';
@@ -46,4 +47,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   leftReasons: eraseLeftReasons,
   uploadTotals: createUploadTotals,
   unseenAlerts: addUnseenAlerts,
+  supersededReviews: supersedeRepeatedReviews,
 };

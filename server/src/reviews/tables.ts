@@ -12,6 +12,8 @@ export interface ReviewTables {
     mediaIds: string;
     /** It came from a retired spot to one that its author had reviewed too. */
     spare: Generated<Flag>;
+    /** Its author came back under release 0.1.0 and reviewed the spot again. It is shown, and counts in no rating. */
+    superseded: Generated<Flag>;
   };
 }
 

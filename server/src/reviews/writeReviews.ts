@@ -32,6 +32,7 @@ export async function saveReview(
       .select(['id', 'authorId', 'removed'])
       .where('spotId', '=', spotId)
       .where('authorId', 'in', await accountsOf(trx, author.id))
+      .where('superseded', '=', 0)
       .where((eb) => eb.or({ removed: 0, hidden: 1 }))
       .orderBy('removed')
       .orderBy((eb) => eb('authorId', '=', author.id), 'desc')
