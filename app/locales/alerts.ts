@@ -24,7 +24,7 @@ export const alerts = wording(
     edit: { approved: '수정 요청이 승인됐어요', rejected: '수정 요청이 반려됐어요' },
     editHint: '내 수정 요청에서 확인해 보세요.',
     reservation: '예약이 취소됐어요',
-    reservationHint: '{{spot}} · {{time}}. 계곡이 아닌 장소로 바뀌었어요.',
+    reservationHint: '{{spot}} · {{time}}. 이제 계곡으로 등록되어 있지 않아요.',
     dismiss: '알림 닫기',
     notifyComments: '댓글 알림',
     notifyChat: '채팅 알림',

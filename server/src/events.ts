@@ -11,7 +11,9 @@ interface Happenings {
   /** Inside the transaction that approves an edit or updates from a file. */
   spotRetyped: { writer: SpotWriter; spotId: string; type: SpotFacts['type'] };
   /** Inside the transaction that loads a starter list: each subject hands what it holds of the spot to the twin. */
-  spotRetired: { writer: SpotWriter; spotId: string; twin: Pick<Spot, 'id' | 'type'> | null };
+  spotRetired: { writer: SpotWriter; spotId: string; twin: Pick<Spot, 'id' | 'type'> };
+  /** Inside the transaction that takes a spot off the map for good, with no twin. */
+  spotRemoved: { writer: SpotWriter; spotId: string };
   /** Inside the transaction in which moderation hid, restored or removed some of a spot's reviews. */
   reviewsModerated: { writer: SpotWriter; spotId: string };
   /** Inside the transaction in which a change of a spot cancelled them. */

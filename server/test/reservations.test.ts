@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { writeSpots } from '../src/spots/writeSpots';
+import { addMember } from './support/members';
+import { decide } from './support/moderation';
 import { fiftyAtOnce, statusCounts, valleyServer } from './support/visits';
 
 async function setUp() {
@@ -114,4 +116,12 @@ test.each([1, 2, 20])('by visit, coming ones lead, soonest first, in pages of %i
     cursor = `&cursor=${nextCursor}`;
   }
   expect(days).toEqual([21, 22, 25, 20, 19, 18]);
+});
+
+test('a valley that an operator removes cancels its coming visits, and their members hear of it', async () => {
+  const { server, spotId, ana } = await valleyServer();
+  const { id } = (await ana.post('/reservations', { spotId, date: '2027-07-18', hour: 10, partySize: 2 })).body;
+  await decide(await addMember(server, { role: 'operator' }), { type: 'spot', id: spotId }, 'remove');
+  expect((await ana.get('/reservations')).body.items).toMatchObject([{ id, status: 'cancelled' }]);
+  expect((await ana.get('/me/alerts')).body.items).toMatchObject([{ alert: { reservationId: id } }]);
 });

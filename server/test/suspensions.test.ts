@@ -130,3 +130,27 @@ it('refuses an operator, and a spot that no member added', async () => {
   expect((await suspend(operator, 'spot', id)).body.code).toBe('no_author');
   expect((await suspend(operator, 'post', 'nothing')).status).toBe(404);
 });
+
+it('sets a suspended person’s edit requests and reservations aside until it is lifted', async () => {
+  const { server, operator, guest, join } = await serverWithPeople();
+  const [spammer, visitor] = [await join('spammer'), await addMember(server)];
+  const [{ id: spotId }] = await server.addSpots([{ type: 'valley' }]);
+  await spammer.post(`/spots/${spotId}/edit-requests`, { changes: { depthM: 99 }, reason: 'Buy now, very cheap' });
+  await spammer.post('/reservations', { spotId, date: '2027-07-17', hour: 13, partySize: 20 });
+  await visitor.post('/reservations', { spotId, date: '2027-07-17', hour: 13, partySize: 2 });
+  const seenAMinuteOn = async () => {
+    server.clock.advance(60_000);
+    return {
+      listed: (await operator.get('/operator/edit-requests')).body.items.length,
+      counted: (await operator.get('/operator/backlog')).body.edits,
+      planned: (await guest.get(`/spots/${spotId}`)).body.planned,
+      slot: (await guest.get(`/spots/${spotId}/slots?date=2027-07-17`)).body.slots.find(({ hour }) => hour === 13)
+        .total,
+    };
+  };
+
+  const { body: suspension } = await suspend(operator, 'user', spammer.id);
+  expect(await seenAMinuteOn()).toEqual({ listed: 0, counted: 0, planned: 2, slot: 2 });
+  await lift(operator, suspension);
+  expect(await seenAMinuteOn()).toEqual({ listed: 1, counted: 1, planned: 22, slot: 22 });
+});

@@ -185,5 +185,5 @@ export function boardRoutes(api: Api, context: Context): void {
   commentRoutes(api, context);
   likeRoutes(api, context);
   context.events.on('memberLeaving', ({ writer, userId }) => withdrawLikes(writer.trx, userId));
-  context.events.on('spotRetired', ({ writer, spotId, twin }) => twin && retagPosts(writer.trx, spotId, twin.id));
+  context.events.on('spotRetired', ({ writer, spotId, twin }) => retagPosts(writer.trx, spotId, twin.id));
 }

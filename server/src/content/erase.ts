@@ -28,10 +28,3 @@ export async function eraseContent(trx: Db, item: Content): Promise<void> {
     await trx.updateTable('comments').set(ERASED.comment).where('postId', '=', item.id).execute();
   await releaseMedia(trx, item);
 }
-
-/** For a spot that is removed. Its reviews can be reached only through it, so they and their files go with its own. */
-export async function eraseSpotContent(trx: Db, id: string): Promise<void> {
-  await releaseMedia(trx, { type: 'spot', id });
-  const reviews = await trx.selectFrom('reviews').select('id').where('spotId', '=', id).execute();
-  for (const review of reviews) await eraseContent(trx, { type: 'review', id: review.id });
-}

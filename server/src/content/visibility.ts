@@ -13,6 +13,11 @@ export function hasBlocked(
   return sql`exists (select 1 from "blocks" where "blocks"."blockerId" = ${blocker} and "blocks"."blockedId" = ${blocked})`;
 }
 
+/** Whether the member in this column is not suspended. Nothing of a suspended one counts, for as long as it lasts. */
+export function unsuspended(column: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} not in (select "id" from "users" where "suspensionId" is not null)`;
+}
+
 function rule(table: string, reader: Reader, hiddenIsShown: RawBuilder<unknown>): RawBuilder<SqlBool> {
   const column = (name: string) => sql.ref(`${table}.${name}`);
   const unblocked = reader === null ? sql`true` : sql`not ${hasBlocked(reader.id, column('authorId'))}`;

@@ -1,11 +1,16 @@
 import { differingNames, pickFacts, type FactChanges } from '@waterspot/core/edits/changes';
 import type { EditRequest, MyEditsQuery, PendingEdit } from '@waterspot/core/edits/schemas';
 import type { Paged, PageQuery } from '@waterspot/core/paging';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { unsuspended } from '../content/visibility';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
 import type { EditRequestsTable } from './tables';
+
+/** A condition on `editRequests`. */
+export const awaitsOperator: RawBuilder<SqlBool> = sql`"status" = 'pending' and ${unsuspended('requesterId')}`;
 
 const requests = (db: Db) =>
   db
@@ -46,7 +51,7 @@ export async function pendingEdits({ db, catalogue }: Context, page: PageQuery):
   const query = requests(db)
     .innerJoin('users', 'users.id', 'editRequests.requesterId')
     .select('users.nickname')
-    .where('status', '=', 'pending');
+    .where(awaitsOperator);
   return readPage(
     query,
     'editRequests.id',

@@ -93,12 +93,11 @@ export async function decideEdit(
 }
 
 /** Nothing can be applied to a removed spot, so its requests do not wait for an operator. */
-export async function rejectIfRemoved({ db, now }: Pick<Context, 'db' | 'now'>, spotId: string): Promise<void> {
-  await db
+export async function rejectPending(trx: Db, spotId: string, reviewedAt: number): Promise<void> {
+  await trx
     .updateTable('editRequests')
-    .set({ status: 'rejected', reviewedAt: now() })
-    .where('status', '=', 'pending')
-    .where('spotId', 'in', db.selectFrom('spots').select('id').where('id', '=', spotId).where('removed', '=', 1))
+    .set({ status: 'rejected', reviewedAt })
+    .where((eb) => eb.and({ spotId, status: 'pending' }))
     .execute();
 }
 

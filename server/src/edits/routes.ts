@@ -14,16 +14,14 @@ import type { Api } from '../http/api';
 import { inReceiptOrder } from '../spots/receiptFacts';
 import { editsBy, pendingEdits } from './queries';
 import { eraseReasonsOf } from './reasons';
-import { decideEdit, handOverRequests, rejectIfRemoved, requestEdit } from './requests';
+import { decideEdit, handOverRequests, rejectPending, requestEdit } from './requests';
 
 const params = z.object({ id: idSchema });
 
 export function editRoutes(api: Api, context: Context): void {
   context.events.on('memberLeaving', ({ writer, userId }) => eraseReasonsOf(writer.trx, userId));
-  context.events.on('standingChanged', ({ target }) => target.type === 'spot' && rejectIfRemoved(context, target.id));
-  context.events.on('spotRetired', ({ writer: { trx }, spotId, twin }) =>
-    twin ? handOverRequests(trx, spotId, twin.id) : rejectIfRemoved({ db: trx, now: context.now }, spotId),
-  );
+  context.events.on('spotRemoved', ({ writer, spotId }) => rejectPending(writer.trx, spotId, context.now()));
+  context.events.on('spotRetired', ({ writer, spotId, twin }) => handOverRequests(writer.trx, spotId, twin.id));
 
   api.post(
     '/spots/:id/edit-requests',

@@ -15,7 +15,7 @@ export function favoriteRoutes(api: Api, context: Context): void {
   events.on('memberLeaving', ({ writer, userId }) =>
     writer.trx.deleteFrom('favorites').where('userId', '=', userId).execute(),
   );
-  events.on('spotRetired', ({ writer, spotId, twin }) => twin && handOverFavorites(writer.trx, spotId, twin.id));
+  events.on('spotRetired', ({ writer, spotId, twin }) => handOverFavorites(writer.trx, spotId, twin.id));
 
   api.get(
     '/favorites',

@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { ITEM_TABLES, ITEM_TYPES } from '../content/erase';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
+import { awaitsOperator } from '../edits/queries';
 import { changedVersions, targetIsGone } from './evidence';
 import { inspect } from './items';
 import { openOn } from './reports';
@@ -76,7 +77,7 @@ export async function readBacklog(db: Db): Promise<Backlog> {
   const count = sql<number>`count(*)`.as('count');
   const [reported, edits] = await Promise.all([
     db.selectFrom(waiting).select(count).where('waiting.id', '<', KEPT_MUTED).executeTakeFirstOrThrow(),
-    db.selectFrom('editRequests').select(count).where('status', '=', 'pending').executeTakeFirstOrThrow(),
+    db.selectFrom('editRequests').select(count).where(awaitsOperator).executeTakeFirstOrThrow(),
   ]);
   return { reported: reported.count, edits: edits.count };
 }

@@ -6,7 +6,7 @@ import { spendAllowance } from '../accounts/allowances';
 import { accountsOf } from '../accounts/returning';
 import type { Viewer } from '../accounts/sessions';
 import { CONTENT_TABLES } from '../content/erase';
-import { spotVisibleTo, visibleTo } from '../content/visibility';
+import { spotVisibleTo, unsuspended, visibleTo } from '../content/visibility';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
@@ -78,11 +78,10 @@ async function wasDismissed(trx: Db, reporterId: string, target: Target, item: I
 async function peopleAgainst(trx: Db, target: Target): Promise<number> {
   const { count } = await trx
     .selectFrom('reports')
-    .innerJoin('users', 'users.id', 'reports.reporterId')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where(openOn(target))
     .where('counts', '=', 1)
-    .where('users.suspensionId', 'is', null)
+    .where(unsuspended('reporterId'))
     .executeTakeFirstOrThrow();
   return count;
 }

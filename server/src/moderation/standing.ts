@@ -1,8 +1,9 @@
 import type { Target } from '@waterspot/core/content/authored';
-import { CONTENT_TABLES, eraseContent, eraseSpotContent, type Content } from '../content/erase';
+import { CONTENT_TABLES, eraseContent, type Content } from '../content/erase';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
+import { removeSpot } from '../spots/removeSpot';
 import { writeSpots, type SpotWriter } from '../spots/writeSpots';
 
 /** For a member, `hidden` means muted. */
@@ -62,18 +63,17 @@ async function holdReview({ events }: Context, writer: SpotWriter, id: string): 
   return { ...held, set };
 }
 
-async function holdSpot({ trx, update }: SpotWriter, id: string): Promise<HeldTarget> {
+async function holdSpot({ events }: Context, writer: SpotWriter, id: string): Promise<HeldTarget> {
+  const { trx, update } = writer;
   const row = await trx.selectFrom('spots').select(['hidden', 'removed']).where('id', '=', id).executeTakeFirst();
   if (row === undefined) throw notFound('spot');
-  const set = async (standing: Standing): Promise<void> => {
-    await update(id, standing === 'removed' ? { removed: true } : { hidden: standing === 'hidden' });
-    if (standing === 'removed') await eraseSpotContent(trx, id);
-  };
+  const set = (standing: Standing): Promise<void> =>
+    standing === 'removed' ? removeSpot(events, writer, id) : update(id, { hidden: standing === 'hidden' });
   return { trx, standing: standingOf(row), set };
 }
 
 function hold<T>(context: Context, { type, id }: Target, work: (held: HeldTarget) => Promise<T>): Promise<T> {
-  if (type === 'spot') return writeSpots(context, async (writer) => work(await holdSpot(writer, id)));
+  if (type === 'spot') return writeSpots(context, async (writer) => work(await holdSpot(context, writer, id)));
   if (type === 'review') return writeSpots(context, async (writer) => work(await holdReview(context, writer, id)));
   return context.db
     .transaction()

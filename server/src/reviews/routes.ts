@@ -14,7 +14,7 @@ const tags = ['reviews'];
 const params = z.object({ id: idSchema });
 
 export function reviewRoutes(api: Api, context: Context): void {
-  context.events.on('spotRetired', ({ writer, spotId, twin }) => twin && handOverReviews(writer, spotId, twin.id));
+  context.events.on('spotRetired', ({ writer, spotId, twin }) => handOverReviews(writer, spotId, twin.id));
   context.events.on('reviewsModerated', ({ writer, spotId }) => refreshRating(writer, spotId));
 
   api.get(

@@ -2,12 +2,12 @@ import type { Withdrawal } from '@waterspot/core/spots/withdrawal';
 import { spendAllowance } from '../accounts/allowances';
 import { holdAuthor } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions';
-import { eraseSpotContent } from '../content/erase';
 import { spotVisibleTo } from '../content/visibility';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../errors';
 import { attachMedia, releaseMedia } from '../media/attach';
+import { removeSpot } from './removeSpot';
 import { writeSpots, type NewSpot, type SpotWriter } from './writeSpots';
 
 /** Gives the spot's id. */
@@ -57,9 +57,9 @@ async function othersContributed(trx: Db, spotId: string, authorId: string): Pro
 }
 
 /** Takes the spot off the map, or only its file once others have contributed. Twice is no error, so a retry succeeds. */
-export async function withdrawSpot(context: Context, author: Viewer, id: string): Promise<Withdrawal> {
-  const target = { type: 'spot', id } as const;
-  const removed = await writeSpots(context, async ({ trx, update }) => {
+export function withdrawSpot(context: Context, author: Viewer, id: string): Promise<Withdrawal> {
+  return writeSpots(context, async (writer) => {
+    const { trx, update } = writer;
     const spot = await trx
       .selectFrom('spots')
       .select(['createdBy', 'hidden', 'removed'])
@@ -69,12 +69,13 @@ export async function withdrawSpot(context: Context, author: Viewer, id: string)
       if (spot === undefined || !spotVisibleTo(author, spot)) throw notFound('spot');
       throw new Refusal(403, 'forbidden', 'Only its author can withdraw a spot');
     }
-    if (spot.removed) return true;
-    const stays = await othersContributed(trx, id, author.id);
-    await update(id, { mediaIds: [], removed: !stays });
-    await (stays ? releaseMedia(trx, target) : eraseSpotContent(trx, id));
-    return !stays;
+    if (spot.removed) return { removed: true };
+    if (await othersContributed(trx, id, author.id)) {
+      await update(id, { mediaIds: [] });
+      await releaseMedia(trx, { type: 'spot', id });
+      return { removed: false };
+    }
+    await removeSpot(context.events, writer, id);
+    return { removed: true };
   });
-  if (removed) await context.events.tell('standingChanged', { target });
-  return { removed };
 }

@@ -53,6 +53,7 @@ export async function retireSpot(
     ]);
   }
   await writer.update(spot.id, { removed: true, sameAs: twin?.id });
-  if (twin) await writer.update(twin.id, inheritance(spot, twin));
-  await context.events.require('spotRetired', { writer, spotId: spot.id, twin: twin ?? null });
+  if (!twin) return context.events.require('spotRemoved', { writer, spotId: spot.id });
+  await writer.update(twin.id, inheritance(spot, twin));
+  await context.events.require('spotRetired', { writer, spotId: spot.id, twin });
 }

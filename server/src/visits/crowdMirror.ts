@@ -1,6 +1,7 @@
 import { seoulClock } from '@waterspot/core/seoulTime';
 import { HOUR_MS, MINUTE_MS, REPORT_LIFE_MIN, type Crowd } from '@waterspot/core/spots/crowd';
 import { medianOf } from '@waterspot/core/visits/headcount';
+import { unsuspended } from '../content/visibility';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { oncePer } from '../spots/catalogue';
@@ -32,6 +33,7 @@ async function countCrowds(db: Db, minute: number, since?: number): Promise<Crow
     .selectFrom('reservations')
     .select((eb) => ['spotId', eb.fn.sum<number>('partySize').as('total')])
     .where((eb) => eb.and({ date, hour, status: 'active' }))
+    .where(unsuspended('userId'))
     .$if(since !== undefined, (query) => query.where('spotId', 'in', changedSince(db, since!)))
     .groupBy('spotId')
     .execute();

@@ -4,6 +4,7 @@ import type { DaySlots, NewReservation, Reservation } from '@waterspot/core/visi
 import { SLOT_HOURS, SLOT_LIMITS, slotFault } from '@waterspot/core/visits/slots';
 import { spendAllowance } from '../accounts/allowances';
 import { writeOnce, type WriteKey } from '../content/receipts';
+import { unsuspended } from '../content/visibility';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
@@ -118,6 +119,7 @@ export async function daySlots(context: Context, spotId: string, date: string, u
   const thatDay = context.db.selectFrom('reservations').where((eb) => eb.and({ spotId, date, status: 'active' }));
   const sums = await thatDay
     .select((eb) => ['hour', eb.fn.sum<number>('partySize').as('total')])
+    .where(unsuspended('userId'))
     .groupBy('hour')
     .execute();
   const mine = userId && (await thatDay.selectAll().where('userId', '=', userId).executeTakeFirst());

@@ -26,13 +26,13 @@ async function handOverVisits(trx: Db, spotId: string, twinId: string): Promise<
   await trx.updateTable('headcountReports').set({ spotId: twinId }).where('spotId', '=', spotId).execute();
 }
 
-/** Only a valley takes reservations, and a retired spot's visits go to its twin. */
+/** Only a valley on the map takes reservations, and a retired spot's visits go to its twin. */
 export function followSpotChanges({ events, now }: Pick<Context, 'events' | 'now'>): void {
   const cancelAt = async (trx: Db, spotId: string): Promise<void> =>
     events.require('reservationsCancelled', { trx, reservations: await cancelComingAt(trx, spotId, now()) });
   events.on('spotRetyped', ({ writer, spotId, type }) => type !== 'valley' && cancelAt(writer.trx, spotId));
+  events.on('spotRemoved', ({ writer, spotId }) => cancelAt(writer.trx, spotId));
   events.on('spotRetired', async ({ writer: { trx }, spotId, twin }) => {
-    if (twin === null) return;
     await handOverVisits(trx, spotId, twin.id);
     if (twin.type !== 'valley') await cancelAt(trx, twin.id);
   });
