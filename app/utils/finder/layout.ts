@@ -86,9 +86,9 @@ export function mapWindow(
   const betweenButtons = clearing(BUTTON_WIDTH.left, BUTTON_WIDTH.right, 0);
   const others = short ? [clearing(0, 0, 1)] : [clearing(0, 0, BUTTONS_IN_COLUMN), clearing(0, BUTTON_WIDTH.right, 1)];
   const roomy = others.filter((insets) => mapSize.height - insets.top - insets.bottom >= LEAST_ROOM);
-  // A short screen's folded list has a whole row of buttons over it, with no gap between them.
-  const hasGap = !short || bottom > 0 || roomy.length === 0;
-  return { covered: { top, bottom }, clearings: hasGap ? [...roomy, betweenButtons] : roomy };
+  // Over a short screen's open list only SOS and Add stand, and the strip above them is thin.
+  const usesGap = (short && bottom > 0) || roomy.length === 0;
+  return { covered: { top, bottom }, clearings: usesGap ? [...roomy, betweenButtons] : roomy };
 }
 
 /** The height between the chips and the SOS button, which nothing may cover. */
