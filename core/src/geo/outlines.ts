@@ -1,5 +1,5 @@
 import { LONGITUDE_SCALE, METRES_PER_DEGREE, squaredToSegment } from './flat';
-import type { Position } from './position';
+import type { Box, Position } from './position';
 
 /** Named areas. A ring is east and north moves of `step` degrees, the first from 0° 0°, and ends where it began. */
 export interface OutlineTable {
@@ -14,32 +14,75 @@ export interface Outlines {
   nearest(position: Position, reachM: number): string | null;
 }
 
-/** About 450 m. A question looks only at the edges that run through its own east-west band, or those beside it. */
-const BAND_DEGREES = 0.004;
-const NO_EDGES: readonly number[] = [];
+/** A few edges of a ring, from the point `x`, `y`. Their box lets a question pass over them all at once. */
+interface Run extends Box {
+  area: string;
+  ring: readonly number[];
+  from: number;
+  to: number;
+  x: number;
+  y: number;
+}
+
+const EDGES_PER_RUN = 8;
+/** About 2 km. A question looks only at the runs in its own east-west band, or those beside it. */
+const BAND_DEGREES = 0.02;
+const NO_RUNS: readonly Run[] = [];
+
+function runsOf(area: string, ring: readonly number[]): Run[] {
+  const runs: Run[] = [];
+  let x = ring[0]!;
+  let y = ring[1]!;
+  for (let from = 2; from < ring.length; from += 2 * EDGES_PER_RUN) {
+    const to = Math.min(ring.length, from + 2 * EDGES_PER_RUN);
+    const run = { area, ring, from, to, x, y, west: x, east: x, south: y, north: y };
+    for (let i = from; i < to; i += 2) {
+      x += ring[i]!;
+      y += ring[i + 1]!;
+      if (x < run.west) run.west = x;
+      else if (x > run.east) run.east = x;
+      if (y < run.south) run.south = y;
+      else if (y > run.north) run.north = y;
+    }
+    runs.push(run);
+  }
+  return runs;
+}
+
+/** How many of its edges a ray to the east crosses. */
+function crossings(run: Run, x: number, y: number): number {
+  const { ring, to } = run;
+  let count = 0;
+  for (let i = run.from, x1 = run.x, y1 = run.y; i < to; x1 += ring[i]!, y1 += ring[i + 1]!, i += 2) {
+    const dy = ring[i + 1]!;
+    if (y1 > y !== y1 + dy > y && x1 + ((y - y1) / dy) * ring[i]! >= x) count++;
+  }
+  return count;
+}
+
+function squaredToRun(run: Run, x: number, y: number): number {
+  const { ring, to } = run;
+  let least = Infinity;
+  for (let i = run.from, x1 = run.x, y1 = run.y; i < to; i += 2) {
+    const x2 = x1 + ring[i]!;
+    const y2 = y1 + ring[i + 1]!;
+    const squared = squaredToSegment((x1 - x) * LONGITUDE_SCALE, y1 - y, (x2 - x) * LONGITUDE_SCALE, y2 - y);
+    if (squared < least) least = squared;
+    x1 = x2;
+    y1 = y2;
+  }
+  return least;
+}
 
 export function indexOutlines({ step, areas }: OutlineTable): Outlines {
   const bandHeight = BAND_DEGREES / step;
-  // Edge i runs from point i - 1 to point i. A band lists its edges area by area.
-  const xs: number[] = [];
-  const ys: number[] = [];
-  const owners: string[] = [];
-  const bands = new Map<number, number[]>();
-
-  for (const [name, rings] of Object.entries(areas)) {
-    for (const moves of rings) {
-      for (let i = 0, x = 0, y = 0; i < moves.length; i += 2) {
-        const from = (y / bandHeight) | 0;
-        xs.push((x += moves[i]!));
-        ys.push((y += moves[i + 1]!));
-        const edge = owners.push(name) - 1;
-        if (i === 0) continue;
-        const to = (y / bandHeight) | 0;
-        for (let band = from < to ? from : to, last = from < to ? to : from; band <= last; band++) {
-          const edges = bands.get(band);
-          if (edges) edges.push(edge);
-          else bands.set(band, [edge]);
-        }
+  // A band lists its runs area by area.
+  const bands: Run[][] = [];
+  for (const [area, rings] of Object.entries(areas)) {
+    for (const ring of rings) {
+      for (const run of runsOf(area, ring)) {
+        const last = (run.north / bandHeight) | 0;
+        for (let band = (run.south / bandHeight) | 0; band <= last; band++) (bands[band] ??= []).push(run);
       }
     }
   }
@@ -47,19 +90,14 @@ export function indexOutlines({ step, areas }: OutlineTable): Outlines {
   function holding({ lat, lng }: Position): string | null {
     const x = lng / step;
     const y = lat / step;
-    const edges = bands.get((y / bandHeight) | 0) ?? NO_EDGES;
+    const runs = bands[(y / bandHeight) | 0] ?? NO_RUNS;
     // A ray to the east leaves the area that it starts in an odd number of times.
     let odd: string | null = null;
-    for (let i = 0; i < edges.length; i++) {
-      const edge = edges[i]!;
-      const y1 = ys[edge - 1]!;
-      const y2 = ys[edge]!;
-      if (y1 > y === y2 > y) continue;
-      const x1 = xs[edge - 1]!;
-      if (x1 + ((y - y1) / (y2 - y1)) * (xs[edge]! - x1) < x) continue;
-      if (odd === null) odd = owners[edge]!;
-      else if (odd === owners[edge]) odd = null;
-      else break;
+    for (let i = 0; i < runs.length; i++) {
+      const run = runs[i]!;
+      if (odd !== null && odd !== run.area) break;
+      if (run.east < x || run.south > y || run.north < y) continue;
+      if (crossings(run, x, y) % 2 === 1) odd = odd === null ? run.area : null;
     }
     return odd;
   }
@@ -68,20 +106,20 @@ export function indexOutlines({ step, areas }: OutlineTable): Outlines {
     const x = lng / step;
     const y = lat / step;
     const home = (y / bandHeight) | 0;
-    let reach = reachM / METRES_PER_DEGREE / step;
+    let least = (reachM / METRES_PER_DEGREE / step) ** 2;
     let found: string | null = null;
     // Bands are taken in turn, north and south of home, until they lie farther off than the best edge so far.
-    for (let turn = 1; ((turn >> 1) - 1) * bandHeight < reach; turn++) {
-      const edges = bands.get(home + (turn % 2 ? -(turn >> 1) : turn >> 1)) ?? NO_EDGES;
-      for (let i = 0; i < edges.length; i++) {
-        const edge = edges[i]!;
-        const x1 = (xs[edge - 1]! - x) * LONGITUDE_SCALE;
-        const x2 = (xs[edge]! - x) * LONGITUDE_SCALE;
-        if (x1 > reach ? x2 > reach : x1 < -reach && x2 < -reach) continue;
-        const squared = squaredToSegment(x1, ys[edge - 1]! - y, x2, ys[edge]! - y);
-        if (squared >= reach * reach) continue;
-        reach = Math.sqrt(squared);
-        found = owners[edge]!;
+    for (let turn = 1; ((turn >> 1) - 1) * bandHeight < Math.sqrt(least); turn++) {
+      const runs = bands[home + (turn % 2 ? -(turn >> 1) : turn >> 1)] ?? NO_RUNS;
+      for (let i = 0; i < runs.length; i++) {
+        const run = runs[i]!;
+        const dx = (x < run.west ? run.west - x : x > run.east ? x - run.east : 0) * LONGITUDE_SCALE;
+        const dy = y < run.south ? run.south - y : y > run.north ? y - run.north : 0;
+        if (dx * dx + dy * dy >= least) continue;
+        const squared = squaredToRun(run, x, y);
+        if (squared >= least) continue;
+        least = squared;
+        found = run.area;
       }
     }
     return found;

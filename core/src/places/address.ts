@@ -26,17 +26,15 @@ export function readAddress(address: string): City | null {
   return { province: town.province, city: cityOf(town) };
 }
 
-const townshipsByCity = new Map<string, Township[]>();
+const townshipsByCity = new Map<string, readonly Township[]>();
+for (const town of TOWNS) {
+  const key = town.province.code + cityOf(town);
+  townshipsByCity.set(key, townshipsByCity.get(key)?.concat(townshipsOf(town)) ?? townshipsOf(town));
+}
 
 /** Empty for a district that is newer than the town table. */
 export function townshipsIn({ province, city }: City): readonly Township[] {
-  const key = province.code + city;
-  let townships = townshipsByCity.get(key);
-  if (!townships) {
-    townships = TOWNS.filter((town) => town.province === province && cityOf(town) === city).flatMap(townshipsOf);
-    townshipsByCity.set(key, townships);
-  }
-  return townships;
+  return townshipsByCity.get(province.code + city) ?? [];
 }
 
 const TOWNSHIP = /^[가-힣]{1,6}(?:\d?동|[읍면])$/;

@@ -16,7 +16,8 @@ export const TOWNS: readonly Town[] = PROVINCES.flatMap((province) =>
 
 /** `포항시` for `포항시 남구`; any other town's own name. */
 export function cityOf(town: Town): string {
-  return town.name.split(' ')[0]!;
+  const space = town.name.indexOf(' ');
+  return space === -1 ? town.name : town.name.slice(0, space);
 }
 
 /** `경기도 가평군`, by which the other tables know a town. */
