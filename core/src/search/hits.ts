@@ -14,6 +14,13 @@ export interface Order {
   deepestFirst: boolean;
 }
 
+/** An index's spots, by row. */
+export interface RowSpots<T> {
+  spots: readonly T[];
+  /** So many run from south to north, so that those near a place are neighbours. The rest came later. */
+  sorted: number;
+}
+
 interface Measured<T> extends Hit<T> {
   depth: number;
   metres: number;
@@ -64,8 +71,9 @@ export function rowsFromSouthToNorth(spots: readonly Spot[]): Uint32Array {
 }
 
 /** The block of rows that holds a latitude. */
-function blockAt(spots: readonly Spot[], lat: number): number {
-  let [low, high] = [0, spots.length - 1];
+function blockAt(spots: readonly Spot[], blocks: number, lat: number): number {
+  let low = 0;
+  let high = blocks * ROWS_PER_BLOCK - 1;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (spots[middle]!.lat < lat) low = middle + 1;
@@ -87,7 +95,7 @@ function insertInOrder<T extends Spot>(list: Measured<T>[], hit: Measured<T>): v
 
 /** The best of one tier. Once there are enough, most rows are turned away without being measured. */
 function bestOf<T extends Spot>(
-  spots: readonly T[],
+  { spots, sorted }: RowSpots<T>,
   rows: RowSet,
   among: RowSet,
   rank: number,
@@ -118,10 +126,11 @@ function bestOf<T extends Spot>(
     }
   }
 
-  // Rows run from south to north. So go outwards from the origin, until latitude alone puts the rest too far away.
+  const blocks = Math.floor(sorted / ROWS_PER_BLOCK);
+  // These blocks run from south to north. So go outwards from the origin, until latitude alone puts the rest too far away.
   const isTooFar = (degrees: number): boolean => degrees * north - BAND_M > furthest;
-  const middle = byDistance ? blockAt(spots, lat) : 0;
-  for (let up = middle, down = middle - 1, blocks = rows.length; up < blocks || down >= 0; up++, down--) {
+  const middle = byDistance ? blockAt(spots, blocks, lat) : 0;
+  for (let up = middle, down = middle - 1; up < blocks || down >= 0; up++, down--) {
     const above = up < blocks ? rows[up]! & among[up]! : 0;
     if (above !== 0) {
       if (isTooFar(spots[up * ROWS_PER_BLOCK]!.lat - lat)) up = blocks;
@@ -133,12 +142,13 @@ function bestOf<T extends Spot>(
       else offerBlock(down, below);
     }
   }
+  for (let block = blocks; block < rows.length; block++) offerBlock(block, rows[block]! & among[block]!);
   return best;
 }
 
-/** The first `limit` spots among some rows, tier by tier. `spots` is the index's own list. */
+/** The first `limit` spots among some rows, tier by tier. */
 export function bestRows<T extends Spot>(
-  spots: readonly T[],
+  index: RowSpots<T>,
   tiers: readonly (RowSet | undefined)[],
   among: RowSet,
   order: Order,
@@ -149,7 +159,7 @@ export function bestRows<T extends Spot>(
   for (let rank = 0; rank < tiers.length; rank++) {
     const rows = tiers[rank];
     if (rows === undefined) continue;
-    best = best.concat(bestOf(spots, rows, unseen, rank, order, limit - best.length));
+    best = best.concat(bestOf(index, rows, unseen, rank, order, limit - best.length));
     if (best.length === limit) break;
     unseen = without(unseen, rows);
   }

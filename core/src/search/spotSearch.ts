@@ -7,11 +7,11 @@ import { bestRows, type Hit, type Order } from './hits';
 import type { Answer } from './matching/answer';
 import { destinationsOf, NO_DESTINATIONS, type Destinations } from './matching/destinations';
 import { rowsPassing, rowsWith } from './matching/factRows';
+import { followCatalogue } from './matching/following';
 import { interpret } from './matching/interpret';
 import { FIT, type Fits } from './matching/nameRows';
 import { both, countOf, either, listOf, without, type RowSet } from './matching/rowSet';
-import { buildIndex, type SpotIndex } from './matching/spotIndex';
-import { areas, townships, vocabulary } from './reading/lexicon';
+import type { SpotIndex } from './matching/spotIndex';
 import { NO_READING, type Reading } from './reading/reading';
 import { tidyQuery, wordsOf } from './words';
 
@@ -46,7 +46,7 @@ export interface Findings<T> {
 
 export interface SpotSearch<T> {
   find(query: string, options?: FindOptions): Findings<T>;
-  /** Every spot that the query describes, unranked, from south to north. */
+  /** Every spot that the query describes, unranked. */
   matches(query: string): T[];
   /** Does one slice of the indexing that `find` would otherwise do when first needed. True once nothing is left. */
   prepare(): boolean;
@@ -54,8 +54,6 @@ export interface SpotSearch<T> {
 
 const DEFAULT_LIMIT = 20;
 const HIDDEN_SHOWN = 3;
-/** Asked once ahead, since the index remembers the rows of each condition and coast. */
-const COMMON_QUESTIONS = ['얕은 계곡 주차 화장실', '동해안 서해안 남해안 물놀이'];
 
 const union = (tiers: Fits): RowSet => tiers.filter((rows) => rows !== undefined).reduce(either);
 
@@ -87,7 +85,7 @@ function findIn<T extends Spot>(index: SpotIndex<T>, query: string, options: Fin
         rowsWith(index, (spot) => isInBox(box, spot)),
       )
     : filtered;
-  const hits = bestRows(index.spots, tiers, passing, order, limit);
+  const hits = bestRows(index, tiers, passing, order, limit);
   // Every spot is some distance from a point, so only the nearest count as its matches.
   if (point) return { ...found, hits, total: hits.length };
 
@@ -101,7 +99,7 @@ function findIn<T extends Spot>(index: SpotIndex<T>, query: string, options: Fin
     hits,
     total,
     hiddenCount,
-    hidden: bestRows(index.spots, worthNaming, turnedAway, order, HIDDEN_SHOWN),
+    hidden: bestRows(index, worthNaming, turnedAway, order, HIDDEN_SHOWN),
   };
 }
 
@@ -120,39 +118,29 @@ function nothingFound<T>(): Findings<T> {
   };
 }
 
-/** Creating it costs nothing; the spots must not change afterwards. */
-export function createSpotSearch<T extends Spot>(spots: readonly T[]): SpotSearch<T> {
-  const building = buildIndex(spots);
-  let index: SpotIndex<T> | undefined;
-  const lastSteps = [
-    vocabulary,
-    areas,
-    townships,
-    () => COMMON_QUESTIONS.map((query) => interpret(ready(), query, null)),
-  ];
-
-  function prepare(): boolean {
-    if (index === undefined) index = building.next().value;
-    else lastSteps.shift()?.();
-    return lastSteps.length === 0;
-  }
-
-  function ready(): SpotIndex<T> {
-    while (index === undefined) prepare();
-    return index;
-  }
-
-  return {
-    prepare,
+/**
+ * Gives the search of any revision of one catalogue, at no cost until it is used. They share one index, which takes in
+ * the differences between them. No list or spot may be changed in place.
+ */
+export function createSpotSearches<T extends Spot>(): (spots: readonly T[]) => SpotSearch<T> {
+  const { prepare, indexOf } = followCatalogue<T>();
+  return (spots) => ({
+    prepare: () => prepare(spots),
     find(text, options = {}) {
       const query = tidyQuery(text);
-      return query === '' ? nothingFound() : findIn(ready(), query, options);
+      return query === '' ? nothingFound() : findIn(indexOf(spots), query, options);
     },
     matches(text) {
       const query = tidyQuery(text);
       if (query === '') return [];
-      const { described, tiers } = answerTo(ready(), query, readCoordinates(query), null);
-      return tiers.some(Boolean) ? listOf(described ?? union(tiers)).map((row) => index!.spots[row]!) : [];
+      const index = indexOf(spots);
+      const { described, tiers } = answerTo(index, query, readCoordinates(query), null);
+      return tiers.some(Boolean) ? listOf(described ?? union(tiers)).map((row) => index.spots[row]!) : [];
     },
-  };
+  });
+}
+
+/** For a catalogue that never changes. */
+export function createSpotSearch<T extends Spot>(spots: readonly T[]): SpotSearch<T> {
+  return createSpotSearches<T>()(spots);
 }

@@ -1,13 +1,13 @@
 import { replyOf, type SearchReply } from '@waterspot/core/search/reply';
-import { createSpotSearch } from '@waterspot/core/search/spotSearch';
+import { createSpotSearches } from '@waterspot/core/search/spotSearch';
 import { conditionsSchema } from '@waterspot/core/spots/filter';
 import { filterFromQuery, SEARCH_LIMITS, searchQuerySchema } from '@waterspot/core/spots/query';
 import { spotReplySchema } from '@waterspot/core/spots/schemas';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { oncePer, type Snapshot } from './catalogue';
 import { spotPresenter } from './replies';
+import type { StoredSpot } from './storedSpot';
 
 const position = z.object({ lat: z.number(), lng: z.number() });
 const conditions = z.object(
@@ -36,9 +36,8 @@ export const searchReplySchema = z.object({
   guessed: z.array(z.object({ typed: z.string(), meant: z.string() })).describe('Words that were taken for slips'),
 }) satisfies z.ZodType<SearchReply>;
 
-const searchOf = oncePer(({ listed }: Snapshot) => createSpotSearch(listed));
-
 export function searchRoute(api: Api, context: Context): void {
+  const searchOf = createSpotSearches<StoredSpot>();
   api.get(
     '/spots/search',
     {
@@ -50,7 +49,8 @@ export function searchRoute(api: Api, context: Context): void {
       },
     },
     async ({ query }): Promise<SearchReply> => {
-      const found = searchOf(await context.catalogue.read()).find(query.q, {
+      const { listed } = await context.catalogue.read();
+      const found = searchOf(listed).find(query.q, {
         filter: filterFromQuery(query),
         box: query.bbox,
         limit: query.limit ?? SEARCH_LIMITS.defaultResults,

@@ -1,4 +1,4 @@
-import { FIRST_SYLLABLE, PER_INITIAL, PER_VOWEL } from '../hangul';
+import { FIRST_SYLLABLE, PER_VOWEL } from '../hangul';
 
 // The Revised Romanization, as on road signs. es-hangul's `romanize` follows speech instead (함양 becomes Hamnyang and
 // 묵호 Muko, for Hamyang and Mukho), and is too slow to run over a catalogue.
@@ -25,10 +25,16 @@ const CHANGES: Readonly<Record<string, string>> = {
   ngr: 'ngn',
 };
 
-/** What is written between two vowels, by the first syllable's final and the second one's initial. */
-const MEETINGS = CODAS.map((coda, final) =>
-  ONSETS.map((onset) => (onset === '' ? CODAS_BEFORE_VOWEL[final]! : (CHANGES[coda + onset] ?? coda + onset))),
-);
+/** What is written from one syllable's final up to the next one's. `open` numbers that syllable without its final. */
+function soundAfter(final: number, open: number): string {
+  const onset = ONSETS[Math.floor(open / VOWELS.length)]!;
+  const coda = CODAS[final]!;
+  const meeting = onset === '' ? CODAS_BEFORE_VOWEL[final]! : (CHANGES[coda + onset] ?? coda + onset);
+  return meeting + VOWELS[open % VOWELS.length];
+}
+
+/** Its answers so far, since joining strings is most of the cost of romanising a catalogue. */
+const soundsAfter = CODAS.map((): string[] => []);
 
 /** Whole syllables in small Latin letters: `광안리` is `gwangalli`. */
 export function soundOf(syllables: string): string {
@@ -36,10 +42,12 @@ export function soundOf(syllables: string): string {
   let final = 0;
   for (let i = 0, length = syllables.length; i < length; i++) {
     const offset = syllables.charCodeAt(i) - FIRST_SYLLABLE;
-    spelt += MEETINGS[final]![(offset / PER_INITIAL) | 0]! + VOWELS[((offset % PER_INITIAL) / PER_VOWEL) | 0];
-    final = offset % PER_VOWEL;
+    const open = (offset / PER_VOWEL) | 0;
+    const sound = (soundsAfter[final]![open] ??= soundAfter(final, open));
+    spelt = i === 0 ? sound : spelt + sound;
+    final = offset - open * PER_VOWEL;
   }
-  return spelt + CODAS[final];
+  return final === 0 ? spelt : spelt + CODAS[final];
 }
 
 export function capitalised(word: string): string {

@@ -1,7 +1,7 @@
 import { readAddress, townshipsIn, type City } from '../../places/address';
 import { cityOf, townAt } from '../../places/towns';
 import type { Spot } from '../../spots/spot';
-import type { Groups } from './groups';
+import { removeFromGroups, type Groups } from './groups';
 
 export interface Addresses {
   /** Spots without a usable address are under the city that their position is in. */
@@ -12,9 +12,15 @@ export interface Addresses {
   hasLatin: boolean;
 }
 
-/** Gives the addresses, and the function that adds a row's. */
-export function collectAddresses(size: number): { addresses: Addresses; add(row: number, spot: Spot): void } {
-  const addresses: Addresses = { cities: new Map(), streets: new Array<string>(size).fill(''), hasLatin: false };
+export interface AddressCollector {
+  addresses: Addresses;
+  add(row: number, spot: Spot): void;
+  remove(row: number): void;
+}
+
+/** The first `count` rows may be added in any order. */
+export function collectAddresses(count: number): AddressCollector {
+  const addresses: Addresses = { cities: new Map(), streets: new Array<string>(count), hasLatin: false };
   const rowsByKey = new Map<string, number[]>();
   /** By the first two words of an address. Null where they name no city. */
   const openings = new Map<string, { rows: number[]; streetStart: number } | null>();
@@ -53,5 +59,10 @@ export function collectAddresses(size: number): { addresses: Addresses; add(row:
     addresses.hasLatin ||= /[a-z]/i.test(address);
   }
 
-  return { addresses, add };
+  function remove(row: number): void {
+    removeFromGroups(addresses.cities, row);
+    addresses.streets[row] = '';
+  }
+
+  return { addresses, add, remove };
 }

@@ -38,10 +38,10 @@ export function rowsMeeting(index: SpotIndex, conditions: Partial<Conditions>): 
   return sets.length === 0 ? index.all : sets.reduce(both);
 }
 
-export function rowsWith<T extends Spot>({ spots }: SpotIndex<T>, test: (spot: T) => boolean): RowSet {
-  const rows = noRows(spots.length);
+export function rowsWith<T extends Spot>({ spots, size, all }: SpotIndex<T>, test: (spot: T) => boolean): RowSet {
+  const rows = noRows(size);
   for (let row = 0; row < spots.length; row++) if (test(spots[row]!)) add(rows, row);
-  return rows;
+  return both(rows, all);
 }
 
 const rowsByIds = new WeakMap<ReadonlySet<string>, { index: SpotIndex; rows: RowSet }>();

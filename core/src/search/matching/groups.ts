@@ -9,6 +9,13 @@ export function addToGroup<Value>(groups: Groups<Value>, value: Value, row: numb
   else rows.push(row);
 }
 
+export function removeFromGroups(groups: Groups<unknown>, row: number): void {
+  groups.forEach((rows) => {
+    const at = rows.indexOf(row);
+    if (at !== -1) rows.splice(at, 1);
+  });
+}
+
 export function rowsWhere<Value>(
   groups: Groups<Value>,
   size: number,
@@ -16,7 +23,7 @@ export function rowsWhere<Value>(
 ): RowSet {
   const rows = noRows(size);
   groups.forEach((list, value) => {
-    if (test(value, list[0]!)) addAll(rows, list);
+    if (list.length > 0 && test(value, list[0]!)) addAll(rows, list);
   });
   return rows;
 }

@@ -2,7 +2,7 @@ import { firstSegmentEnd, segmentsOf, type Segment } from '../english/segments';
 import { soundOf } from '../english/sounds';
 import { VOCABULARY } from '../reading/vocabulary';
 import { wordsOf } from '../words';
-import { addWord, emptyWordList, type WordList } from './wordList';
+import { addWord, emptyWordList, removeLine, type WordList } from './wordList';
 
 /** Every spot's name in one script, by row and without its spaces, so that spacing never matters. */
 export interface Names {
@@ -58,11 +58,11 @@ function spell(segments: readonly Segment[], followsWord: boolean): Record<Scrip
   return { korean, roman };
 }
 
-function addName(names: Names, row: number, opening: string, rest: Spelling): void {
+function addName(names: Names, row: number, text: string, opening: string, rest: Spelling): void {
   const { length } = opening;
   const { words } = names;
   const { laterWords } = rest;
-  const text = (words.lines[row] = opening + rest.text);
+  words.lines[row] = text;
   addWord(words, row, text, 0);
   for (let i = 0; i < laterWords.length; i++) addWord(words, row, text, length + laterWords[i]!);
   names.ownParts[row] = rest.ownPart === '' ? opening : opening + rest.ownPart;
@@ -70,11 +70,16 @@ function addName(names: Names, row: number, opening: string, rest: Spelling): vo
   if (rest.mainEnd !== -1) names.mainEnds[row] = length + rest.mainEnd;
 }
 
-/** Gives the names in both scripts, and the function that adds a row's. */
-export function collectNames(size: number): Record<Script, Names> & { add(row: number, name: string): void } {
+export interface NameCollector extends Record<Script, Names> {
+  add(row: number, name: string): void;
+  remove(row: number): void;
+}
+
+/** There is room for `size` rows, and the first `count` may be added in any order. */
+export function collectNames(count: number, size: number): NameCollector {
   const [korean, roman] = [0, 1].map((): Names => ({
-    words: emptyWordList(new Array<string>(size).fill('')),
-    ownParts: new Array<string>(size).fill(''),
+    words: emptyWordList(new Array<string>(count)),
+    ownParts: new Array<string>(count),
     stemEnds: new Uint16Array(size),
     mainEnds: new Uint16Array(size),
   })) as [Names, Names];
@@ -87,9 +92,17 @@ export function collectNames(size: number): Record<Script, Names> & { add(row: n
     const ending = name.slice(cut);
     let rest = cut === 0 ? spell(segmentsOf(name), false) : endings.get(ending);
     if (rest === undefined) endings.set(ending, (rest = spell(segmentsOf(ending), true)));
-    addName(korean, row, opening, rest.korean);
-    addName(roman, row, soundOf(opening), rest.roman);
+    const sound = soundOf(opening);
+    addName(korean, row, ending === rest.korean.text ? name : opening + rest.korean.text, opening, rest.korean);
+    addName(roman, row, sound + rest.roman.text, sound, rest.roman);
   }
 
-  return { korean, roman, add };
+  function remove(row: number): void {
+    for (const { words, ownParts } of [korean, roman]) {
+      removeLine(words, row);
+      ownParts[row] = '';
+    }
+  }
+
+  return { korean, roman, add, remove };
 }

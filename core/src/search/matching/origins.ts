@@ -23,7 +23,7 @@ export function townshipsNamed(piece: Piece, areas: readonly Place[]): Place[] {
 /** The spot that fits best, as a place to measure from. */
 function bestSpot(index: SpotIndex, fits: Fits, areas: readonly Place[], user: Position | null): Place[] {
   const among = areas.length > 0 ? rowsInPlaces(index, areas) : index.all;
-  const [best] = bestRows(index.spots, fits, among, { from: user, deepestFirst: false }, 1);
+  const [best] = bestRows(index, fits, among, { from: user, deepestFirst: false }, 1);
   if (best === undefined) return [];
   const { name, lat, lng } = best.spot;
   return [{ kind: 'spot', name, lat, lng, towns: [], provinces: [] }];

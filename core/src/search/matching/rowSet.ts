@@ -1,6 +1,6 @@
 /**
  * A set of spots, as one bit for each row of the index. Without a JIT, a loop over 10,000 spots is most of a
- * keystroke's time, and these handle 32 at a step. Only `add` changes a set.
+ * keystroke's time, and these handle 32 at a step. Only `add`, `addAll` and `remove` change a set.
  */
 export type RowSet = Int32Array;
 
@@ -10,14 +10,19 @@ export function noRows(size: number): RowSet {
   return new Int32Array(Math.ceil(size / ROWS_PER_BLOCK));
 }
 
-export function allRows(size: number): RowSet {
-  const rows = noRows(size).fill(-1);
-  if (size % ROWS_PER_BLOCK !== 0) rows[rows.length - 1] = ~(-1 << (size % ROWS_PER_BLOCK));
+/** The first `count` rows. */
+export function firstRows(count: number, size: number): RowSet {
+  const rows = noRows(size).fill(-1, 0, count >> 5);
+  if (count % ROWS_PER_BLOCK !== 0) rows[count >> 5] = ~(-1 << (count % ROWS_PER_BLOCK));
   return rows;
 }
 
 export function add(rows: RowSet, row: number): void {
   rows[row >> 5]! |= 1 << (row & 31);
+}
+
+export function remove(rows: RowSet, row: number): void {
+  rows[row >> 5]! &= ~(1 << (row & 31));
 }
 
 export function addAll(rows: RowSet, list: readonly number[]): void {

@@ -33,6 +33,16 @@ export function addWord({ shelves }: WordList, line: number, text: string, at: n
   if (first >= 0) shelves[shelfOf(first)]!.push(first, text.charCodeAt(at + 1) || 0, line, at);
 }
 
+/** Takes a line's words off their shelves. */
+export function removeLine({ lines, shelves }: WordList, line: number): void {
+  for (const shelf of new Set(lines[line]!.split('').map((letter) => shelfOf(letter.charCodeAt(0))))) {
+    const words = shelves[shelf]!;
+    for (let i = words.length - NUMBERS_PER_WORD; i >= 0; i -= NUMBERS_PER_WORD) {
+      if (words[i + 2] === line) words.splice(i, NUMBERS_PER_WORD);
+    }
+  }
+}
+
 /** Adds a line that is one word. */
 export function addLine(list: WordList, text: string): void {
   addWord(list, list.lines.push(text) - 1, text, 0);
