@@ -1,6 +1,6 @@
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openDatabase } from '../db/open';
+import { openUnmigrated } from '../db/open';
 import { sqliteFileIn } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { OperatorError } from '../errors';
@@ -36,7 +36,7 @@ export async function backUp(
   }
   const copy = { DATA_DIR: folder };
   const unfinished = join(folder, 'unfinished.db');
-  const db = await openDatabase(settings);
+  const db = await openUnmigrated(settings);
   try {
     if (await isBlank(db))
       throw new OperatorError('The database has never been used. Check DATA_DIR and DATABASE_URL.');

@@ -57,7 +57,8 @@ const LEFT_BEHIND: readonly string[] = ['openRooms', 'headcountWaits', 'allowanc
 
 /** For a SQLite copy that was made of the whole file. */
 export async function emptyLeftBehind(copy: Db): Promise<void> {
-  for (const table of LEFT_BEHIND) await (copy as unknown as AnyDb).deleteFrom(table).execute();
+  const tables = (await sqliteTables(copy)).filter((name) => LEFT_BEHIND.includes(name));
+  for (const table of tables) await (copy as unknown as AnyDb).deleteFrom(table).execute();
 }
 
 /** Replaces the rows of these tables in a migrated database, a batch at a time. Gives how many it wrote. */

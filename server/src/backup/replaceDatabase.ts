@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openDatabase } from '../db/open';
+import { openDatabase, openUnmigrated } from '../db/open';
 import { hasOtherConnections } from '../db/postgres';
 import { isInUse, sqliteFileIn } from '../db/sqlite';
 import { OperatorError } from '../errors';
@@ -41,7 +41,7 @@ export async function refuseIfServed({ DATABASE_URL, DATA_DIR }: Settings): Prom
 /** Copies the present database to `kept`, and gives its kind. Null when there is none. */
 async function keepPresent(settings: Settings, kept: string): Promise<{ kind?: string } | null> {
   if (settings.DATABASE_URL) {
-    const db = await openDatabase(settings);
+    const db = await openUnmigrated(settings);
     try {
       return (await isBlank(db)) ? null : { kind: await snapshot(db, kept, (copy) => readMark(copy, 'kind')) };
     } finally {

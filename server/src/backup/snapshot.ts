@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { connect } from '../db/open';
+import { appliedMigrations } from '../db/migrate';
+import { connect, connectAt } from '../db/open';
 import { sqliteDialect } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { syncFile } from '../files';
@@ -14,6 +15,7 @@ export async function withSqlite<T>(file: string, work: (db: Db) => Promise<T>):
 
 /** Whether no server has run on the database, and nothing was imported. */
 export async function isBlank(db: Db): Promise<boolean> {
+  if ((await appliedMigrations(db)).length === 0) return true;
   for (const table of ['marks', 'spots', 'users'] as const) {
     if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) return false;
   }
@@ -26,10 +28,15 @@ export async function detach(copy: Db): Promise<void> {
   await copy.updateTable('catalogueHead').set({ epoch: AWAITING_EPOCH }).execute();
 }
 
-/** Writes one moment of the database to a new SQLite file, without holding up its writers. `read` gets that moment. */
+/**
+ * Writes one moment of the database to a new SQLite file of the same release, without holding up its writers. `read`
+ * gets that moment.
+ */
 export async function snapshot<T>(source: Db, file: string, read: (copy: Db) => Promise<T>): Promise<T> {
   if (!isPostgres(source)) await sql`vacuum into ${file}`.execute(source);
-  const result = await withSqlite(file, async (copy) => {
+  const copy = await connectAt(sqliteDialect(file), await appliedMigrations(source));
+  let result: T;
+  try {
     if (isPostgres(source)) {
       const tables = await sqliteTables(copy);
       await source
@@ -38,8 +45,10 @@ export async function snapshot<T>(source: Db, file: string, read: (copy: Db) => 
         .execute((from) => copy.transaction().execute((to) => copyTables(tables, postgresRows(from), to)));
     }
     await detach(copy);
-    return read(copy);
-  });
+    result = await read(copy);
+  } finally {
+    await copy.destroy();
+  }
   await syncFile(file);
   return result;
 }

@@ -10,20 +10,30 @@ import { postgresDialect } from './postgres';
 import { sqliteDialect, sqliteFileIn } from './sqlite';
 import type { Db, Tables } from './tables';
 
-/** Brings the database up to date. With `kind`, it also marks it as that kind; a refused database stays as it was. */
-export async function connect(dialect: Dialect, kind?: DatabaseKind): Promise<Db> {
+/** A database that `prepare` refuses stays as it was. */
+async function prepared(dialect: Dialect, prepare: (trx: Db) => Promise<void>): Promise<Db> {
   const db = new Kysely<Tables>({ dialect });
   try {
-    await db.transaction().execute(async (trx) => {
-      await migrate(trx);
-      if (kind) await claimAs(trx, kind);
-      await beginEpochIfRestored(trx);
-    });
+    await db.transaction().execute(prepare);
     return db;
   } catch (error) {
     await db.destroy();
     throw error;
   }
+}
+
+/** Brings the database up to date. With `kind`, it also marks it as that kind. */
+export function connect(dialect: Dialect, kind?: DatabaseKind): Promise<Db> {
+  return prepared(dialect, async (trx) => {
+    await migrate(trx);
+    if (kind) await claimAs(trx, kind);
+    await beginEpochIfRestored(trx);
+  });
+}
+
+/** Applies no migration but these, so the database may lack the tables and columns of later releases. */
+export function connectAt(dialect: Dialect, migrations: readonly string[]): Promise<Db> {
+  return prepared(dialect, (trx) => migrate(trx, migrations));
 }
 
 export function describeDatabase({ DATABASE_URL, DATA_DIR }: Settings): string {
@@ -59,5 +69,12 @@ async function dialectFor(settings: Settings): Promise<Dialect> {
 export function openDatabase(settings: Settings, kind?: DatabaseKind): Promise<Db> {
   return dialectFor(settings)
     .then((dialect) => connect(dialect, kind))
+    .catch(blameSettings(settings));
+}
+
+/** For copying. An older release may still be serving the database, or be wanted back. */
+export function openUnmigrated(settings: Settings): Promise<Db> {
+  return dialectFor(settings)
+    .then((dialect) => connectAt(dialect, []))
     .catch(blameSettings(settings));
 }

@@ -5,6 +5,7 @@ import Database from 'better-sqlite3';
 import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 import { installation } from '../support/cli';
+import { installFirstRelease } from '../support/firstRelease';
 import { fill } from '../support/filledSite';
 import { uploadPhoto } from '../support/media';
 import { clientOf } from '../support/members';
@@ -13,6 +14,24 @@ import { signUp } from '../support/signUp';
 
 const SQLITE = { DATABASE_URL: '' };
 const ENV = { RATE_LIMIT_FACTOR: '1000' };
+
+test('a backup leaves a database of an older release, and its copy, as that release can open them', async () => {
+  const site = await installation();
+  const db = await installFirstRelease(site.env);
+  const applied = () => db.selectFrom('migrations').select('name').orderBy('name').execute();
+  const before = await applied();
+  const folder = join(await scratchFolder(), 'backup');
+  expect(await site.run(['backup', folder])).toMatchObject({ code: 0, stderr: '' });
+  expect(await applied()).toEqual(before);
+  await db.destroy();
+
+  const saved = new Database(join(folder, 'water-spot-map.db'));
+  expect(saved.prepare('select name from migrations order by name').all()).toEqual(before);
+  expect(saved.prepare('select * from headcountWaits').all()).toEqual([]);
+  saved.close();
+  expect(await site.run(['restore', folder])).toMatchObject({ code: 0, stderr: '' });
+  expect((await (await site.start(['try'])).get('/posts')).items).not.toEqual([]);
+});
 
 test('a backup of a server that is being written to restores whole, media included', async () => {
   const site = await installation();
