@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { describe, expect, test } from 'vitest';
 import { photoBytes } from '../server/test/support/media';
 import { addMember } from '../server/test/support/members';
-import { cards, labelsOf, markers, settled, spotsOnMap, syncUntil, toggleFilters } from './support/map';
+import { cards, markers, settled, spotsOnMap, syncUntil, toggleFilters } from './support/map';
 import { openPhoneAs } from './support/members';
 import { accessFaults, button, chip, openPhone, screenshot, sees, serverForTest, tab } from './support/phone';
 import type { PhoneOptions } from './support/phone';
