@@ -7,7 +7,8 @@ import { shownName } from '@/utils/words/spotWords';
 /** `애월읍` or `Aewol-eup`. */
 export function placeName(place: Place, language: Language): string {
   const [town] = place.towns;
-  if (town === undefined || language === 'ko') return shownName(place, language);
+  if (language === 'ko') return place.name;
+  if (town === undefined) return place.english ?? shownName(place, language);
   if (place.kind === 'township') return townshipLabel({ ...place, town }, language);
   return place.english ?? townLabel({ ...town, name: place.name }, language);
 }

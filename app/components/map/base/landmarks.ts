@@ -1,3 +1,4 @@
+import { PEAKS } from '@waterspot/core/places/landmarks';
 import type { PlaceName } from './placeNames';
 
 type Landmark = Omit<PlaceName, 'text' | 'untilZoom'> & { ko: string; en: string; untilZoom?: number };
@@ -23,9 +24,9 @@ const river = (ko: string, en: string, lat: number, lng: number): Landmark => ({
   untilZoom: 13.5,
 });
 
-const peak = (ko: string, en: string, lat: number, lng: number): Landmark => ({
-  ko: `▲ ${ko}`,
-  en: `▲ ${en}`,
+const peak = ({ name, english, lat, lng }: (typeof PEAKS)[number]): Landmark => ({
+  ko: `▲ ${name}`,
+  en: `▲ ${english}`,
   lat,
   lng,
   kind: 'township',
@@ -40,15 +41,7 @@ export const LANDMARKS: readonly Landmark[] = [
   sea('동해', 'East Sea', 36.6, 130.6),
   sea('서해', 'West Sea', 35.9, 125.2),
   sea('남해', 'South Sea', 33.9, 127.9),
-  peak('한라산', 'Hallasan', 33.362, 126.529),
-  peak('지리산', 'Jirisan', 35.337, 127.731),
-  peak('설악산', 'Seoraksan', 38.119, 128.465),
-  peak('덕유산', 'Deogyusan', 35.86, 127.746),
-  peak('태백산', 'Taebaeksan', 37.096, 128.916),
-  peak('오대산', 'Odaesan', 37.794, 128.543),
-  peak('소백산', 'Sobaeksan', 36.957, 128.485),
-  peak('속리산', 'Songnisan', 36.533, 127.9),
-  peak('북한산', 'Bukhansan', 37.659, 126.978),
+  ...PEAKS.map(peak),
   river('한강', 'Han River', 37.507, 126.965),
   river('북한강', 'Bukhan River', 37.652, 127.378),
   river('북한강', 'Bukhan River', 37.991, 127.662),

@@ -17,6 +17,7 @@ export function likeliestFirst(places: readonly Place[], user: Position | null):
 
 /** The townships that a word names, of those in the areas named beside it. */
 export function townshipsNamed(piece: Piece, areas: readonly Place[]): Place[] {
+  if (piece.meaning?.kind !== 'township') return [];
   return placesOf(piece).filter((township) => areas.length === 0 || areas.some((area) => liesIn(township, area)));
 }
 
@@ -31,13 +32,14 @@ function bestSpot(index: SpotIndex, fits: Fits, areas: readonly Place[], user: P
 
 const SAME_PLACE_M = 10_000;
 
-/** Of places that share a name, one with a spot of that name comes first: by 송정 people mean the one with the beach. */
+/** Of places that share a name, one with a spot of that name comes first: by 송정 people mean the one with the beach. A city yields to none. */
 export function besideSpotFirst(places: Place[], spot: Position | undefined): Place[] {
+  if (places[0]?.kind === 'city') return places;
   const nearest = spot && nearestTo(spot, places);
   return nearest && nearest.metres < SAME_PLACE_M ? [...new Set([nearest.place, ...places])] : places;
 }
 
-/** The townships that a word names or, failing those, its spot. Likeliest first. */
+/** The landmark or townships that a word names or, failing those, its spot. Likeliest first. */
 export function placesOfWord(
   lookUp: LookUp,
   piece: Piece,
@@ -45,6 +47,7 @@ export function placesOfWord(
   worstFit: number,
   user: Position | null,
 ): Place[] {
+  if (piece.meaning?.kind === 'landmark') return piece.meaning.places;
   if (lettersIn([piece]).length < 2) return [];
   const townships = likeliestFirst(townshipsNamed(piece, areas), user);
   if (townships.length === 1) return townships;

@@ -1,8 +1,9 @@
+import { AIRPORTS, PEAKS } from '../../places/landmarks';
 import { TOWNSHIPS, type Township } from '../../places/townships';
 import { soundOf } from '../english/sounds';
 import { lettersOf } from '../matching/letters';
 import { addLine, emptyWordList, scanWordStarts, type WordList } from '../matching/wordList';
-import { isDistrict, nameAreas, placeOfTownship, stemOf, type Place } from './places';
+import { isDistrict, nameAreas, placeOfLandmark, placeOfTownship, SPLIT_TOWNS, stemOf, type Place } from './places';
 import { VOCABULARY, type Meaning } from './vocabulary';
 
 /** Words that can be looked up whole, for their meaning, or by their beginning. */
@@ -20,6 +21,15 @@ function lexiconOf(meanings: ReadonlyMap<string, Meaning>): Lexicon {
 const TOWNS_THAT_ARE_SEAS = { 동해: 'east', donghae: 'east', 남해: 'south', namhae: 'south' } as const;
 const ALL_SYLLABLES = /^[가-힣]+$/;
 
+function landmarkMeanings(): [string, Meaning][] {
+  return [...PEAKS, ...AIRPORTS].flatMap((landmark) => {
+    const meaning: Meaning = { kind: 'landmark', places: [placeOfLandmark(landmark)] };
+    const names = [landmark.name, landmark.english.toLowerCase().replace(' ', '')];
+    const inFull = names.map((name) => name.replace('공항', '국제공항').replace('airport', 'internationalairport'));
+    return [...names, ...inFull].map((name): [string, Meaning] => [name, meaning]);
+  });
+}
+
 function areaLexicon(): Lexicon {
   const meanings = new Map<string, Extract<Meaning, { kind: 'area' }>>();
   const nameAs = (place: Place, word: string): void => {
@@ -34,8 +44,23 @@ function areaLexicon(): Lexicon {
     }),
   );
   for (const [word, coast] of Object.entries(TOWNS_THAT_ARE_SEAS)) meanings.get(word)!.coast = coast;
-  return lexiconOf(meanings);
+  return lexiconOf(new Map([...meanings, ...landmarkMeanings()]));
 }
+
+/** Townships that people call islands. */
+const ISLANDS = new Set([
+  '안면도',
+  '대부도',
+  '영종도',
+  '영흥도',
+  '백령도',
+  '덕적도',
+  '돌산도',
+  '청산도',
+  '보길도',
+  '욕지도',
+  '여의도',
+]);
 
 /** There are thousands, so each is listed by its stem and its sound alone, and becomes a place only when named. */
 function townshipLexicon(): Lexicon {
@@ -56,6 +81,7 @@ function townshipLexicon(): Lexicon {
 
   function named(word: string): Township[] | undefined {
     if (word < '가') return stemsBySound.get(word)?.flatMap((stem) => byStem.get(stem)!);
+    if (ISLANDS.has(word)) return byStem.get(stemOf(word));
     const mayBeWhole = word.length > 2 && '읍면동'.includes(word[word.length - 1]!);
     return byStem.get(word) ?? (mayBeWhole ? byStem.get(stemOf(word))?.filter(({ name }) => name === word) : undefined);
   }
@@ -77,11 +103,13 @@ const isRural = ({ name }: Place): boolean => !name.endsWith('동');
 /** 수영 is swimming before it is a district, and 가평 a county before it is a township. */
 export function meaningOf(word: string): Meaning | undefined {
   const meaning = VOCABULARY.get(word) ?? areas().meaningOf(word);
-  if (meaning?.kind !== 'area' || !meaning.places.some(isDistrict)) return meaning ?? townships().meaningOf(word);
+  const isSplit = SPLIT_TOWNS.includes(word);
+  if (meaning?.kind !== 'area' || !(isSplit || meaning.places.some(isDistrict)))
+    return meaning ?? townships().meaningOf(word);
   // A district has no such claim: 성산 is as likely the township on Jeju as the district of 창원.
   const township = ALL_SYLLABLES.test(word) ? townships().meaningOf(word) : undefined;
-  const rural = township?.kind === 'township' ? township.places.filter(isRural) : [];
-  return rural.length > 0 ? { kind: 'township', places: [...meaning.places, ...rural] } : meaning;
+  const rivals = township?.kind === 'township' ? township.places.filter((place) => isSplit || isRural(place)) : [];
+  return rivals.length > 0 ? { kind: 'township', places: [...meaning.places, ...rivals] } : meaning;
 }
 
 export function hasNamesakes({ kind, name }: Place): boolean {

@@ -22,7 +22,7 @@ export const textOf = (pieces: readonly Piece[]): string =>
 
 /** A township's name is as often part of a spot's. */
 export const mayBeName = ({ meaning }: Piece): boolean =>
-  meaning === null || meaning.kind === 'township' || meaning.kind === 'name';
+  meaning === null || meaning.kind === 'township' || meaning.kind === 'landmark' || meaning.kind === 'name';
 
 // Of all the ways to cut a text, the cheapest wins.
 const COST = { known: 1, township: 1.4, acrossSpace: 0.1, unknown: 1.5, unknownSyllable: 0.7, unknownLetter: 0.3 };

@@ -1,11 +1,12 @@
 import type { Position } from '../../geo/position';
+import type { Landmark } from '../../places/landmarks';
 import { PROVINCES, provinceNamed, type Province } from '../../places/provinces';
 import { cityOf, TOWNS, type Town } from '../../places/towns';
 import type { Township } from '../../places/townships';
 import { soundOf } from '../english/sounds';
 
 /** Widest first. A city is one that has districts, and a town is a city without them, a county or a district. */
-export const PLACE_KINDS = ['region', 'city', 'town', 'township', 'spot'] as const;
+export const PLACE_KINDS = ['region', 'city', 'town', 'township', 'landmark', 'spot'] as const;
 
 /** Somewhere that a query can name. */
 export interface Place extends Position {
@@ -27,6 +28,9 @@ export function stemOf(name: string): string {
 }
 
 export const isDistrict = ({ name }: Town | Place): boolean => name.endsWith('구');
+
+/** Cities of old that are now two districts each, such as 일산동구 and 일산서구, and that people still call by one name. */
+export const SPLIT_TOWNS = ['일산', '마산'];
 
 /** A city's middle is among its districts, however far its counties and islands reach. */
 function gathered(kind: Place['kind'], name: string, towns: readonly Town[], more: Partial<Place> = {}): Place {
@@ -87,6 +91,10 @@ export function nameAreas(named: Named): void {
     const districts = TOWNS.filter((town) => town.name.startsWith(`${city} `));
     named(gathered('city', city, districts), [city, stemOf(city)]);
   }
+  for (const name of SPLIT_TOWNS) {
+    const halves = TOWNS.filter((town) => town.name.includes(` ${name}`));
+    named(gathered('city', name, halves), [name]);
+  }
   for (const town of TOWNS) {
     if (town.province.short === '세종') continue;
     const own = town.name.slice(town.name.indexOf(' ') + 1);
@@ -94,6 +102,10 @@ export function nameAreas(named: Named): void {
     const { name, lat, lng } = town;
     named({ kind: 'town', name, lat, lng, towns: [town], provinces: NO_PROVINCES }, [own, stemOf(own)].concat(island));
   }
+}
+
+export function placeOfLandmark(landmark: Landmark): Place {
+  return { ...landmark, kind: 'landmark', towns: [], provinces: NO_PROVINCES };
 }
 
 const townshipPlaces = new Map<Township, Place>();

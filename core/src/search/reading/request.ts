@@ -54,7 +54,10 @@ function firstPlace(side: readonly Piece[]): Piece[] {
 function readNearness(pieces: readonly Piece[]): Request['near'] {
   const said = pieces.filter((piece) => kindOf(piece) === 'near' || kindOf(piece) === 'me');
   const word = said.find((piece) => kindOf(piece) === 'near');
-  if (word === undefined) return null;
+  if (word === undefined) {
+    const landmark = pieces.find((piece) => kindOf(piece) === 'landmark');
+    return landmark ? { said: [], place: [landmark] } : null;
+  }
   const [usual, other] = sidesOf(pieces, word);
   const nextTo = usual.find((piece) => kindOf(piece) !== 'particle');
   if (kindOf(nextTo) === 'me') return { said: [word, nextTo!], place: [] };

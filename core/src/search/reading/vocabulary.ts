@@ -9,6 +9,8 @@ export type Meaning =
   /** A county or anything wider, a coast, or both, as 동해 is. Several places are namesakes. */
   | { kind: 'area'; places: Place[]; coast?: Coast }
   | { kind: 'township'; places: Place[] }
+  /** Has no bounds to keep within, so it is always measured from. */
+  | { kind: 'landmark'; places: [Place] }
   /** `limit` marks a distance or a time of travel, which orders the results and does not cut them off. */
   | { kind: 'near'; limit?: true }
   | { kind: 'me' }
@@ -36,7 +38,7 @@ const WORDS: [Meaning, ...lines: string[]][] = [
   ],
   [
     asks({ types: ['sea'] }),
-    '해수욕장 해변 비치 바다 바닷가 해안 해안가 해변가 해수욕',
+    '해수욕장 해변 비치 바다 바닷가 해안 해안가 해변가 해수욕 해양 해양실습',
     'beach beaches sea seaside ocean coast coastal shore seashore haebyeon haesuyokjang',
   ],
   [
@@ -64,7 +66,7 @@ const WORDS: [Meaning, ...lines: string[]][] = [
   ],
   [
     { kind: 'near' },
-    '근처 근교 근방 주변 주위 인근 부근 가까운 가까이 가까운데 근접 멀지않은 안먼 옆 쪽 출발 당일치기',
+    '근처 근교 근방 주변 주위 인근 부근 가까운 가까이 가까운데 근접 멀지않은 안먼 옆 쪽 출발 당일치기 동네 집앞',
     'near nearby nearest around close closest closeby notfar nextto from outside daytrip',
   ],
   [{ kind: 'near', limit: true }, '한시간 두시간 세시간 anhour onehour twohours'],
@@ -92,10 +94,7 @@ const WORDS: [Meaning, ...lines: string[]][] = [
   [coast('east'), '동해안 동쪽바다 eastcoast eastsea easterncoast'],
   [coast('west'), '서해안 서해 서쪽바다 황해 westcoast westsea yellowsea westerncoast seohae'],
   [coast('south'), '남해안 남쪽바다 southcoast southsea southerncoast'],
-  [
-    { kind: 'me' },
-    '내 나 저 제 여기 이 현위치 현재위치 내위치 집 우리집 우리동네 동네 me here mylocation myposition home',
-  ],
+  [{ kind: 'me' }, '내 나 저 제 여기 이 현위치 현재위치 내위치 집 우리집 me here mylocation myposition home'],
   [{ kind: 'name', korean: '폭포' }, 'waterfall waterfalls'],
   [
     { kind: 'unanswerable' },
@@ -118,14 +117,14 @@ const WORDS: [Meaning, ...lines: string[]][] = [
   [
     { kind: 'filler' },
     '추천 추천해줘 추천해주세요 추천좀 알려줘 알려주세요 찾아줘 찾아주세요 보여줘 찾기 검색 어디 어디야 어디가 어디로 있나요 있어 있어요 있을까 있나 있니 없을까 없나요 없나 뭐 어때 어떤 부탁 해줘 주세요',
-    '명소 장소 스팟 스폿 포인트 곳 데 지역 일대 시내 시청 군청 구청 숙소 호텔 여행 여행지 나들이 휴가 지도 목록 리스트 순위 베스트 인기',
+    '명소 장소 스팟 스폿 포인트 곳 데 국립공원 지역 일대 시내 시청 군청 구청 숙소 호텔 여행 여행지 나들이 휴가 지도 목록 리스트 순위 베스트 인기',
     '가볼만한 갈만한 놀만한 할만한 만한 좋은 좋고 괜찮은 멋진 최고 가장 제일 많은 적은 넓은 편한 쉬운 아주 너무 진짜 정말 좀 딱 잘',
     '보러 구경 가서 해서 놀고 놀다 갈까 할까 가려고 가려는데 가면 가볼 가보고 가봐야 들어갈 배울 배우기 연습 연습하기 입문 하기 하는 하러 하고싶어 하고싶다 할 해 한 수 가기 가는 갈 가고 가자 싶어 싶어요 싶다 싶은 싶은데 놀기 놀 놀러 즐기기 즐길 데리고 함께 같이 동반 위한',
     '있는 있고 있음 가능 가능한 가능하고 되는 되고 그리고 또는 및 수심 깊이 물 거리 이내 안 차로 자차 가족 친구 커플 혼자 우리',
     '오늘 내일 주말 이번 이번주 지금 여름 여름철 여름휴가 국내 한국 전국 우리나라 대한민국 ㅋㅋ ㅋㅋㅋ ㅎㅎ ㅎㅎㅎ ㅠㅠ ㅜㅜ',
     'w how things thing like a an the in on at of and or for to by with within along that which has have is are there where what wheres whats',
     'can could i we my our you go going do get find show want looking look search recommend please some any all most very',
-    'best good great nice top popular spot spots site sites point points place places area areas region location locations',
+    'best good great nice top popular spot spots site sites point points place places area areas region location locations mt mount mountain nationalpark',
     'water depth available friendly family trip hotel stay staying downtown drive away today tomorrow this weekend summer',
     'korea korean southkorea',
   ],
