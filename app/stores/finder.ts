@@ -55,14 +55,15 @@ export function measureFrom(origin: PickedPlace | null): void {
   useFinder.setState(({ query }) => ({
     origin,
     query:
-      query?.before.origin === undefined
-        ? query
-        : overruled(query, { before: { conditions: query.before.conditions } }),
+      query?.before.origin === undefined ? query : overruled(query, { before: { ...query.before, origin: undefined } }),
   }));
 }
 
 export function sortBy(sort: FinderState['sort']): void {
-  useFinder.setState({ sort });
+  useFinder.setState(({ query }) => ({
+    sort,
+    query: query && { ...query, before: { ...query.before, sort: undefined } },
+  }));
 }
 
 /** The choices as they would be without the standing query, which is what the next query builds on. */
@@ -75,16 +76,23 @@ function originBeforeQuery({ origin, query }: FinderState): FinderState['origin'
   return query?.before.origin === undefined ? origin : query.before.origin;
 }
 
-export function applyQuery({ text, conditions, origin, words }: SubmittedQuery): void {
+const sortBeforeQuery = ({ sort, query }: FinderState): FinderState['sort'] => query?.before.sort ?? sort;
+
+export function applyQuery({ text, conditions, origin, words, deepestFirst }: SubmittedQuery): void {
   useFinder.setState((state) => {
     const choices = choicesBeforeQuery(state);
     const groups = Object.keys(conditions) as (keyof Conditions)[];
     // Conditions alone go on measuring from the last query's place. A name or a region asks about somewhere else.
     const standing = origin === null && words === null ? state.origin : originBeforeQuery(state);
-    const before = { conditions: choices, origin: origin === null ? undefined : standing };
+    const before = {
+      conditions: choices,
+      origin: origin === null ? undefined : standing,
+      sort: sortBeforeQuery(state),
+    };
     return {
       choices: { ...choices, ...conditions },
       origin: origin === 'me' ? null : (origin ?? standing),
+      sort: deepestFirst ? 'depth' : origin === null ? before.sort : 'distance',
       query: { text, words, groups, before },
     };
   });
@@ -95,6 +103,7 @@ export function undoQuery(): void {
   useFinder.setState((state) => ({
     choices: choicesBeforeQuery(state),
     origin: originBeforeQuery(state),
+    sort: sortBeforeQuery(state),
     query: null,
   }));
 }

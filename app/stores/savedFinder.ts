@@ -19,13 +19,22 @@ export const NO_CHOICES: Choices = choicesSchema.parse({});
 const position = { lat: z.number(), lng: z.number() };
 const placeSchema = z.object({ ...position, label: z.string(), kind: z.enum(PLACE_KINDS) });
 
+const sortSchema = z.enum(['distance', 'depth']);
+
 const querySchema = z.object({
   text: z.string(),
   words: z.string().nullable(),
   /** The groups of the filter that it set, and that the user has not changed since. */
   groups: z.array(conditionsSchema.keyof()),
-  /** What undoing it puts back. `origin` is there only while the list measures from the query's place. */
-  before: z.object({ conditions: conditionsSchema, origin: placeSchema.nullable().optional() }),
+  /**
+   * What undoing it puts back. `origin` is there only while the list measures from the query's place,
+   * and `sort` while it is in the query's order.
+   */
+  before: z.object({
+    conditions: conditionsSchema,
+    origin: placeSchema.nullable().optional(),
+    sort: sortSchema.optional(),
+  }),
 });
 
 /** A submitted search that still narrows the map. */
@@ -41,7 +50,7 @@ export const savedFinderSchema = z.object({
     .catch(null),
   /** Where the list measures from. Null is the user's own position. */
   origin: placeSchema.nullable().catch(null),
-  sort: z.enum(['distance', 'depth']).catch('distance'),
+  sort: sortSchema.catch('distance'),
   query: querySchema.nullable().catch(null),
 });
 

@@ -38,8 +38,8 @@ describe('what is remembered', () => {
 
   it('keeps the origin, the sort and a query that can still be undone', async () => {
     measureFrom(HOTEL);
-    sortBy('depth');
     applyQuery(VALLEYS);
+    sortBy('depth');
     await launchWith(await AsyncStorage.getItem('finder'));
     expect(state()).toMatchObject({ origin: SUWON, sort: 'depth', query: { text: VALLEYS.text } });
     undoQuery();
@@ -75,6 +75,20 @@ describe('a submitted query', () => {
     applyQuery(VALLEYS);
     applyQuery({ text: '바다', conditions: { types: ['sea'] }, origin: null, words: null });
     expect(state()).toMatchObject({ choices: { types: ['sea'], maxDepth: null }, origin: SUWON });
+  });
+
+  it('takes its order with it, and leaves one that was chosen by hand', () => {
+    const deepest = { text: 'deepest', conditions: { minDepth: 5 }, origin: null, words: null, deepestFirst: true };
+    applyQuery(deepest);
+    expect(state().sort).toBe('depth');
+    applyQuery(SNORKELING);
+    expect(state().sort).toBe('distance');
+
+    sortBy('depth');
+    applyQuery(VALLEYS);
+    expect(state().sort).toBe('distance');
+    undoQuery();
+    expect(state().sort).toBe('depth');
   });
 
   it('stops saying what the user has overruled', () => {

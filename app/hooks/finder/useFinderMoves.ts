@@ -100,8 +100,6 @@ export function useFinderMoves({ layout, window, view, sheet, clusters }: Scene)
 
   const ask = (query: SubmittedQuery): void => {
     applyQuery(query);
-    if (query.deepestFirst) sortBy('depth');
-    else if (query.origin !== null) sortBy('distance');
     showLeaders(matchesNow());
   };
 
