@@ -52,10 +52,10 @@ export function useFinderScene(canvas: RefObject<CanvasHandle | null>, screen: S
   const view = useMapCamera(canvas, layout.mapSize, window);
 
   const { filter, outcome } = useMatches();
-  // The group closes by itself when the filter changes.
-  const [mayMatchOpenFor, setMayMatchOpenFor] = useState<SpotFilter | null>(null);
-  const mayMatchOpen = mayMatchOpenFor === filter;
-  const setMayMatchOpen = (open: boolean): void => setMayMatchOpenFor(open ? filter : null);
+  // For each new filter the group starts closed, unless it is all that there is.
+  const [toggled, setToggled] = useState<{ filter: SpotFilter; open: boolean } | null>(null);
+  const mayMatchOpen = toggled?.filter === filter ? toggled.open : outcome.matches.length === 0;
+  const setMayMatchOpen = (open: boolean): void => setToggled({ filter, open });
   const { clusters, markers } = useMarkers({
     matches: outcome.matches,
     mayMatch: mayMatchOpen ? outcome.mayMatch : undefined,

@@ -36,12 +36,17 @@ export function useMatches(): { filter: SpotFilter; outcome: FilterOutcome<Spot>
   return { filter, outcome };
 }
 
-/** For a handler that has just changed the choices, and needs their matches before the next render. */
+/**
+ * For a handler that has just changed the choices, and needs their matches before the next render. When none is certain,
+ * those that may match stand in.
+ */
 export function useMatchesNow(): () => Spot[] {
   const favoriteIds = useFavoriteIds();
   return () => {
     const { choices, query } = useFinder.getState();
     const searched = narrowed(useCatalogue.getState().spots, query?.words ?? null);
-    return searched.filter(spotTest(filterOf(choices, favoriteIds)));
+    const filter = filterOf(choices, favoriteIds);
+    const matches = searched.filter(spotTest(filter));
+    return matches.length > 0 ? matches : applyFilter(searched, filter).mayMatch;
   };
 }
