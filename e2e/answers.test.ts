@@ -21,7 +21,7 @@ import {
   uncovered,
 } from './support/map';
 import { openPhoneAs } from './support/members';
-import { button, chip, sees, SEOUL, serverForTest, tab } from './support/phone';
+import { button, chip, openPhone, sees, SEOUL, serverForTest, tab } from './support/phone';
 
 const KOREAN = { locale: 'ko-KR' };
 const SMALL = { viewport: { width: 320, height: 568 } };
@@ -175,6 +175,37 @@ test('certain matches come first, then those that may match, each saying what is
   await expect.poll(() => markers(page).count()).toBeGreaterThan(before.length);
   await group.click();
   await expect.poll(() => labelsOf(markers(page))).toEqual(before);
+});
+
+test.each([{}, SMALL])('no name is written under the buttons or the credits', async (screen) => {
+  const { page } = await starterMap({ ...screen, geolocation: SEOUL });
+  await ask(page, 'pools near seongnam');
+  await atRest(page);
+  const boxesOf = (locator) => locator.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+  const controls = await boxesOf(
+    button(page, /^(SOS|Zoom in|Zoom out|Add a spot)$/).or(page.locator('.leaflet-control')),
+  );
+  const names = () => boxesOf(page.locator('.leaflet-placeNames-pane span'));
+  const meet = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+  expect(controls.length).toBeGreaterThan(3);
+  await expect.poll(async () => (await names()).length).toBeGreaterThan(5);
+  await expect
+    .poll(async () => (await names()).filter((name) => controls.some((over) => meet(name, over))))
+    .toEqual([]);
+});
+
+test('when no match is certain, those that may match are listed and framed at once, under their brief names', async () => {
+  const server = await serverForTest();
+  await server.addSpots([
+    { name: '솔밭해변 (옛 모래밭)', type: 'sea', lat: 33.5, lng: 126.5, depthM: null },
+    { name: '먼계곡', type: 'valley', lat: 37.8, lng: 127.5 },
+  ]);
+  const page = await openPhone(server.url, KOREAN);
+  await pin(page, '먼계곡').waitFor();
+  await ask(page, '얕은 바다');
+  await firstCard(page).toMatch(/^솔밭해변.*정보 없음/);
+  await expect.poll(async () => (await savedCamera(page)).zoom).toBeGreaterThan(11);
+  await page.locator('.leaflet-marker-pane').getByText('솔밭해변', { exact: true }).waitFor();
 });
 
 test('favorites that cannot be loaded are not passed off as none, and a retry brings them', async () => {

@@ -108,3 +108,6 @@ export const CHROME_TEXT_SCALE = 1.4;
 
 /** Tabs that fill a 320-wide row grow this far at most, so that no label breaks. */
 export const TIGHT_TEXT_SCALE = 1.15;
+
+/** What react-native-web sets all text in, for text that it does not draw. */
+export const WEB_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

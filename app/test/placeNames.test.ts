@@ -11,7 +11,7 @@ const namesAt = (camera, language = 'ko') =>
   arrangeNames(visibleBox(camera, PHONE), camera.zoom, language, []).map(({ text }) => text);
 
 test('the whole country shows its provinces and far islands', () => {
-  expect(arrangeNames(KOREA, 6.5, 'ko', []).map(({ text }) => text)).toEqual(
+  expect(arrangeNames(KOREA, 7, 'ko', []).map(({ text }) => text)).toEqual(
     expect.arrayContaining([...PROVINCES.map((province) => province.short), '울릉도', '독도']),
   );
 });
@@ -27,6 +27,12 @@ test('a big city gives way to its districts, and they to its neighbourhoods', ()
   );
 });
 
+test("a city's districts go by their own names, beside the city's", () => {
+  expect(namesAt({ lat: 37.4, lng: 127.12, zoom: 11 }, 'en')).toEqual(
+    expect.arrayContaining(['Seongnam-si', 'Bundang-gu']),
+  );
+});
+
 test('가평 shows its townships and its river, in either language', () => {
   const camera = { lat: 37.78, lng: 127.47, zoom: 10 };
   expect(namesAt(camera)).toEqual(expect.arrayContaining(['가평군', '청평면', '설악면', '북한강']));
@@ -36,6 +42,18 @@ test('가평 shows its townships and its river, in either language', () => {
 test('every name on land lies in Korea, and every name can be read without Korean', () => {
   expect(placeNames().filter((name) => name.kind !== 'water' && !isInKorea(name))).toEqual([]);
   expect(placeNames().filter((name) => /[가-힣]|undefined/.test(name.text('en')))).toEqual([]);
+});
+
+test('far out, a name that a marker crowds still touches its own place, or is left out', () => {
+  const seoul = placeNames().find(({ text }) => text('ko') === '서울');
+  const { x, y } = pointAt(seoul, 6.5);
+  const shown = [-20, -10, 0, 10, 20].flatMap((across) =>
+    arrangeNames(KOREA, 6.5, 'ko', [rectOf(centredFrame(20), { x: x + across, y })]).filter(
+      ({ name }) => name === seoul,
+    ),
+  );
+  expect(shown.length).toBeGreaterThan(0);
+  for (const { room } of shown) expect(overlap(room, rectOf(centredFrame(6), { x, y }))).toBe(true);
 });
 
 test('no name overprints a marker or another name', () => {

@@ -88,6 +88,7 @@ export function Finder({ screen }: { screen: Size }): ReactElement {
             ref={canvas}
             size={mapSize}
             covered={scene.window.covered}
+            controls={scene.window.controls}
             firstCamera={view.camera}
             markers={markers}
             here={fix}

@@ -19,14 +19,14 @@ const NO_MARKERS = [] as const;
 
 /** The platform's map with the app's layers on it. A layer is written once, for the phone and the browser. */
 export function MapCanvas(props: CanvasProps): ReactElement {
-  const { markers = NO_MARKERS, here = null, flag = null, onMarkerPress, onFlagMove, ...surface } = props;
+  const { markers = NO_MARKERS, here = null, flag = null, controls, onMarkerPress, onFlagMove, ...surface } = props;
   const { size, firstCamera, covered, onCameraChange, onMapPress } = surface;
   const [camera, setCamera] = useState(firstCamera);
   const zones = useZones();
   const coveredTop = covered?.top ?? 0;
   const scene = useMemo(
-    () => arrangeScene({ markers, zones, here, flag, coveredTop }, camera, size),
-    [markers, zones, here, flag, coveredTop, camera, size],
+    () => arrangeScene({ markers, zones, here, flag, coveredTop, controls }, camera, size),
+    [markers, zones, here, flag, coveredTop, controls, camera, size],
   );
 
   const [asked, setAsked] = useState<{ zone: DangerZone; at: Position } | null>(null);

@@ -32,6 +32,9 @@ const NO_SPOTS: readonly Spot[] = [];
 /** Voice control finds a pin by the bare number on its badge only where that is a word of the label. */
 const numberApart = (text: string): string => text.replace(/^(\d+) ?/, '$1 ');
 
+/** What a name adds in brackets, such as its county or another name, would be cut off beside a pin. */
+const briefly = (name: string): string => name.replace(/ ?\([^()]*\)$/, '') || name;
+
 export function isPin({ anchor, members }: Cluster<Spot>): boolean {
   return members.length === 1 && members[0] === anchor;
 }
@@ -81,7 +84,7 @@ export function useMarkers(shown: Shown): { clusters: Cluster<Spot>[]; markers: 
       const label = [t('cluster', { total: members.length }), ...doubt].join(', ');
       const few = members.length > 1 && members.length <= MOST_NAMED_TOGETHER;
       const name = few
-        ? t('markers:andOthers', { name: shownName(anchor, language), others: members.length - 1 })
+        ? t('markers:andOthers', { name: briefly(shownName(anchor, language)), others: members.length - 1 })
         : null;
       return { ...look, ...typesHeld(members), kind: 'cluster', total: members.length, name, label };
     }
@@ -89,7 +92,7 @@ export function useMarkers(shown: Shown): { clusters: Cluster<Spot>[]; markers: 
     const name = shownName(anchor, language);
     const crowd = headcount === null ? [] : [numberApart(headcountText(headcount))];
     const label = [name, ...doubt, ...crowd, t(`common:type.${anchor.type}`)].join(', ');
-    return { ...look, highlighted: anchor === highlighted, name, headcount, label };
+    return { ...look, highlighted: anchor === highlighted, name: briefly(name), headcount, label };
   };
 
   const faint = possible.clusters.filter(clearOf(certain.clusters, clusterLevel(zoom)));

@@ -1,4 +1,5 @@
 import { LEAST_ROOM, type Insets, type Size } from '@waterspot/core/map/camera';
+import type { Rect } from '@waterspot/core/map/rects';
 import type { Language } from '@waterspot/core/places/locality';
 import { SIZE, SPACE } from '@/constants/tokens';
 
@@ -65,6 +66,21 @@ export interface MapWindow {
   covered: { top: number; bottom: number };
   /** At least one way to keep pins and their names clear of the edges and the buttons too. */
   clearings: Insets[];
+  /** The credits' strip, SOS and the map buttons, from the map's top left corner. */
+  controls: Rect[];
+}
+
+function controlsOver({ width, height }: Size, short: boolean, coveredBottom: number): Rect[] {
+  const bottom = height - coveredBottom;
+  const base = bottom - CREDITS_HEIGHT;
+  const run = BUTTONS_IN_COLUMN * (SIZE.target + SPACE.sm) - SPACE.sm;
+  // A short screen has its buttons in a row, and only one while the list is open.
+  const [wide, high] = short ? [coveredBottom > 0 ? SIZE.target : run, SIZE.target] : [SIZE.target, run];
+  return [
+    { left: 0, right: width, top: base + SPACE.sm, bottom },
+    { left: 0, right: BUTTON_WIDTH.left, top: base - SIZE.target, bottom },
+    { left: width - SPACE.md - wide, right: width, top: base - high, bottom },
+  ];
 }
 
 /** `notesHeight` is that of whatever stands under the chips. The full sheet leaves nothing to frame, so counts as half. */
@@ -88,7 +104,11 @@ export function mapWindow(
   const roomy = others.filter((insets) => mapSize.height - insets.top - insets.bottom >= LEAST_ROOM);
   // Over a short screen's open list only SOS and Add stand, and the strip above them is thin.
   const usesGap = (short && bottom > 0) || roomy.length === 0;
-  return { covered: { top, bottom }, clearings: usesGap ? [...roomy, betweenButtons] : roomy };
+  return {
+    covered: { top, bottom },
+    clearings: usesGap ? [...roomy, betweenButtons] : roomy,
+    controls: controlsOver(mapSize, short, bottom),
+  };
 }
 
 /** The height between the chips and the SOS button, which nothing may cover. */

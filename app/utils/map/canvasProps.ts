@@ -1,5 +1,6 @@
 import type { Position } from '@waterspot/core/geo/position';
 import type { Camera, Insets, Size } from '@waterspot/core/map/camera';
+import type { Rect } from '@waterspot/core/map/rects';
 import type { SpotType } from '@waterspot/core/spots/spot';
 import type { Ref } from 'react';
 
@@ -44,6 +45,8 @@ export interface SurfaceProps {
 
 export interface CanvasProps extends SurfaceProps {
   markers?: readonly MarkerLook[];
+  /** What floats over the map, from its top left corner. No name is written under these. */
+  controls?: readonly Rect[];
   /** The user's own position. */
   here?: Position | null;
   /** A place picked in search, or the pin of a spot being added. */

@@ -40,6 +40,7 @@ interface Contents {
   here: Position | null;
   flag: Position | null;
   coveredTop: number;
+  controls?: readonly Rect[];
 }
 
 /** Further out, a name is as long as a county, and is worth that only among a few markers. */
@@ -86,11 +87,23 @@ function placeSigns(scene: Scene, steps: readonly Point[], taken: Rect[], camera
   }
 }
 
-/** Where a name would be cut off: under what covers the top of the map, and beyond its sides. */
-function outOfSight(camera: Camera, size: Size, coveredTop: number): { underTop: Rect; beyondSides: Rect[] } {
+/** Where a name would be cut off: under what covers the map, and beyond its sides. */
+function outOfSight(
+  camera: Camera,
+  size: Size,
+  { coveredTop, controls = [] }: Contents,
+): { under: Rect[]; beyondSides: Rect[] } {
   const view = rectOf({ ...size, x: size.width / 2, y: size.height / 2 }, pointAt(camera, camera.zoom));
   return {
-    underTop: { ...view, top: view.top - size.height, bottom: view.top + coveredTop },
+    under: [
+      { ...view, top: view.top - size.height, bottom: view.top + coveredTop },
+      ...controls.map(({ left, top, right, bottom }) => ({
+        left: view.left + left,
+        top: view.top + top,
+        right: view.left + right,
+        bottom: view.top + bottom,
+      })),
+    ],
     beyondSides: [
       { ...view, left: -Infinity, right: view.left },
       { ...view, left: view.right, right: Infinity },
@@ -117,7 +130,8 @@ function placeNames(markers: Scene['markers'], taken: readonly Rect[], zoom: num
   return placeCaptions(wishes, taken).flatMap((room, index) => (room === null ? [] : { ...named[index]!, ...room }));
 }
 
-export function arrangeScene({ here, flag, coveredTop, ...contents }: Contents, camera: Camera, size: Size): Scene {
+export function arrangeScene(contents: Contents, camera: Camera, size: Size): Scene {
+  const { here, flag } = contents;
   const { zoom } = camera;
   const markers = contents.markers.map((look) => {
     const at = pointAt(look, zoom);
@@ -130,8 +144,8 @@ export function arrangeScene({ here, flag, coveredTop, ...contents }: Contents, 
   const zones = zonesInView(contents.zones, camera, size);
   const scene: Scene = { zoom, markers, zones, signs: [], names: [], taken: [] };
   placeSigns(scene, [{ x: 0, y: 0 }], taken, camera);
-  const { underTop, beyondSides } = outOfSight(camera, size, coveredTop);
-  taken.push(underTop);
+  const { under, beyondSides } = outOfSight(camera, size, contents);
+  taken.push(...under);
   const names = placeNames(markers, [...taken, ...beyondSides], zoom);
   taken.push(...names.map(({ rect }) => rect));
   if (zoom >= ASIDE_FROM_ZOOM) placeSigns(scene, ASIDE, taken, camera);

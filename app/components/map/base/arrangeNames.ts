@@ -14,15 +14,17 @@ export const NAME_LINE = 16;
 
 export const NAME_LOOKS = {
   province: { fontSize: 13, fontWeight: '700', ink: 'name' },
-  town: { fontSize: 12, fontWeight: '600', ink: 'name' },
+  town: { fontSize: 12, fontWeight: '500', ink: 'name' },
   township: { fontSize: 11, fontWeight: '400', ink: 'quietName' },
   water: { fontSize: 11, fontWeight: '400', ink: 'waterName' },
 } as const satisfies Record<NameKind, { fontSize: number; fontWeight: string; ink: keyof MapInks }>;
 
-/** A name steps this far to clear a marker or another name, or is left out. */
-const NUDGES = [0, 10, -10, 20, -20, 30];
+/** To clear a marker or another name, a name steps this far down, and across by this share of its width, or is left out. */
+type Step = [down: number, across: number];
+const SHORT_STEPS = [0, 0.5, -0.5].flatMap((across) => [0, 10, -10].map((down): Step => [down, across]));
+const LONG_STEPS = [0, 10, -10, 20, -20, 30].map((down): Step => [down, 0]);
 /** Further out, a long step would put a name in the next province. */
-const LONG_STEPS_FROM_ZOOM = 6;
+const LONG_STEPS_FROM_ZOOM = 7.75;
 const SHIFT = { above: -11, below: 11 };
 /** Names keep further from each other than from markers, so that a crowded county stays calm. */
 const ELBOW = { across: 10, down: 6 };
@@ -36,7 +38,7 @@ function widthOf(text: string, fontSize: number): number {
 
 /** The names within a box, most important first, clear of each other and of the `taken` rooms. */
 export function arrangeNames(box: Box, zoom: number, language: Language, taken: readonly Rect[]): ArrangedName[] {
-  const nudges = zoom < LONG_STEPS_FROM_ZOOM ? NUDGES.slice(0, 3) : NUDGES;
+  const steps = zoom < LONG_STEPS_FROM_ZOOM ? SHORT_STEPS : LONG_STEPS;
   const rooms = [...taken];
   const arranged: ArrangedName[] = [];
   for (const name of placeNames()) {
@@ -44,10 +46,10 @@ export function arrangeNames(box: Box, zoom: number, language: Language, taken: 
     const text = name.text(language);
     const width = widthOf(text, NAME_LOOKS[name.kind].fontSize);
     const { x, y } = pointAt(name, zoom);
-    const left = x - width / 2;
     const home = y - NAME_LINE / 2 + (name.side ? SHIFT[name.side] : 0);
-    for (const nudge of nudges) {
-      const room = { left, right: left + width, top: home + nudge, bottom: home + nudge + NAME_LINE };
+    for (const step of steps) {
+      const [left, top] = [x + width * (step[1] - 0.5), home + step[0]];
+      const room = { left, right: left + width, top, bottom: top + NAME_LINE };
       if (rooms.some((other) => overlap(room, other))) continue;
       const { across, down } = name.kind === 'province' ? { across: 0, down: 0 } : ELBOW;
       rooms.push({ left: left - across, right: room.right + across, top: room.top - down, bottom: room.bottom + down });

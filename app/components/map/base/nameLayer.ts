@@ -1,6 +1,7 @@
 import type { Rect } from '@waterspot/core/map/rects';
 import type { Language } from '@waterspot/core/places/locality';
 import type L from 'leaflet';
+import { WEB_FONT } from '@/constants/tokens';
 import { MARKERS_CHANGED, takenBoxes } from '../markerBoxes.web';
 import { arrangeNames, NAME_LINE, NAME_LOOKS, type ArrangedName } from './arrangeNames';
 import type { MapInks } from './inks';
@@ -20,7 +21,7 @@ export function addPlaceNames(map: L.Map, language: Language, inks: MapInks): ()
     pointerEvents: 'none',
     whiteSpace: 'nowrap',
     textAlign: 'center',
-    font: `12px/${NAME_LINE}px system-ui, sans-serif`,
+    font: `12px/${NAME_LINE}px ${WEB_FONT}`,
   });
 
   function write({ name, text }: ArrangedName): HTMLElement {

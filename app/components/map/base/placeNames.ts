@@ -52,11 +52,12 @@ function listNames(): PlaceName[] {
   for (const city of dividedCities) {
     const districts = TOWNS.filter((town) => cityOf(town) === city);
     const whole = { ...districts[0]!, name: city };
-    add('town', middleOf(districts), CITY_ZOOM, DISTRICT_ZOOM, (language) => townLabel(whole, language));
+    add('town', middleOf(districts), CITY_ZOOM, NEIGHBOURHOOD_ZOOM, (language) => townLabel(whole, language));
   }
   for (const town of TOWNS) {
     const fromZoom = town.name.endsWith('구') ? DISTRICT_ZOOM : CITY_ZOOM;
-    add('town', town, fromZoom, Infinity, (language) => townLabel(town, language));
+    const own = { ...town, name: town.name.slice(town.name.indexOf(' ') + 1) };
+    add('town', town, fromZoom, Infinity, (language) => townLabel(own, language));
   }
 
   for (const { ko, en, ...landmark } of LANDMARKS) {

@@ -5,7 +5,7 @@ import { townText } from '@/utils/words/spotWords';
 import type { MapInks } from './inks';
 
 /** From here in, a screen often holds no name. */
-const CAPTION_FROM_ZOOM = 12.5;
+const CAPTION_FROM_ZOOM = 12;
 
 const SCALE_WIDTH = 64;
 const CREDIT_WIDTH = 112;
