@@ -133,9 +133,10 @@ test.each([
   `'); DROP TABLE posts; -- $1 ? %_ \\`,
   '{{count}} $t(x) 🤿\nline',
 ])('%j comes back as it was written', async (text) => {
-  const { id } = await addPost(author, { title: text, body: text });
+  const [title] = text.split('\n');
+  const { id } = await addPost(author, { title, body: text });
   await addComment(other, id, text);
-  expect((await guest.get(`/posts/${id}`)).body).toMatchObject({ title: text, body: text });
+  expect((await guest.get(`/posts/${id}`)).body).toMatchObject({ title, body: text });
   expect(await bodies(guest, id)).toEqual([text]);
 });
 

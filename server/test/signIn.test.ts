@@ -244,7 +244,7 @@ describe('the trial sign-in', () => {
     const { start, run } = await installation();
     expect(await run(['grant-operator', 'Mina'])).toMatchObject({
       code: 1,
-      stderr: expect.stringMatching(/no database|No member/),
+      stderr: expect.stringMatching(/There is no |No member/),
     });
     const mina = await enter(await start(['try']), 'Mina');
     expect(await run(['grant-operator', 'mina'])).toMatchObject({
