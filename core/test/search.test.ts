@@ -1,6 +1,8 @@
+import { disassemble } from 'es-hangul';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { metresBetween } from '../src/geo/position';
+import { FIRST_SYLLABLE, keysOf, LAST_SYLLABLE } from '../src/search/hangul';
 import { orderHits } from '../src/search/hits';
 import { romanName } from '../src/search/romanName';
 import { createSpotSearch } from '../src/search/spotSearch';
@@ -282,4 +284,10 @@ it('answers any text with well-ordered hits', () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+it('knows the keys of every syllable', () => {
+  const codes = Array.from({ length: LAST_SYLLABLE - FIRST_SYLLABLE + 1 }, (_, at) => FIRST_SYLLABLE + at);
+  const syllables = String.fromCharCode(...codes);
+  expect(keysOf(syllables)).toBe(disassemble(syllables));
 });

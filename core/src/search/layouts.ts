@@ -1,7 +1,6 @@
 import { convertHangulToQwerty, convertQwertyToAlphabet } from 'es-hangul';
-import { FINALS, FIRST_SYLLABLE, HAS_HANGUL, INITIALS, keysOf, PER_INITIAL, PER_VOWEL } from './hangul';
+import { FINALS, FIRST_SYLLABLE, HAS_HANGUL, INITIALS, PER_INITIAL, PER_VOWEL, VOWELS } from './hangul';
 
-const VOWELS = [...'ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ'];
 const SYLLABLE_KEYS =
   /([ㄱ-ㅎ])(ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ|[ㅏ-ㅣ])(?:(ㄱㅅ|ㄴ[ㅈㅎ]|ㄹ[ㄱㅁㅂㅅㅌㅍㅎ]|ㅂㅅ|[ㄱ-ㄷㄹ-ㅂㅅ-ㅈㅊ-ㅎ])(?![ㅏ-ㅣ]))?/g;
 
@@ -11,7 +10,7 @@ function compose(keys: string): string {
     String.fromCharCode(
       FIRST_SYLLABLE +
         INITIALS.indexOf(initial) * PER_INITIAL +
-        VOWELS.findIndex((other) => keysOf(other) === vowel) * PER_VOWEL +
+        VOWELS.indexOf(vowel) * PER_VOWEL +
         FINALS.indexOf(final ?? ''),
     ),
   );

@@ -19,7 +19,8 @@ type Look = LookUp['starts'];
 function remembering(look: Look): Look {
   const known = new Map<string, Fits>();
   return (text, unfinished) => {
-    const key = unfinished ? `${text} ` : text;
+    // Only a syllable can be unfinished.
+    const key = unfinished && /[가-힣]$/.test(text) ? `${text} ` : text;
     if (!known.has(key)) known.set(key, look(text, unfinished));
     return known.get(key)!;
   };
@@ -37,9 +38,9 @@ export function lookUpIn(index: SpotIndex): LookUp {
     if (fits.length > 0 && scriptOf(text) === 'roman') return fits;
     return withFit(fits, FIT.inside, rowsInside(index, text, unfinished));
   });
-  const anywhere = remembering((text, unfinished) =>
-    withFit(names(text, unfinished), FIT.address, rowsOnStreet(index, text)),
-  );
+  const streets = remembering((text) => withFit([], FIT.address, rowsOnStreet(index, text)));
+  const anywhere: Look = (text, unfinished) =>
+    withFit(names(text, unfinished), FIT.address, streets(text, false)[FIT.address]);
   const piece = (one: Piece, unfinished: boolean): Fits =>
     one.meaning?.kind === 'name'
       ? anywhere(one.meaning.korean, false)

@@ -1,5 +1,5 @@
 import { HAS_HANGUL, keysOf } from '../hangul';
-import { NUMBERS_PER_WORD, type Visit, type WordList } from './wordList';
+import { NUMBERS_PER_WORD, shelvesByKeys, type Visit, type WordList } from './wordList';
 
 // Words that are nearly what was typed. These run only for a word that matches nothing as it stands.
 
@@ -17,33 +17,51 @@ function isOneSlip(typed: string, meant: string): boolean {
   return at < typed.length && typed.slice(at + (swapped ? 2 : 1)) === meant.slice(at + (swapped ? 2 : 1));
 }
 
-/** Whether the word's first two letters stand, or its fourth is about where it should be. */
-function keepsShape(text: string, at: number, word: string): boolean {
-  return text.startsWith(word.slice(0, 2), at) || text.slice(at + 1, at + 5).includes(word[3]!);
+/** Whether a word's fourth letter is about where it should be in a text. */
+function isAboutFourth(letter: string, text: string, at: number): boolean {
+  const found = text.indexOf(letter, at + 1);
+  return found !== -1 && found < at + 5;
 }
 
-/** Visits every word that begins one slip of a key away from this one. */
+/** Visits every word that begins one slip of a key away from this one. Each test spares a dearer one after it. */
 export function scanSlips(list: WordList, word: string, visit: Visit): void {
   const keys = keysOf(word);
   if (keys.length < SLIP_KEYS_MIN) return;
   const isKorean = HAS_HANGUL.test(word);
+  const keysIn = isKorean ? keysOf : (text: string): string => text;
   const [first, second, third] = [0, 1, 2].map((at) => word.charCodeAt(at));
-  for (const words of list.shelves) {
+  const fourth = word[3];
+  const head = keys.slice(0, keys.length >> 1);
+  const tail = keys.slice(head.length + 1);
+
+  function visitIfSlip(text: string, line: number, at: number, letter: number): void {
+    const longest = text.slice(at, at + word.length + 1);
+    // A slip leaves the keys before the middle one as they were, or those after it.
+    const allKeys = keysIn(longest);
+    if (!allKeys.startsWith(head) && !allKeys.includes(tail)) return;
+    for (let length = Math.max(1, word.length - 2); length <= longest.length; length++) {
+      const meant = keysIn(longest.slice(0, length));
+      if (Math.abs(meant.length - keys.length) <= 1 && isOneSlip(keys, meant)) visit(line, at, at + length, letter);
+    }
+  }
+
+  // It leaves one of the first two keys standing, and one of the first letters, though they may have moved.
+  const [firstKey, secondKey] = keys;
+  const isEarlyKey = (key: string): boolean => key === firstKey || key === secondKey;
+  for (const words of shelvesByKeys(list, isEarlyKey)) {
     for (let i = 0, count = words.length; i < count; i += NUMBERS_PER_WORD) {
-      // One slip leaves one of the first letters standing, though it may have moved.
-      if (words[i] !== first && words[i + 1] !== second && words[i + 1] !== third) {
-        if (isKorean || (words[i + 1] !== first && words[i] !== second)) continue;
+      const letter = words[i]!;
+      const next = words[i + 1]!;
+      if (letter !== first && next !== second) {
+        const hasMoved = isKorean ? next === third : next === first || (letter === second && next === third);
+        if (!hasMoved) continue;
       }
       const line = words[i + 2]!;
       const at = words[i + 3]!;
       const text = list.lines[line]!;
       // Nor can it change more than two letters in a row.
-      if (word.length > 3 && !keepsShape(text, at, word)) continue;
-      const longest = Math.min(text.length, at + word.length + 1);
-      for (let end = at + Math.max(1, word.length - 2); end <= longest; end++) {
-        const meant = isKorean ? keysOf(text.slice(at, end)) : text.slice(at, end);
-        if (Math.abs(meant.length - keys.length) <= 1 && isOneSlip(keys, meant)) visit(line, at, end, words[i]!);
-      }
+      const beginsAlike = letter === first && next === second;
+      if (beginsAlike || fourth === undefined || isAboutFourth(fourth, text, at)) visitIfSlip(text, line, at, letter);
     }
   }
 }
@@ -71,10 +89,14 @@ export function scanByEar(list: WordList, word: string, visit: Visit): void {
   // No part repeats without a bound, so no word can make this slow.
   const parts = word.match(SOUND)!.map((sound) => SOUNDS.find(([written]) => written.test(sound))?.[1] ?? sound);
   const pattern = new RegExp(parts.join(''), 'y');
+  // The second letter belongs to one of the first two sounds, which turns most words away without the pattern.
+  const mayBeSecond = new Uint8Array(128);
+  for (const letter of parts.slice(0, 2).join('')) mayBeSecond[letter.charCodeAt(0)] = 1;
   const alike = LETTERS_THAT_SOUND_ALIKE.filter((letters) => letters.includes(word[0]!));
   for (const letter of new Set(word[0] + alike.join(''))) {
     const words = list.shelves[letter.charCodeAt(0)]!;
     for (let i = 0; i < words.length; i += NUMBERS_PER_WORD) {
+      if (!mayBeSecond[words[i + 1]!]) continue;
       pattern.lastIndex = words[i + 3]!;
       if (pattern.test(list.lines[words[i + 2]!]!)) visit(words[i + 2]!, words[i + 3]!, pattern.lastIndex, words[i]!);
     }

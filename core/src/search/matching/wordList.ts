@@ -1,4 +1,4 @@
-import { FIRST_SYLLABLE, LAST_SYLLABLE, PER_VOWEL } from '../hangul';
+import { FIRST_SYLLABLE, INITIALS, LAST_SYLLABLE, PER_VOWEL, VOWELS } from '../hangul';
 import { fitsAt, type Letters } from './letters';
 
 /** Lines of text without spaces, and where their words begin, shelved by first letter as in a dictionary. */
@@ -22,6 +22,20 @@ const OTHER_LETTERS = 128;
 function shelfOf(code: number): number {
   if (code < FIRST_SYLLABLE || code > LAST_SYLLABLE) return code % OTHER_LETTERS;
   return OTHER_LETTERS + (((code - FIRST_SYLLABLE) / PER_VOWEL) | 0);
+}
+
+/** The shelves of letters that are no syllable, and of the syllables whose first or second key passes the test. */
+export function shelvesByKeys({ shelves }: WordList, test: (key: string) => boolean): number[][] {
+  const chosen = shelves.slice(0, OTHER_LETTERS);
+  const vowelPasses = VOWELS.map((keys) => test(keys[0]!));
+  let shelf = OTHER_LETTERS;
+  for (const initial of INITIALS) {
+    const passes = test(initial);
+    for (let vowel = 0; vowel < VOWELS.length; vowel++, shelf++) {
+      if (passes || vowelPasses[vowel]) chosen.push(shelves[shelf]!);
+    }
+  }
+  return chosen;
 }
 
 export function emptyWordList(lines: string[] = []): WordList {
