@@ -61,7 +61,10 @@ test.each(EVERY_FORM.filter(([name]) => name !== 'review'))(
     await regainSignal(page);
 
     // The phone's own question is refused until the retry is on its way, so the server has to turn that down.
-    await page.route(form.writesTo, (route) => (site.server.faults.clear(), route.continue()));
+    await page.route(form.writesTo, (route) => {
+      if (route.request().method() !== 'GET') site.server.faults.clear();
+      return route.continue();
+    });
     await button(page, name === 'comment' ? 'Send' : 'Try again').click();
     await sees(page, 'did arrive, as it was before your last changes.');
     expect(await form.stored(site)).toEqual([first]);
