@@ -58,6 +58,8 @@ test.each(EVERY_FORM.filter(([name]) => name !== 'review'))(
     await button(page, form.submit).click();
     await sees(page, 'It may have arrived');
     await field(page, label).fill(second);
+    // The board is read from the path that a post is written to.
+    site.server.faults.clear('reply');
     await regainSignal(page);
 
     // The phone's own question is refused until the retry is on its way, so the server has to turn that down.

@@ -13,7 +13,8 @@ export interface Faults {
   /** Handles the request, then drops the connection in place of the reply. */
   loseReplies: (paths?: Paths) => void;
   refuse: (status: 403 | 429 | 500 | 503, paths?: Paths) => void;
-  clear: () => void;
+  /** Every switch, or only the one that drops this. */
+  clear: (drop?: Fault['drop']) => void;
 }
 
 interface Fault {
@@ -55,6 +56,6 @@ export function addFaults(api: Api): Faults {
     offline: (paths = '/') => void faults.push({ paths, drop: 'request' }),
     loseReplies: (paths = '/') => void faults.push({ paths, drop: 'reply' }),
     refuse: (status, paths = '/') => void faults.push({ paths, status }),
-    clear: () => void (faults = []),
+    clear: (only) => void (faults = faults.filter(({ drop }) => only !== undefined && drop !== only)),
   };
 }
